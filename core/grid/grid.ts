@@ -1,0 +1,81 @@
+import { localPlane } from "../geometry/localPlane";
+import { forEachSpan } from "../geometry/scanline";
+import type { LonLat, Point, Polygon } from "../geometry/shapes";
+
+/** No grid sent to a phone is larger. */
+export const MAX_GRID_CELLS = 250_000;
+
+/** Both markers fail `Number.isFinite`, which is the test for a real value. */
+export const NO_DATA = NaN;
+export const CLOUD = -Infinity;
+
+/** Affine from a cell's top-left corner to degrees, in GDAL's order. */
+export type Placing = [
+  lon: number,
+  lonPerColumn: number,
+  lonPerRow: number,
+  lat: number,
+  latPerColumn: number,
+  latPerRow: number,
+];
+
+export interface Lattice {
+  width: number;
+  height: number;
+  placing: Placing;
+}
+
+/** Every map layer: numbers, row by row from the top. True colour packs 0xRRGGBB, which a float holds exactly. */
+export interface Grid extends Lattice {
+  values: Float32Array;
+}
+
+export const cellToLonLat = (
+  placing: Placing,
+  [column, row]: Point,
+): LonLat => [
+  placing[0] + column * placing[1] + row * placing[2],
+  placing[3] + column * placing[4] + row * placing[5],
+];
+
+const determinant = (placing: Placing): number =>
+  placing[1] * placing[5] - placing[2] * placing[4];
+
+export const lonLatToCell = (placing: Placing, [lon, lat]: LonLat): Point => {
+  const east = lon - placing[0];
+  const north = lat - placing[3];
+  const scale = determinant(placing);
+  return [
+    (east * placing[5] - north * placing[2]) / scale,
+    (north * placing[1] - east * placing[4]) / scale,
+  ];
+};
+
+export const valueAt = (grid: Grid, point: LonLat): number => {
+  const [column, row] = lonLatToCell(grid.placing, point);
+  const inside =
+    column >= 0 && row >= 0 && column < grid.width && row < grid.height;
+  return inside
+    ? grid.values[Math.floor(row) * grid.width + Math.floor(column)]!
+    : NO_DATA;
+};
+
+export const cellAreaM2 = ({ width, height, placing }: Lattice): number => {
+  const plane = localPlane(cellToLonLat(placing, [width / 2, height / 2]));
+  return (
+    Math.abs(determinant(placing)) * plane.metresPerLon * plane.metresPerLat
+  );
+};
+
+/** 1 for each cell whose centre is inside the polygon. */
+export const polygonMask = (lattice: Lattice, polygon: Polygon): Uint8Array => {
+  const { width, height, placing } = lattice;
+  const mask = new Uint8Array(width * height);
+  const rings = polygon.coordinates.map((ring) =>
+    ring.map((point) => lonLatToCell(placing, point)),
+  );
+  forEachSpan(rings, lattice, (row, from, to) =>
+    mask.fill(1, row * width + from, row * width + to),
+  );
+  return mask;
+};
