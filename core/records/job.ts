@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { RATE_UNITS_OF_JOB } from "../jobs/jobTypes";
 import {
   calendarDateSchema,
   idSchema,
@@ -51,14 +52,38 @@ const jobShape = {
     .default(null),
 };
 
-export const jobInputSchema = z.object(jobShape);
+export const jobInputSchema = z
+  .object(jobShape)
+  .superRefine(({ type, targetRate, rateUnit, monitorTotalT }, context) => {
+    const fault = (field: string, message: string): void =>
+      context.addIssue({ code: "custom", path: [field], message });
+    const units = RATE_UNITS_OF_JOB[type];
+    if (rateUnit === null ? targetRate !== null : !units.includes(rateUnit)) {
+      fault(
+        "rateUnit",
+        units.length > 0
+          ? `Choose a unit for a ${type} job: ${units.join(", ")}.`
+          : `A ${type} job has no rate.`,
+      );
+    }
+    if (monitorTotalT !== null && type !== "harvest") {
+      fault("monitorTotalT", "Only a harvest job has a monitor total.");
+    }
+  });
 export type JobInput = z.infer<typeof jobInputSchema>;
 
-export const statusRequestSchema = z.object({
-  status: jobStatusSchema,
-  manual: z.boolean().optional(),
-  at: instantSchema.optional(),
-});
+export const statusRequestSchema = z
+  .object({
+    status: jobStatusSchema,
+    manual: z.boolean().optional(),
+    at: instantSchema.optional(),
+    /** Completes the job as it starts, to record work done before the machine's later jobs. */
+    until: instantSchema.optional(),
+  })
+  .refine(({ status, until }) => !until || status === "in_progress", {
+    path: ["until"],
+    error: "Only a start can carry an end time.",
+  });
 export type StatusRequest = z.infer<typeof statusRequestSchema>;
 
 export const jobSchema = z.object({
