@@ -1,0 +1,20 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactElement } from "react";
+import { palette } from "../constants/theme";
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Hidden from screen readers: the words beside an icon carry its meaning. */
+export const Icon = ({
+  name,
+  size = 24,
+  color = palette.text,
+}: Props): ReactElement => (
+  <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+);

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { shared } from "../constants/sharedStyles";
+import { radius, space } from "../constants/theme";
+import { useKeyboardHeight } from "./useKeyboardHeight";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Buttons for the foot. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Every dialog's frame. Render it only while it is open. */
+export const Sheet = ({
+  title,
+  onClose,
+  actions,
+  children,
+}: Props): ReactElement => {
+  const keyboardHeight = useKeyboardHeight();
+  return (
+    <Portal>
+      <Dialog
+        visible
+        onDismiss={onClose}
+        style={[styles.dialog, { marginBottom: keyboardHeight }]}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.inner}>
+          <Text role="heading" style={[shared.headline, styles.inset]}>
+            {title}
+          </Text>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[shared.stack, styles.inset]}
+          >
+            {children}
+          </ScrollView>
+          {actions && (
+            <View style={[shared.wrap, styles.inset, styles.foot]}>
+              {actions}
+            </View>
+          )}
+        </View>
+      </Dialog>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: "88%",
+    flexShrink: 1,
+    marginHorizontal: space.page,
+    borderRadius: radius.panel,
+  },
+  inner: { flexShrink: 1, marginTop: 0, paddingVertical: space.page, gap: 12 },
+  inset: { paddingHorizontal: space.page },
+  foot: { justifyContent: "flex-end" },
+});

@@ -1,0 +1,3 @@
+import type { ScreenTable } from "../../types/navigation";
+
+export const mapScreens = {} satisfies ScreenTable;

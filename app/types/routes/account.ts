@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  UnsentWork: undefined;
+  Team: undefined;
+  FarmSettings: undefined;
+  Timeline: { fieldId: string };
+};

@@ -1,0 +1,6 @@
+import type { EditorParams } from "./editorParams";
+
+export type FieldEditingRoutes = {
+  FieldEditor: EditorParams;
+  ImportBoundaries: undefined;
+};

@@ -1,0 +1,4 @@
+export type MapRoutes = {
+  FieldDetail: { fieldId: string };
+  FieldMap: { fieldId: string };
+};

@@ -1,0 +1,3 @@
+export type YieldRoutes = {
+  FieldYield: { seasonId: string };
+};
