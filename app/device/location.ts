@@ -4,8 +4,6 @@ export interface Fix {
   lat: number;
   lon: number;
   accuracyM: number | null;
-  /** The direction of travel in degrees from true north; null when standing still. */
-  headingDeg: number | null;
   /** Milliseconds since 1970. */
   takenAt: number;
 }
@@ -13,4 +11,6 @@ export interface Fix {
 export interface Location extends NeedsPermission {
   /** Gives fixes, at most about one a second. `onFailure` means none will come, as when location is switched off. */
   watch(onFix: (fix: Fix) => void, onFailure: () => void): Unsubscribe;
+  /** Where the top of the phone points, in degrees from north. Silent on a phone with no compass. */
+  watchHeading(onHeading: (degrees: number) => void): Unsubscribe;
 }

@@ -1,16 +1,14 @@
-/** In points, upright. */
-export const PAPER_SIZES = {
-  a4: { width: 595, height: 842 },
-  letter: { width: 612, height: 792 },
-} as const;
-export type Paper = keyof typeof PAPER_SIZES;
+/** In points: A4 is 595 × 842 and Letter 612 × 792. */
+export interface Paper {
+  width: number;
+  height: number;
+  /** Only iOS reads these. Android takes its margins from the page's `@page` rule, so give both. */
+  margins: { top: number; right: number; bottom: number; left: number };
+}
 
 export interface Printer {
-  /**
-   * Prints a page whose pictures are all embedded. No script runs, and the printer adds no margins,
-   * header or footer. iOS ignores `@page` margin boxes, so page numbers must be part of the HTML.
-   */
-  toPdf(html: string, toPath: string, paper: Paper): Promise<void>;
+  /** Pictures must be embedded. No script runs, and iOS draws no `@page` margin boxes. */
+  toPdf(html: string, paper: Paper): Promise<Uint8Array>;
 }
 
 /** The share sheet. Neither call can tell whether the user sent anything. */
