@@ -1,0 +1,48 @@
+import {
+  grayscale,
+  ParseSpeeds,
+  PDFDocument,
+  StandardFonts,
+} from "@cantoo/pdf-lib";
+import type { Report } from "./page";
+
+const FOOTER_SIZE = 8;
+const FOOTER_BASELINE = 24;
+
+// The fonts built into every PDF reader hold neither a narrow space nor a true minus.
+const inBuiltInFont = (text: string): string =>
+  text.replace(/\s/g, " ").replace(/−/g, "-");
+
+/**
+ * Writes the footer and "Page 2 of 5" into the bottom margin of a printed report.
+ * The HTML can't do it: iOS has no page margin boxes, and Android prints with scripts off.
+ */
+export const numberPages = async (
+  printed: Uint8Array,
+  { title, footer, paper }: Report,
+): Promise<Uint8Array> => {
+  const pdf = await PDFDocument.load(printed, {
+    updateMetadata: false,
+    parseSpeed: ParseSpeeds.Medium,
+  });
+  const font = pdf.embedStandardFont(StandardFonts.Helvetica);
+  const style = {
+    font,
+    size: FOOTER_SIZE,
+    y: FOOTER_BASELINE,
+    color: grayscale(0.4),
+  };
+  const pages = pdf.getPages();
+  pages.forEach((page, index) => {
+    const number = `Page ${index + 1} of ${pages.length}`;
+    const right = page.getWidth() - paper.margins.right;
+    page.drawText(inBuiltInFont(footer), { ...style, x: paper.margins.left });
+    page.drawText(number, {
+      ...style,
+      x: right - font.widthOfTextAtSize(number, FOOTER_SIZE),
+    });
+  });
+  pdf.setTitle(title);
+  pdf.setCreator("Fencerow");
+  return pdf.save({ objectsPerTick: ParseSpeeds.Medium });
+};
