@@ -1,6 +1,4 @@
-import type { EditorParams } from "./editorParams";
-
 export type FieldEditingRoutes = {
-  FieldEditor: EditorParams;
+  FieldEditor: { fieldId?: string };
   ImportBoundaries: undefined;
 };

@@ -1,8 +1,6 @@
-import type { EditorParams } from "./editorParams";
-
 export type GrainRoutes = {
-  LoadEditor: EditorParams & { fieldId?: string; seasonId?: string };
-  BinEditor: EditorParams;
+  LoadEditor: { loadId?: string; fieldId?: string; seasonId?: string };
+  BinEditor: { binId?: string };
   Weather: { fieldId: string };
   Markets: undefined;
 };

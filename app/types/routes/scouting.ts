@@ -1,12 +1,12 @@
 import type { LonLat } from "@fencerow/core/geometry/shapes";
-import type { EditorParams } from "./editorParams";
 
 export type ScoutingRoutes = {
   Scouting: undefined;
-  Alert: { alertId: string };
+  AlertDetail: { alertId: string };
   Guide: { fieldId: string; point: LonLat };
-  Observation: { observationId: string };
-  ObservationEditor: EditorParams & {
+  ObservationDetail: { observationId: string };
+  ObservationEditor: {
+    observationId?: string;
     fieldId?: string;
     alertId?: string;
     point?: LonLat;

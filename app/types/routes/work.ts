@@ -1,8 +1,6 @@
-import type { EditorParams } from "./editorParams";
-
 export type WorkRoutes = {
-  Job: { jobId: string };
-  JobEditor: EditorParams & { fieldId?: string };
+  JobDetail: { jobId: string };
+  JobEditor: { jobId?: string; fieldId?: string };
   Machine: { machineId: string };
-  MachineEditor: EditorParams;
+  MachineEditor: { machineId?: string };
 };
