@@ -37,3 +37,13 @@ export const centreOf = ([west, south, east, north]: Bounds): LonLat => [
   (west + east) / 2,
   (south + north) / 2,
 ];
+
+export const cornersOf = ([west, south, east, north]: Bounds): LonLat[] => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+];
+
+export const boundsMeet = (a: Bounds, b: Bounds): boolean =>
+  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];

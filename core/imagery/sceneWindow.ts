@@ -1,6 +1,6 @@
 import proj4, { type Converter } from "proj4";
-import type { LonLat, Point } from "../geometry/shapes";
-import type { Lattice } from "../grid/grid";
+import { boundsOf, type LonLat, type Point } from "../geometry/shapes";
+import { type Lattice, MAX_GRID_CELLS } from "../grid/grid";
 
 /** Square, north-up pixels in a projected system. `west` and `north` are a pixel's top-left corner, in metres. */
 export interface PixelLattice {
@@ -59,4 +59,37 @@ export const placeWindow = ({
     height,
     placing: [...axis(lon, lonEast, lonSouth), ...axis(lat, latEast, latSouth)],
   };
+};
+
+/**
+ * The lattice's pixels that cover the points and a margin round them.
+ * Where that would pass `maxCells`, the cells are a whole number of pixels wide.
+ */
+export const windowOver = (
+  { epsg, west, north, cellM: pixelM }: PixelLattice,
+  points: readonly LonLat[],
+  { marginM = 0, maxCells = MAX_GRID_CELLS } = {},
+): SceneWindow => {
+  const [left, bottom, right, top] = boundsOf(
+    points.map((point) => project(epsg, point)),
+  );
+  if (!Number.isFinite(right - left + top - bottom))
+    throw new Error(`This place lies outside EPSG:${epsg}.`);
+  for (let pixels = 1; ; pixels++) {
+    const cellM = pixels * pixelM;
+    const column = Math.floor((left - marginM - west) / cellM);
+    const row = Math.floor((north - top - marginM) / cellM);
+    const width = Math.ceil((right + marginM - west) / cellM) - column;
+    const height = Math.ceil((north - bottom + marginM) / cellM) - row;
+    if (width * height <= maxCells) {
+      return {
+        epsg,
+        cellM,
+        width,
+        height,
+        west: west + column * cellM,
+        north: north - row * cellM,
+      };
+    }
+  }
 };

@@ -1,0 +1,146 @@
+import { differenceInCalendarDays, parseISO } from "date-fns";
+import { CLOUD, NO_DATA } from "../grid/grid";
+import { type Bands, SCENE_CLASS } from "./bands";
+import { CLOUD_RIM_M, type FieldFrame } from "./fieldFrame";
+import { ALERT_DROP, atLeast } from "./thresholds";
+
+export const INDEX_BANDS = ["blue", "red", "nir", "sceneClass"] as const;
+type IndexBands = Pick<Bands, (typeof INDEX_BANDS)[number]>;
+
+const MIN_CLEAR_PCT = 80;
+
+const HAZE = {
+  maxBaselineDays: 30,
+  fromIndex: atLeast(0.5),
+  blueRise: 0.025 - 1e-6,
+  redPerBlueRise: 1.5,
+};
+
+/** The last clear image. Its bands are null once the catalogue no longer holds them. */
+export interface Baseline {
+  date: string;
+  index: Float32Array;
+  bands: IndexBands | null;
+}
+
+export interface JudgedImage {
+  /** The vegetation index where the field is clear, `CLOUD` under cloud, and `NO_DATA` elsewhere. */
+  index: Float32Array;
+  /** False when the satellite's swath missed the field. */
+  seen: boolean;
+  clearPct: number;
+  cloudy: boolean;
+  meanIndex: number | null;
+}
+
+/** NDVI. Reflectance a little under zero is noise, and would push it past 1. */
+const vegetationIndex = (red: number, nir: number): number => {
+  const absorbed = Math.max(red, 0);
+  const reflected = Math.max(nir, 0);
+  return (reflected - absorbed) / (reflected + absorbed);
+};
+
+const isClearClass = (sceneClass: number): boolean =>
+  sceneClass >= SCENE_CLASS.vegetation && sceneClass <= SCENE_CLASS.water;
+
+const isCloudClass = (sceneClass: number): boolean =>
+  sceneClass === SCENE_CLASS.cloudShadow ||
+  (sceneClass >= SCENE_CLASS.probableCloud && sceneClass <= SCENE_CLASS.cirrus);
+
+/** Thin cloud brightens every band, blue most. A sick crop's near-infrared falls. */
+const markHaze = (
+  cloud: Uint8Array,
+  cells: Uint32Array,
+  { blue, red, nir }: IndexBands,
+  { index, bands: before }: Baseline,
+): void => {
+  if (!before) return;
+  for (let at = 0; at < cells.length; at++) {
+    const cell = cells[at]!;
+    const blueRise = blue[cell]! - before.blue[cell]!;
+    if (
+      blueRise >= HAZE.blueRise &&
+      index[cell]! >= HAZE.fromIndex &&
+      index[cell]! - vegetationIndex(red[cell]!, nir[cell]!) >= ALERT_DROP &&
+      nir[cell]! > before.nir[cell]! &&
+      red[cell]! - before.red[cell]! < HAZE.redPerBlueRise * blueRise
+    ) {
+      cloud[cell] = 1;
+    }
+  }
+};
+
+/** Widens each run of cloud in a row to a rectangle. */
+const widen = (cloud: Uint8Array, { window }: FieldFrame): Uint8Array => {
+  const { width, height, cellM } = window;
+  const reach = Math.ceil(CLOUD_RIM_M / cellM);
+  const wide = new Uint8Array(cloud.length);
+  for (let start = cloud.indexOf(1); start >= 0;) {
+    const row = Math.floor(start / width);
+    let end = start + 1;
+    while (end < (row + 1) * width && cloud[end]) end++;
+    const from = Math.max(0, start - row * width - reach);
+    const to = Math.min(width, end - row * width + reach);
+    const lastRow = Math.min(height - 1, row + reach);
+    for (let near = Math.max(0, row - reach); near <= lastRow; near++)
+      wide.fill(1, near * width + from, near * width + to);
+    start = cloud.indexOf(1, end);
+  }
+  return wide;
+};
+
+const findCloud = (
+  frame: FieldFrame,
+  date: string,
+  bands: IndexBands,
+  baseline: Baseline | null,
+): Uint8Array => {
+  const { sceneClass } = bands;
+  const cloud = new Uint8Array(bands.red.length);
+  for (let cell = 0; sceneClass && cell < cloud.length; cell++)
+    if (isCloudClass(sceneClass[cell]!)) cloud[cell] = 1;
+  if (
+    baseline &&
+    differenceInCalendarDays(parseISO(date), parseISO(baseline.date)) <=
+      HAZE.maxBaselineDays
+  ) {
+    markHaze(cloud, frame.cells, bands, baseline);
+  }
+  return widen(cloud, frame);
+};
+
+export const judgeImage = (
+  frame: FieldFrame,
+  date: string,
+  bands: IndexBands,
+  baseline: Baseline | null,
+): JudgedImage => {
+  const { cells } = frame;
+  const { red, nir, sceneClass } = bands;
+  const cloud = findCloud(frame, date, bands, baseline);
+  const index = new Float32Array(red.length).fill(NO_DATA);
+  let seen = false;
+  let clear = 0;
+  let total = 0;
+  for (let at = 0; at < cells.length; at++) {
+    const cell = cells[at]!;
+    const value = vegetationIndex(red[cell]!, nir[cell]!);
+    if (Number.isNaN(value)) continue;
+    seen = true;
+    if (cloud[cell]) {
+      index[cell] = CLOUD;
+    } else if (!sceneClass || isClearClass(sceneClass[cell]!)) {
+      index[cell] = value;
+      total += value;
+      clear++;
+    }
+  }
+  const cloudy = clear * 100 < cells.length * MIN_CLEAR_PCT;
+  return {
+    index,
+    seen,
+    cloudy,
+    clearPct: (clear * 100) / cells.length,
+    meanIndex: cloudy ? null : total / clear,
+  };
+};

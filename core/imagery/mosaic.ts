@@ -1,0 +1,62 @@
+import { cellToLonLat, type Lattice, lonLatToCell } from "../grid/grid";
+import { type Bands, SCENE_CLASS } from "./bands";
+
+/** Any choice of bands that includes red, which tells where there is data. */
+type SomeBands = Partial<Bands> & Pick<Bands, "red">;
+
+const REFLECTANCE_BANDS = ["blue", "green", "red", "nir"] as const;
+
+export const hasGaps = ({ red }: SomeBands): boolean => red.includes(NaN);
+
+/** Fills the cells of `image` that have no data from another scene of the same day, in place. */
+export const fillGaps = (image: SomeBands, other: SomeBands): void => {
+  for (let cell = 0; cell < image.red.length; cell++) {
+    if (!Number.isNaN(image.red[cell]) || Number.isNaN(other.red[cell]))
+      continue;
+    for (const name of REFLECTANCE_BANDS) {
+      const band = image[name];
+      if (band) band[cell] = other[name]?.[cell] ?? NaN;
+    }
+    if (other.sceneClass) {
+      image.sceneClass ??= new Uint8Array(image.red.length).fill(
+        SCENE_CLASS.vegetation,
+      );
+    }
+    if (image.sceneClass) {
+      image.sceneClass[cell] =
+        other.sceneClass?.[cell] ?? SCENE_CLASS.vegetation;
+    }
+  }
+};
+
+/** Brings a scene from a neighbouring UTM zone onto the field's lattice, by nearest pixel. */
+export const resample = <Chosen extends SomeBands>(
+  bands: Chosen,
+  from: Lattice,
+  to: Lattice,
+): Chosen => {
+  const sources = Int32Array.from(
+    { length: to.width * to.height },
+    (_, cell) => {
+      const centre = cellToLonLat(to.placing, [
+        (cell % to.width) + 0.5,
+        Math.floor(cell / to.width) + 0.5,
+      ]);
+      const [column, row] = lonLatToCell(from.placing, centre);
+      return Math.floor(row) * from.width + Math.floor(column);
+    },
+  );
+  const moved = { ...bands };
+  for (const name of REFLECTANCE_BANDS) {
+    const band = bands[name];
+    if (band) moved[name] = Float32Array.from(sources, (at) => band[at] ?? NaN);
+  }
+  const { sceneClass } = bands;
+  if (sceneClass) {
+    moved.sceneClass = Uint8Array.from(
+      sources,
+      (at) => sceneClass[at] ?? SCENE_CLASS.noData,
+    );
+  }
+  return moved;
+};
