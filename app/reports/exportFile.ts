@@ -1,3 +1,4 @@
+import { DAY_MS } from "@fencerow/core/units/dates";
 import { v4 as uuid } from "uuid";
 import type { Device } from "../device/device";
 import type { Files } from "../device/files";
@@ -25,10 +26,10 @@ export type Export =
  */
 export type Step = (label: string, share: number) => Promise<void>;
 
-export const EXPORTS_FOLDER = "exports";
+export const EXPORTS_FOLDER = "cache/exports";
 
 // The receiving app may read a file long after the share sheet closes, such as mail waiting for signal.
-const KEEP_MS = 24 * 3_600_000;
+const KEEP_MS = DAY_MS;
 const KEEP_FILES = 10;
 
 const clearOldExports = async (files: Files): Promise<void> => {

@@ -1,10 +1,20 @@
-import type { UnitSystem } from "@fencerow/core/records/farm";
+import { createDateFormat } from "@fencerow/core/units/dateFormat";
+import type { Instant } from "@fencerow/core/units/dates";
+import type { FormatSettings } from "@fencerow/core/units/format";
 import { MARK_SVG } from "../constants/mark";
 import type { Tone } from "../constants/theme";
 import type { Paper } from "../device/sharing";
 import { type Content, html, type Markup, trusted } from "./markup";
 import { PAPER, PIXELS_PER_POINT } from "./paper";
 import { reportStyles } from "./reportStyles";
+
+const FOOTER_LOCALES = { metric: "en-GB", imperial: "en-US" };
+
+/** "Sao Paulo time", from America/Sao_Paulo. */
+export const zoneName = (timeZone: string): string =>
+  timeZone.includes("/") && !timeZone.startsWith("Etc/")
+    ? `${timeZone.replace(/.*\//, "").replace(/_/g, " ")} time`
+    : timeZone;
 
 /** A document ready to preview or print. */
 export interface Report {
@@ -17,9 +27,8 @@ export interface Report {
 interface ReportParts {
   title: string;
   subtitle: string;
-  units: UnitSystem;
-  /** The farm's date and time, with its zone, for the footer. */
-  madeOn: string;
+  format: FormatSettings;
+  madeAt: Instant;
   /** CSS beyond the shared rules. */
   styles?: string;
   body: Content;
@@ -29,13 +38,17 @@ interface ReportParts {
 export const reportPage = ({
   title,
   subtitle,
-  units,
-  madeOn,
+  format: { units, timeZone },
+  madeAt,
   styles = "",
   body,
 }: ReportParts): Report => {
   const paper = PAPER[units];
-  const footer = `Made with Fencerow on ${madeOn}`;
+  // The footer is set in a font that holds only Latin letters, so it can't follow the phone's language.
+  const madeOn = createDateFormat(timeZone, FOOTER_LOCALES[units]).dateTime(
+    madeAt,
+  );
+  const footer = `Made with Fencerow on ${madeOn} · times are ${zoneName(timeZone)}`;
   const screenWidth = Math.ceil(paper.width * PIXELS_PER_POINT);
   const page = html`<!doctype html>
     <html lang="en">

@@ -9,10 +9,6 @@ import type { Report } from "./page";
 const FOOTER_SIZE = 8;
 const FOOTER_BASELINE = 24;
 
-// The fonts built into every PDF reader hold neither a narrow space nor a true minus.
-const inBuiltInFont = (text: string): string =>
-  text.replace(/\s/g, " ").replace(/−/g, "-");
-
 /**
  * Writes the footer and "Page 2 of 5" into the bottom margin of a printed report.
  * The HTML can't do it: iOS has no page margin boxes, and Android prints with scripts off.
@@ -36,7 +32,7 @@ export const numberPages = async (
   pages.forEach((page, index) => {
     const number = `Page ${index + 1} of ${pages.length}`;
     const right = page.getWidth() - paper.margins.right;
-    page.drawText(inBuiltInFont(footer), { ...style, x: paper.margins.left });
+    page.drawText(footer, { ...style, x: paper.margins.left });
     page.drawText(number, {
       ...style,
       x: right - font.widthOfTextAtSize(number, FOOTER_SIZE),

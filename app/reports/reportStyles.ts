@@ -60,6 +60,7 @@ td { overflow-wrap: anywhere }
 .total td { font-weight: 700; border-bottom: 0 }
 .map { display: block; width: 100%; height: auto; border-radius: 4px }
 .legend { margin-top: 6px; font-size: 11px; color: ${palette.textSecondary} }
+.ramp { height: 8px; border-radius: 4px }
 .legend > svg { display: block }
 .keys { display: flex; flex-wrap: wrap; gap: 2px 14px }
 .keys i { display: inline-block; width: 11px; height: 11px; margin-right: 5px; vertical-align: -1px }`;
