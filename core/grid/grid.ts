@@ -1,4 +1,4 @@
-import { localPlane } from "../geometry/localPlane";
+import { areaHa, M2_PER_HA } from "../geometry/measure";
 import { forEachSpan } from "../geometry/scanline";
 import type { LonLat, Point, Polygon } from "../geometry/shapes";
 
@@ -61,9 +61,16 @@ export const valueAt = (grid: Grid, point: LonLat): number => {
 };
 
 export const cellAreaM2 = ({ width, height, placing }: Lattice): number => {
-  const plane = localPlane(cellToLonLat(placing, [width / 2, height / 2]));
+  const corners: Point[] = [
+    [0, 0],
+    [width, 0],
+    [width, height],
+    [0, height],
+  ];
+  const outline = corners.map((corner) => cellToLonLat(placing, corner));
   return (
-    Math.abs(determinant(placing)) * plane.metresPerLon * plane.metresPerLat
+    (areaHa({ type: "Polygon", coordinates: [outline] }) * M2_PER_HA) /
+    (width * height)
   );
 };
 

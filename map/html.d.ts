@@ -1,0 +1,2 @@
+/** The whole map page. `npm run build:map` writes it to dist/html.js. */
+export declare const MAP_HTML: string;

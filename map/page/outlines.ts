@@ -1,0 +1,99 @@
+import * as L from "leaflet";
+import type { Outline } from "../protocol";
+import { tellApp } from "./bridge";
+import { addMark, COLOURS, type Show, toRings } from "./parts";
+
+const LABEL = { letterPx: 7.5, heightPx: 22, widestPx: 130 };
+
+const addOutline = (
+  group: L.LayerGroup,
+  { id, boundary, colour, muted, pressable = false }: Outline,
+): L.Polygon => {
+  const rings = toRings(boundary.coordinates);
+  const weight = muted ? 1.5 : 2.5;
+  // The dark casing keeps a white line visible where there is no imagery.
+  L.polygon(rings, {
+    color: COLOURS.ink,
+    opacity: muted ? 0.35 : 0.55,
+    weight: weight + 2,
+    fill: false,
+    interactive: false,
+  }).addTo(group);
+  return L.polygon(rings, {
+    className: "outline",
+    color: colour ?? COLOURS.paper,
+    weight,
+    dashArray: muted ? "5 4" : undefined,
+    fillOpacity: 0,
+    interactive: pressable,
+    bubblingMouseEvents: false,
+  })
+    .on("click", () => tellApp({ type: "outlinePress", id }))
+    .addTo(group);
+};
+
+export const addOutlines = (map: L.Map): Show<"outlines"> => {
+  const lines = L.layerGroup().addTo(map);
+  const labels = L.layerGroup().addTo(map);
+  let named: (Outline & { label: string; centre: L.LatLng })[] = [];
+
+  // Where two names would collide, the earlier outline keeps its own.
+  const placeLabels = (): void => {
+    labels.clearLayers();
+    const view = map.getBounds().pad(0.2);
+    const taken: L.Bounds[] = [];
+    for (const { id, label, centre, muted, pressable } of named) {
+      if (!view.contains(centre)) continue;
+      const middle = map.latLngToContainerPoint(centre);
+      const half = L.point(
+        Math.min(LABEL.widestPx, label.length * LABEL.letterPx),
+        LABEL.heightPx,
+      ).divideBy(2);
+      const box = L.bounds(middle.subtract(half), middle.add(half));
+      if (taken.some((other) => other.intersects(box))) continue;
+      taken.push(box);
+      addMark(labels, centre, {
+        look: muted ? "name muted" : "name",
+        name: label,
+        text: label,
+        interactive: pressable,
+      }).on("click", () => tellApp({ type: "outlinePress", id }));
+    }
+  };
+  map.on("moveend", placeLabels);
+
+  return (outlines) => {
+    lines.clearLayers();
+    named = outlines.flatMap((outline) => {
+      const shape = addOutline(lines, outline);
+      const { label } = outline;
+      return label && !shape.isEmpty()
+        ? { ...outline, label, centre: shape.getCenter() }
+        : [];
+    });
+    placeLabels();
+  };
+};
+
+export const addZones = (map: L.Map): Show<"zones"> => {
+  const group = L.layerGroup().addTo(map);
+  return (zones) => {
+    group.clearLayers();
+    for (const { zone, colour } of zones) {
+      const rings = toRings(zone.coordinates);
+      const line = { fill: false, interactive: false, smoothFactor: 0.3 };
+      L.polygon(rings, {
+        ...line,
+        color: COLOURS.paper,
+        opacity: 0.85,
+        weight: 4.5,
+      }).addTo(group);
+      L.polygon(rings, {
+        ...line,
+        color: colour,
+        weight: 2.5,
+        className: "zone",
+      }).addTo(group);
+    }
+  };
+};

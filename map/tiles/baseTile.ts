@@ -1,0 +1,19 @@
+export const BASE_MAX_ZOOM = 5;
+export const BASE_EXTENT = 1024;
+export const BASE_TILES_ELEMENT = "base-tiles";
+
+/** Named as in Natural Earth, from the bottom up. */
+export const BASE_THEMES = [
+  "land",
+  "lakes",
+  "rivers",
+  "subunits",
+  "countries",
+] as const;
+export type BaseTheme = (typeof BASE_THEMES)[number];
+
+/** Each theme is an SVG path, which a canvas draws with no decoding. */
+export type BaseTile = Partial<Record<BaseTheme, string>>;
+
+/** Keyed by "z/x/y". Open sea has no tile. */
+export type BaseTiles = Record<string, BaseTile>;
