@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import {
   ActivityIndicator,
   type StyleProp,
@@ -9,6 +9,7 @@ import {
 import { TouchableRipple } from "react-native-paper";
 import { shared } from "../constants/sharedStyles";
 import { palette, radius, TOUCH_TARGET } from "../constants/theme";
+import { InFootBar } from "./FootBar";
 import { Icon, type IconName } from "./Icon";
 
 interface Props {
@@ -47,6 +48,7 @@ export const ActionButton = ({
       onPress={() => onPress()}
       style={[
         styles.face,
+        use(InFootBar) && styles.wide,
         large && styles.tall,
         look === "solid" && { backgroundColor: accent },
         look === "outline" && {
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: "hidden",
   },
+  wide: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
   tall: { minHeight: 72 },
   dimmed: { opacity: 0.45 },
   words: { flexShrink: 1, textAlign: "center" },

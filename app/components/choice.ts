@@ -13,11 +13,3 @@ export interface ChoiceProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
-
-export const choicesOf = <Value extends string>(
-  labels: Record<Value, string>,
-): Choice<Value>[] =>
-  (Object.keys(labels) as Value[]).map((value) => ({
-    value,
-    label: labels[value],
-  }));

@@ -1,0 +1,27 @@
+import { createContext, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../constants/theme";
+
+/** Buttons inside the bar share its width, and wrap when large text leaves no room. */
+export const InFootBar = createContext(false);
+
+export const FootBar = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement => (
+  <View style={styles.bar}>
+    <InFootBar value>{children}</InFootBar>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.between,
+    paddingHorizontal: space.page,
+    paddingTop: 8,
+    paddingBottom: 12,
+  },
+});

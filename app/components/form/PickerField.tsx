@@ -1,0 +1,108 @@
+import { Picker } from "@react-native-picker/picker";
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { Platform, StyleSheet, View } from "react-native";
+import { shared } from "../../constants/sharedStyles";
+import { palette, TOUCH_TARGET } from "../../constants/theme";
+import { ActionButton } from "../ActionButton";
+import type { Choice } from "../choice";
+import { Sheet } from "../Sheet";
+import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { ValueButton } from "./ValueButton";
+
+interface Props<Values extends FieldValues, Parsed, Value> extends FieldProps<
+  Values,
+  Parsed
+> {
+  choices: readonly Choice<Value>[];
+  onChosen?: (value: Value) => void;
+}
+
+const NOT_CHOSEN = "Choose…";
+
+export const PickerField = <Values extends FieldValues, Parsed, Value>({
+  control,
+  name,
+  label,
+  hint,
+  style,
+  choices,
+  onChosen,
+}: Props<Values, Parsed, Value>): ReactElement => {
+  const { field, fieldState } = useController({ control, name });
+  const [open, setOpen] = useState(false);
+  const chosen = choices.findIndex((choice) => choice.value === field.value);
+  const close = (): void => setOpen(false);
+
+  // Items go by position, because a picker's own values can't be null.
+  const choose = (position: number | string): void => {
+    const choice = choices[Number(position)];
+    if (!choice || choice.value === field.value) return;
+    field.onChange(choice.value);
+    onChosen?.(choice.value);
+  };
+
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={chosen}
+      onValueChange={choose}
+      style={[shared.body, styles.picker]}
+      itemStyle={shared.headline}
+    >
+      {chosen < 0 && <Picker.Item value={chosen} label={NOT_CHOSEN} />}
+      {choices.map((choice, position) => (
+        <Picker.Item key={position} value={position} label={choice.label} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      style={style}
+      problem={fieldState.error?.message}
+    >
+      {/* On iOS a picker is a tall wheel, so it opens in a dialog. */}
+      {Platform.OS === "ios" ? (
+        <ValueButton
+          label={label}
+          value={choices[chosen]?.label ?? NOT_CHOSEN}
+          icon="menu-down"
+          invalid={fieldState.invalid}
+          onPress={() => setOpen(true)}
+        />
+      ) : (
+        <View
+          style={[
+            shared.control,
+            styles.box,
+            fieldState.invalid && shared.invalid,
+          ]}
+        >
+          {picker}
+        </View>
+      )}
+      {open && (
+        <Sheet
+          title={label}
+          onClose={close}
+          actions={<ActionButton label="Done" onPress={close} />}
+        >
+          {picker}
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 8 },
+  picker: {
+    minHeight: TOUCH_TARGET,
+    borderWidth: 0,
+    backgroundColor: palette.surface,
+  },
+});

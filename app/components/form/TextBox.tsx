@@ -1,0 +1,80 @@
+import { type ReactElement, type Ref, useState } from "react";
+import {
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextInputProps,
+  View,
+} from "react-native";
+import { shared } from "../../constants/sharedStyles";
+import { palette, TOUCH_TARGET } from "../../constants/theme";
+
+interface Props extends Omit<TextInputProps, "style"> {
+  label: string;
+  unit?: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export const TextBox = ({
+  label,
+  unit,
+  invalid,
+  onBlur,
+  ...input
+}: Props): ReactElement => {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[
+        shared.control,
+        styles.box,
+        focused && styles.focused,
+        invalid && shared.invalid,
+      ]}
+    >
+      <TextInput
+        aria-label={unit ? `${label}, ${unit}` : label}
+        placeholderTextColor={palette.textFaint}
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          shared.body,
+          shared.fill,
+          styles.entry,
+          input.multiline && styles.paragraph,
+        ]}
+      />
+      {unit ? (
+        <Text aria-hidden style={[shared.detail, styles.unit]}>
+          {unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: { flexDirection: "row", alignItems: "center" },
+  focused: {
+    borderColor: palette.primary,
+    boxShadow: `0 0 0 1px ${palette.primary}`,
+  },
+  entry: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  paragraph: {
+    minHeight: 110,
+    paddingTop: 12,
+    paddingBottom: 12,
+    textAlignVertical: "top",
+  },
+  unit: { paddingRight: 12 },
+});

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from "react";
+import { ActionButton } from "../components/ActionButton";
+import { IconAction } from "../components/IconAction";
+import { ListRow } from "../components/ListRow";
+import { Sheet } from "../components/Sheet";
+import { useCan, useMember } from "../hooks/useMembership";
+import { useStack } from "./useStack";
+
+/** What people do in a hurry, two taps from any tab. */
+export const FarmMenu = (): ReactElement => {
+  const [open, setOpen] = useState(false);
+  const stack = useStack();
+  const member = useMember();
+  const canWeigh = useCan("harvest.edit");
+  const close = (): void => setOpen(false);
+  const closeAnd = (go: () => void) => (): void => {
+    close();
+    go();
+  };
+
+  return (
+    <>
+      <IconAction
+        icon="dots-vertical"
+        label="Menu"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet
+          title={member.displayName}
+          onClose={close}
+          actions={<ActionButton look="text" label="Close" onPress={close} />}
+        >
+          <ListRow
+            icon="camera-plus-outline"
+            title="New observation"
+            onPress={closeAnd(() => stack.navigate("ObservationEditor", {}))}
+          />
+          {canWeigh && (
+            <ListRow
+              icon="truck-plus-outline"
+              title="New load"
+              onPress={closeAnd(() => stack.navigate("LoadEditor", {}))}
+            />
+          )}
+          <ListRow
+            icon="cloud-upload-outline"
+            title="Unsent work"
+            onPress={closeAnd(() => stack.navigate("UnsentWork"))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
