@@ -6,6 +6,20 @@ export const LIMITS = {
   photoBytes: 15 * MB,
   photoPixels: 64_000_000,
   socketMessageBytes: 4096,
-  listPageSize: 500,
+  listPageSize: 1000,
+  /** Long enough for a photo on one bar of signal. */
+  requestSeconds: 600,
   requestsPerUserPerMinute: 30_000,
+} as const;
+
+export const SIGN_IN_CODE = { minutes: 10, tries: 5 } as const;
+
+/** Only what comes to nothing counts: a code that is never used, or a wrong guess. */
+export const ATTEMPT_LIMITS = {
+  codesPerEmail: { tries: 5, minutes: 15 },
+  codesPerEmailDaily: { tries: 20, minutes: 24 * 60 },
+  codesPerNetwork: { tries: 300, minutes: 60 },
+  signInsPerNetwork: { tries: 300, minutes: 60 },
+  joinsPerUser: { tries: 10, minutes: 60 },
+  joinsPerNetwork: { tries: 200, minutes: 60 },
 } as const;

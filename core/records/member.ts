@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Refusal } from "../api/envelopes";
 import { idSchema, nameSchema } from "./common";
 
 export const roleSchema = z.enum(["manager", "operator", "scout"]);
@@ -24,3 +25,18 @@ export const memberSchema = z.object({
   deletedAt: z.string().nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+/** For removing `member`, or giving them a role other than manager. */
+export const lastManagerRefusal = (
+  member: Pick<Member, "id">,
+  team: readonly Member[],
+): Refusal | null =>
+  team.some(
+    ({ id, role, deletedAt }) =>
+      id !== member.id && role === "manager" && !deletedAt,
+  )
+    ? null
+    : {
+        code: "last_manager",
+        message: "A farm needs a manager. Make someone else a manager first.",
+      };

@@ -1,0 +1,106 @@
+import {
+  codeRequestSchema,
+  profileSchema,
+  signInSchema,
+} from "@fencerow/core/api/account";
+import { z } from "zod";
+import { publish } from "../events/events";
+import { readFarm } from "../farms/farm";
+import type { Api } from "../http/api";
+import { Refused } from "../http/refusals";
+import { noContent } from "../http/schemas";
+import { limitAttempts } from "./attempts";
+import { mailCode, redeemCode } from "./signInCodes";
+
+const WRONG_CODE =
+  "That code is wrong or has expired. Check it, or ask for a new one.";
+
+export const accountRoutes = (api: Api): void => {
+  const { db, pool } = api.context;
+  const codesPerEmail = limitAttempts(pool, "codesPerEmail");
+  const codesPerEmailDaily = limitAttempts(pool, "codesPerEmailDaily");
+  const codesPerNetwork = limitAttempts(pool, "codesPerNetwork");
+  const signInsPerNetwork = limitAttempts(pool, "signInsPerNetwork");
+
+  api.post(
+    "/auth/code",
+    {
+      config: { permission: "public" },
+      schema: {
+        summary: "Mail a six-digit sign-in code",
+        body: codeRequestSchema,
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ body: { email }, ip }) => {
+      await codesPerNetwork.count(ip);
+      await codesPerEmail.count(email);
+      await codesPerEmailDaily.count(email);
+      await mailCode(api.context, email);
+      return {};
+    },
+  );
+
+  api.post(
+    "/auth/sign-in",
+    {
+      config: { permission: "public" },
+      schema: {
+        summary: "Trade a mailed code for a bearer token",
+        body: signInSchema,
+        response: { 200: z.object({ token: z.string() }) },
+      },
+    },
+    async ({ body: { email, code }, ip }) => {
+      await signInsPerNetwork.count(ip);
+      const token = await redeemCode(api.context, email, code);
+      if (!token) {
+        throw new Refused(401, {
+          code: "wrong_code",
+          message: WRONG_CODE,
+          fields: { code: WRONG_CODE },
+        });
+      }
+      await signInsPerNetwork.forgive(ip);
+      await codesPerNetwork.forgive(ip);
+      await codesPerEmail.forgive(email);
+      await codesPerEmailDaily.forgive(email);
+      return { token };
+    },
+  );
+
+  api.post(
+    "/auth/sign-out",
+    {
+      config: { permission: "signedIn" },
+      schema: { summary: "End this token", response: { 204: noContent } },
+    },
+    async ({ session }, reply) => {
+      await db.transaction().execute(async (db) => {
+        await db.deleteFrom("sessions").where("id", "=", session.id).execute();
+        await publish(db, {
+          type: "accessEnded",
+          userId: session.user.id,
+          sessionId: session.id,
+        });
+      });
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    "/me",
+    {
+      config: { permission: "signedIn" },
+      schema: {
+        summary: "The user, with their membership and farm",
+        response: { 200: profileSchema },
+      },
+    },
+    async ({ session: { user, member } }) => ({
+      user,
+      member,
+      farm: member && (await readFarm({ db, member })),
+    }),
+  );
+};

@@ -1,0 +1,5 @@
+import type { Bin } from "@fencerow/core/records/bin";
+
+export interface BinsTables {
+  bins: Bin;
+}

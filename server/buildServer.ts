@@ -1,0 +1,87 @@
+import { LIMITS } from "@fencerow/core/api/limits";
+import Fastify, { type FastifyServerOptions } from "fastify";
+import { runMigrations } from "graphile-worker";
+import { AREAS } from "./areas";
+import type { Services } from "./context";
+import { connect } from "./database/connect";
+import { migrate } from "./database/migrate";
+import { openBus } from "./events/bus";
+import { guardRoutes } from "./http/access";
+import type { Api } from "./http/api";
+import { answerErrors } from "./http/errors";
+import { serveHealth } from "./http/health";
+import { serveOpenApi } from "./http/openapi";
+import { registerPlugins } from "./http/plugins";
+import { startWorker, workerOptions } from "./tasks/worker";
+
+export interface ServerOptions {
+  logLevel?: string;
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: FastifyServerOptions["trustProxy"];
+  /** False leaves background tasks in the queue for another process. */
+  worker?: boolean;
+  requestsPerUserPerMinute?: number;
+}
+
+// A database error's other properties can quote stored values.
+const describeError = (error: Error) => ({
+  type: error.name,
+  message: error.message,
+  stack: error.stack ?? "",
+});
+
+/** Migrates the database and gives a server that is ready to `listen`. `close` releases everything. */
+export const buildServer = async (
+  services: Services,
+  {
+    logLevel = "warn",
+    trustProxy = false,
+    worker = true,
+    requestsPerUserPerMinute = LIMITS.requestsPerUserPerMinute,
+  }: ServerOptions = {},
+): Promise<Api> => {
+  const api: Api = Fastify({
+    logger: { level: logLevel, serializers: { err: describeError } },
+    trustProxy,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: LIMITS.requestSeconds * 1000,
+  }).withTypeProvider();
+  const { log } = api;
+  const tasks = AREAS.flatMap((area) => area.tasks ?? []);
+
+  const bus = await openBus(services.databaseUrl, log);
+  const context = {
+    ...services,
+    ...connect(services.databaseUrl, log),
+    bus,
+    log,
+  };
+  api.decorate("context", context);
+  api.decorate(
+    "recordHooks",
+    AREAS.flatMap((area) => area.hooks ?? []),
+  );
+  api.addHook("onClose", async () => {
+    await Promise.all([bus.close(), context.pool.end()]);
+  });
+
+  try {
+    await migrate(context.db);
+    await runMigrations(workerOptions(context, tasks));
+
+    answerErrors(api);
+    await registerPlugins(api);
+    guardRoutes(api, requestsPerUserPerMinute);
+    await serveOpenApi(api);
+    serveHealth(api);
+    for (const { routes } of AREAS) {
+      await api.register(async (scope: Api) => routes?.(scope));
+    }
+
+    if (worker) api.addHook("onClose", await startWorker(context, tasks));
+    return api;
+  } catch (error) {
+    await api.close();
+    throw error;
+  }
+};

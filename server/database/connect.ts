@@ -1,0 +1,54 @@
+import { userInfo } from "node:os";
+import type { FastifyBaseLogger } from "fastify";
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { Db, Tables } from "./tables";
+
+// As psql does. pg reads only $USER, which containers and services often lack.
+pg.defaults.user ??= userInfo().username;
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const parseInstant: (text: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+
+/** Rows come back in the API's own types: ISO instants, calendar dates as text, and numbers. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, String);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+
+const POOL_SIZE = 10;
+
+const connectionTo = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 20_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+});
+
+export const newClient = (url: string): pg.Client =>
+  new pg.Client(connectionTo(url));
+
+export const connect = (
+  url: string,
+  log: FastifyBaseLogger,
+): { db: Db; pool: pg.Pool } => {
+  const pool = new pg.Pool({ ...connectionTo(url), types, max: POOL_SIZE });
+  // pg ends the process when a lost connection has no listener. The pool replaces it by itself.
+  const onLost = (error: Error) =>
+    log.warn(`Lost a database connection: ${error.message}`);
+  pool.on("error", onLost);
+  pool.on("connect", (client) => client.on("error", onLost));
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [
+      new CamelCasePlugin({
+        maintainNestedObjectKeys: true,
+        underscoreBetweenUppercaseLetters: true,
+      }),
+    ],
+  });
+  return { db, pool };
+};

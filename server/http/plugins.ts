@@ -1,0 +1,48 @@
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import multipart from "@fastify/multipart";
+import websocket from "@fastify/websocket";
+import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
+import { LIMITS } from "@fencerow/core/api/limits";
+import { LIVE_PROTOCOL } from "@fencerow/core/api/live";
+import { GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import type { Api } from "./api";
+
+export const registerPlugins = async (api: Api): Promise<void> => {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+
+  api.addHook("onSend", (_request, reply, payload, done) => {
+    reply.header(SERVER_TIME_HEADER, api.context.clock.now().toISOString());
+    reply.header("x-content-type-options", "nosniff");
+    if (!reply.hasHeader("cache-control")) {
+      reply.header("cache-control", "no-store");
+    }
+    done(null, payload);
+  });
+
+  // Any origin may call: access rests on a bearer token, which a browser never adds by itself.
+  await api.register(cors, {
+    methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: [SERVER_TIME_HEADER, "retry-after"],
+    maxAge: 7200,
+  });
+  await api.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    customTypes: (type) => type === GRID_MEDIA_TYPE,
+  });
+  await api.register(multipart, {
+    limits: { files: 1, fields: 5, fieldSize: 1024 },
+  });
+  await api.register(websocket, {
+    options: {
+      maxPayload: LIMITS.socketMessageBytes,
+      handleProtocols: (offered) => offered.has(LIVE_PROTOCOL) && LIVE_PROTOCOL,
+    },
+  });
+};

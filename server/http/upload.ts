@@ -1,0 +1,42 @@
+import type { FastifyRequest } from "fastify";
+import { invalid, Refused } from "./refusals";
+
+export interface Upload {
+  filename: string;
+  bytes: Buffer;
+  /** The form's other parts. */
+  fields: Record<string, unknown>;
+}
+
+/** Reads a multipart form with one file, whatever the order of its parts. */
+export const readUpload = async (
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Upload> => {
+  const fields: Upload["fields"] = {};
+  let file: Omit<Upload, "fields"> | undefined;
+  try {
+    for await (const part of request.parts({
+      limits: { fileSize: maxBytes },
+    })) {
+      if (part.type === "field") fields[part.fieldname] = part.value;
+      else file = { filename: part.filename, bytes: await part.toBuffer() };
+    }
+  } catch (error) {
+    if (
+      error instanceof request.server.multipartErrors.RequestFileTooLargeError
+    ) {
+      throw new Refused(413, {
+        code: "too_large",
+        message: `The file can be ${Math.round(maxBytes / 2 ** 20)} MB at most.`,
+      });
+    }
+    file = undefined;
+  }
+  if (!file) {
+    throw invalid([
+      { field: "file", message: "Send one whole file as a multipart form." },
+    ]);
+  }
+  return { ...file, fields };
+};

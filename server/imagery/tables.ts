@@ -1,0 +1,1 @@
+export type ImageryTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MachinesTables = Record<never, never>;

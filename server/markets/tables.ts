@@ -1,0 +1,1 @@
+export type MarketsTables = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface MediaTables {
+  photos: { key: string; farmId: string; usedAt: string };
+}

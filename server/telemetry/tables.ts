@@ -1,0 +1,1 @@
+export type TelemetryTables = Record<never, never>;

@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+import { squareField } from "@fencerow/core/test/shapes";
+
+const uniqueName = (noun: string) => `${noun} ${randomUUID().slice(0, 8)}`;
+
+export const fieldValues = (values: object = {}) => ({
+  name: uniqueName("Field"),
+  crop: "Corn",
+  seasonYear: 2026,
+  boundary: squareField,
+  ...values,
+});
+
+export const binValues = (values: object = {}) => ({
+  name: uniqueName("Bin"),
+  capacityT: 10,
+  ...values,
+});
+
+export const loadValues = (
+  fieldId: string,
+  netKg: number,
+  values: object = {},
+) => ({
+  fieldId,
+  grossKg: 12_000 + netKg,
+  tareKg: 12_000,
+  ...values,
+});
+
+export const observationValues = (fieldId: string, values: object = {}) => ({
+  fieldId,
+  lat: 50.002,
+  lon: -97.998,
+  category: "weeds",
+  severity: 3,
+  ...values,
+});
