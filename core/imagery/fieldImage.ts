@@ -1,5 +1,5 @@
-import { differenceInCalendarDays, parseISO } from "date-fns";
 import { CLOUD, NO_DATA } from "../grid/grid";
+import { calendarDaysBetween } from "../units/dates";
 import { type Bands, SCENE_CLASS } from "./bands";
 import { CLOUD_RIM_M, type FieldFrame } from "./fieldFrame";
 import { ALERT_DROP, atLeast } from "./thresholds";
@@ -101,8 +101,7 @@ const findCloud = (
     if (isCloudClass(sceneClass[cell]!)) cloud[cell] = 1;
   if (
     baseline &&
-    differenceInCalendarDays(parseISO(date), parseISO(baseline.date)) <=
-      HAZE.maxBaselineDays
+    calendarDaysBetween(baseline.date, date) <= HAZE.maxBaselineDays
   ) {
     markHaze(cloud, frame.cells, bands, baseline);
   }

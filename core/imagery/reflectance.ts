@@ -30,29 +30,20 @@ export const calibrationOf = ({
 // Water and deep shadow come out a little under zero even when the offset is right.
 const IMPOSSIBLY_DARK = -0.02;
 const CLOUD_BRIGHT = 0.2;
-const TELLING_SHARE = 0.1;
 
-/** True when the offset would make much of the ground in a stored red band negative, so it has been taken off already. */
+/** One pond can fill more of a window than of a whole scene. */
+const TELLING_SHARE = { scene: 0.1, window: 0.3 };
+
+/** True when an offset has made much of the ground's red negative, so the files never had it. */
 export const offsetAlreadyRemoved = (
-  storedRed: Float32Array,
-  { scale, offset }: Calibration,
+  red: Float32Array,
+  extent: keyof typeof TELLING_SHARE,
 ): boolean => {
   let ground = 0;
   let negative = 0;
-  for (let cell = 0; cell < storedRed.length; cell++) {
-    const reflectance = storedRed[cell]! * scale + offset;
-    if (reflectance < CLOUD_BRIGHT) ground++;
-    if (reflectance < IMPOSSIBLY_DARK) negative++;
+  for (let cell = 0; cell < red.length; cell++) {
+    if (red[cell]! < CLOUD_BRIGHT) ground++;
+    if (red[cell]! < IMPOSSIBLY_DARK) negative++;
   }
-  return negative > ground * TELLING_SHARE;
-};
-
-/** Turns stored values into reflectance, in place. */
-export const calibrate = (
-  values: Float32Array,
-  { scale, offset }: Calibration,
-): Float32Array => {
-  for (let cell = 0; cell < values.length; cell++)
-    values[cell] = values[cell]! * scale + offset;
-  return values;
+  return negative > ground * TELLING_SHARE[extent];
 };

@@ -35,3 +35,6 @@ export interface ImageryFeed {
   /** Each scene once, in any order. */
   search: (query: SceneQuery) => Promise<Scene[]>;
 }
+
+/** The feed is down or too slow, so there is no use in asking it for the next scene. */
+export class FeedUnreachable extends Error {}

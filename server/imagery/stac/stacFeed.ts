@@ -1,0 +1,107 @@
+import type { Band, Bands } from "@fencerow/core/imagery/bands";
+import { offsetAlreadyRemoved } from "@fencerow/core/imagery/reflectance";
+import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
+import type { ImageryFeed, Scene } from "../feed";
+import { type BandReader, createBandReader } from "./bandReader";
+import { createDownload } from "./download";
+import type { Item } from "./items";
+import type { RasterFile } from "./rasterFile";
+import { searchItems } from "./search";
+
+const SAMPLE_CELLS = 512;
+
+/** The middle of the coarsest overview, which for a cloud-optimised file is most of the scene. */
+const sampleWindow = ({ lattice, levels }: RasterFile): SceneWindow => {
+  const coarsest = levels.at(-1)!;
+  const cellM = (lattice.cellM * levels[0].width) / coarsest.width;
+  const width = Math.min(SAMPLE_CELLS, coarsest.width);
+  const height = Math.min(SAMPLE_CELLS, coarsest.height);
+  return {
+    epsg: lattice.epsg,
+    west: lattice.west + ((coarsest.width - width) * cellM) / 2,
+    north: lattice.north - ((coarsest.height - height) * cellM) / 2,
+    cellM,
+    width,
+    height,
+  };
+};
+
+const sceneOf = (item: Item, reader: BandReader): Scene => {
+  const { id, takenAt, bounds, cloudPct, files, classFile } = item;
+
+  const sampleScene = async () => {
+    const window = sampleWindow(await reader.open(files.red));
+    return offsetAlreadyRemoved(await reader.read(files.red, window), "scene");
+  };
+  let sceneLacksOffset: Promise<boolean> | undefined;
+
+  const readBand = async (band: Band, window: SceneWindow, offset: boolean) => {
+    if (band === "sceneClass") {
+      const plain = classFile && { ...classFile, scale: 1, offset: 0 };
+      return plain && new Uint8Array(await reader.read(plain, window));
+    }
+    const file = files[band];
+    return reader.read(offset ? file : { ...file, offset: 0 }, window);
+  };
+
+  const read = async (window: SceneWindow, wanted: readonly Band[]) => {
+    const readAll = async (offset: boolean): Promise<Partial<Bands>> =>
+      Object.fromEntries(
+        await Promise.all(
+          wanted.map(async (band) => [
+            band,
+            await readBand(band, window, offset),
+          ]),
+        ),
+      );
+    if (files.red.offset >= 0) return readAll(true);
+    const [bands, lacksOffset] = await Promise.all([
+      readAll(true),
+      (sceneLacksOffset ??= sampleScene()),
+    ]);
+    return lacksOffset ||
+      (bands.red && offsetAlreadyRemoved(bands.red, "window"))
+      ? readAll(false)
+      : bands;
+  };
+
+  return {
+    id,
+    takenAt,
+    bounds,
+    cloudPct,
+    lattice: async () => (await reader.open(files.red)).lattice,
+    read: read as Scene["read"],
+  };
+};
+
+interface StacSettings {
+  /** The catalogue's root. */
+  url: string;
+  collection?: string;
+  /** Where else band files may be read from. */
+  assetOrigins?: readonly string[];
+  timeoutMs?: number;
+}
+
+/** Scenes from a STAC item search over cloud-optimised GeoTIFFs. */
+export const createStacFeed = ({
+  url,
+  collection = "sentinel-2-l2a",
+  assetOrigins = [],
+  timeoutMs = 30_000,
+}: StacSettings): ImageryFeed => {
+  const origins = [url, ...assetOrigins].map((text) => new URL(text).origin);
+  const download = createDownload(origins, timeoutMs);
+  const reader = createBandReader(download);
+  const searchUrl = new URL("search", url.replace(/\/?$/, "/"));
+  return {
+    credit: /sentinel/i.test(collection)
+      ? "Contains modified Copernicus Sentinel data"
+      : `Imagery: ${collection}`,
+    search: async (query) =>
+      (await searchItems(download, searchUrl, collection, query)).map((item) =>
+        sceneOf(item, reader),
+      ),
+  };
+};

@@ -1,0 +1,82 @@
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import { createServer } from "node:http";
+import { basename, join } from "node:path";
+import { boundsMeet } from "@fencerow/core/geometry/shapes";
+
+/** The scenes of a folder that holds `items.json` and the files that it names. */
+export const scenesInFolder = (folder: string) =>
+  JSON.parse(readFileSync(join(folder, "items.json"), "utf8")).features.map(
+    (item) => {
+      const files = {};
+      for (const asset of Object.values(item.assets)) {
+        const path = `/${basename(folder)}/${asset.href.replace("./", "")}`;
+        files[path] = readFileSync(join(folder, asset.href));
+        asset.href = path;
+      }
+      return { item, files };
+    },
+  );
+
+/**
+ * A STAC catalogue on loopback that pages its search and serves byte ranges.
+ * `scenes` is a list of `{ item, files }` and may be changed while it runs.
+ * `intercept(request, response)` answers a request instead by returning something truthy.
+ */
+export const startStacServer = async (scenes = [], { pageSize = 10 } = {}) => {
+  const search = (url: URL) => {
+    const bounds = url.searchParams.get("bbox").split(",").map(Number);
+    const [from, to] = url.searchParams
+      .get("datetime")
+      .split("/")
+      .map(Date.parse);
+    const start = Number(url.searchParams.get("start"));
+    const found = catalogue.scenes
+      .map((scene) => scene.item)
+      .filter(({ bbox, properties }) => {
+        const time = Date.parse(properties.datetime);
+        return boundsMeet(bbox, bounds) && time >= from && time <= to;
+      });
+    const end = start + pageSize;
+    url.searchParams.set("start", String(end));
+    return {
+      type: "FeatureCollection",
+      features: found.slice(start, end),
+      links: end < found.length ? [{ rel: "next", href: url.href }] : [],
+    };
+  };
+
+  const server = createServer((request, response) => {
+    catalogue.requests.push(request.url);
+    if (catalogue.intercept?.(request, response)) return;
+    const url = new URL(request.url, catalogue.url);
+    if (url.pathname === "/search")
+      return response.end(JSON.stringify(search(url)));
+
+    const scene = catalogue.scenes.find(({ files }) => files[url.pathname]);
+    if (!scene) return response.writeHead(404).end();
+    const file = scene.files[url.pathname];
+    const [first, last] = request.headers.range?.match(/\d+/g) ?? [];
+    if (!first)
+      return response.setHeader("content-length", file.length).end(file);
+    const part = file.subarray(Number(first), Number(last ?? Infinity) + 1);
+    response.writeHead(206, {
+      "content-length": part.length,
+      "content-range": `bytes ${first}-${Number(first) + part.length - 1}/${file.length}`,
+    });
+    response.end(part);
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+
+  const catalogue = {
+    url: `http://127.0.0.1:${server.address().port}`,
+    scenes,
+    requests: [],
+    intercept: null,
+    close: async () => {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+  return catalogue;
+};
