@@ -47,6 +47,10 @@ export const cropKey = (name: string): string => {
   return CROP_BY_NAME.get(key)?.key ?? key;
 };
 
+/** The heading under which a crop's fields are grouped. */
+export const cropName = (name: string): string =>
+  CROP_BY_NAME.get(nameKey(name))?.name ?? name.trim();
+
 /** Winter and spring wheat are averaged apart, but both are traded as wheat. */
 const tradedAs = (name: string): Crop | undefined =>
   CROP_BY_NAME.get(nameKey(name).replace(/^(winter|spring|fall|durum) /, ""));
