@@ -50,3 +50,14 @@ export interface Images {
     options: ShrinkOptions,
   ): Promise<PictureSize & { base64: string }>;
 }
+
+export const fitWithin = (
+  { width, height }: PictureSize,
+  longEdge: number,
+): PictureSize => {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+};

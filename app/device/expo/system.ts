@@ -1,0 +1,48 @@
+import NetInfo from "@react-native-community/netinfo";
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { getCalendars, getLocales } from "expo-localization";
+import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
+import type { Background, Foreground, Network, Region } from "../system";
+
+// Left on, netinfo probes a Google host from iOS.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// An unknown link counts as connected, so that the request itself decides.
+export const network: Network = {
+  isConnected: async () => (await NetInfo.fetch()).isConnected !== false,
+  onChange: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    ),
+};
+
+// iOS is "inactive" under a permission prompt or the share sheet, with the app still in view.
+export const foreground: Foreground = {
+  isActive: () => AppState.currentState !== "background",
+  onChange: (listener) => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "inactive") listener(state === "active");
+    });
+    return () => subscription.remove();
+  },
+};
+
+const TASK_NAME = "fencerow.catch-up";
+
+export const background: Background = {
+  schedule: (work) => {
+    defineTask(TASK_NAME, () =>
+      work().then(
+        () => BackgroundTaskResult.Success,
+        () => BackgroundTaskResult.Failed,
+      ),
+    );
+    return registerTaskAsync(TASK_NAME, { minimumInterval: 15 });
+  },
+};
+
+export const region: Region = {
+  locale: getLocales()[0].languageTag,
+  timeZone: getCalendars()[0].timeZone ?? "UTC",
+};
