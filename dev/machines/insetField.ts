@@ -1,6 +1,6 @@
 import { forEachSpan } from "@fencerow/core/geometry/scanline";
 import { boundsOf, type Point } from "@fencerow/core/geometry/shapes";
-import { distanceToSegment } from "@fencerow/core/coverage/nearField";
+import { distanceToSegment } from "@fencerow/core/geometry/segment";
 import { contours } from "d3-contour";
 
 export interface InsetField {

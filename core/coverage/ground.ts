@@ -1,0 +1,107 @@
+import { localPlane } from "../geometry/localPlane";
+import { M2_PER_HA } from "../geometry/measure";
+import { forEachSpan } from "../geometry/scanline";
+import { distanceToSegment } from "../geometry/segment";
+import {
+  centreOf,
+  type Point,
+  type Polygon,
+  polygonBounds,
+} from "../geometry/shapes";
+import {
+  type Lattice,
+  lonLatToCell,
+  MAX_GRID_CELLS,
+  type Placing,
+} from "../grid/grid";
+
+export const CELL_M = 0.5;
+export const CELL_HA = (CELL_M * CELL_M) / M2_PER_HA;
+
+const BAND_ROWS = 128;
+
+/** A field on its 0.5 m lattice. The lattice depends on the boundary alone, so a season's jobs share it. */
+export interface Ground extends Lattice {
+  /** The columns of one row that are in the field, as `from, to` pairs in one list. */
+  spansAt: (row: number) => readonly number[];
+  /** Whether a point, in cells, is in the field or no further than this from it. */
+  isWithin: (point: Point, metres: number) => boolean;
+}
+
+export const groundOf = (boundary: Polygon): Ground => {
+  const bounds = polygonBounds(boundary);
+  const [west, south, east, north] = bounds;
+  const { metresPerLon, metresPerLat } = localPlane(centreOf(bounds));
+  const placing: Placing = [
+    west,
+    CELL_M / metresPerLon,
+    0,
+    north,
+    0,
+    -CELL_M / metresPerLat,
+  ];
+  const [width, height] = lonLatToCell(placing, [east, south]).map(
+    Math.ceil,
+  ) as Point;
+  const rings = boundary.coordinates.map((ring) =>
+    ring.map((point) => lonLatToCell(placing, point)),
+  );
+
+  // Rows are scanned a band at a time as they are needed, so one sample costs the same in any size of field.
+  const bands: number[][][] = [];
+  const scanBand = (top: number): number[][] => {
+    const rows = Array.from({ length: BAND_ROWS }, (): number[] => []);
+    forEachSpan(
+      rings.map((ring) => ring.map(([x, y]): Point => [x, y - top])),
+      { width, height: BAND_ROWS },
+      (row, from, to) => rows[row]!.push(from, to),
+    );
+    return rows;
+  };
+  const spansAt = (row: number): number[] => {
+    if (row < 0 || row >= height) return [];
+    const band = Math.floor(row / BAND_ROWS);
+    return (bands[band] ??= scanBand(band * BAND_ROWS))[row % BAND_ROWS]!;
+  };
+
+  const isWithin = (point: Point, metres: number): boolean => {
+    const [x, y] = point;
+    const reach = metres / CELL_M;
+    if (x < -reach || y < -reach || x > width + reach || y > height + reach)
+      return false;
+    return (
+      spansAt(Math.floor(y)).findIndex((edge) => x < edge) % 2 === 1 ||
+      rings.some((ring) =>
+        ring.some(
+          (to, index) =>
+            index > 0 &&
+            distanceToSegment(point, ring[index - 1]!, to) <= reach,
+        ),
+      )
+    );
+  };
+
+  return { width, height, placing, spansAt, isWithin };
+};
+
+/** A lattice small enough for a phone, whose cells are `step` by `step` of the ground's. */
+export const coarseLattice = (
+  ground: Ground,
+  minCellM: number,
+): { lattice: Lattice; step: number } => {
+  let step = Math.ceil(minCellM / CELL_M);
+  while (
+    Math.ceil(ground.width / step) * Math.ceil(ground.height / step) >
+    MAX_GRID_CELLS
+  )
+    step++;
+  const [west, lonPerColumn, , north, , latPerRow] = ground.placing;
+  return {
+    step,
+    lattice: {
+      width: Math.ceil(ground.width / step),
+      height: Math.ceil(ground.height / step),
+      placing: [west, lonPerColumn * step, 0, north, 0, latPerRow * step],
+    },
+  };
+};

@@ -1,0 +1,72 @@
+import { type Grid, NO_DATA } from "../grid/grid";
+import type { RateUnit } from "../records/sample";
+import { convertRate } from "../units/rates";
+import { fieldBits } from "./chunks";
+import { type Footprint, joinOf, stripOf } from "./footprint";
+import { coarseLattice, type Ground } from "./ground";
+import { follows, type Swath } from "./swaths";
+
+export const RATE_CELL_M = 2;
+
+export type Reading = Swath & { rate: number };
+
+export const readingsIn = (
+  swaths: readonly Swath[],
+  rateUnit: RateUnit,
+  crop: string,
+): Reading[] =>
+  swaths.flatMap((swath) => {
+    const rate =
+      swath.rate === null || swath.rateUnit === null
+        ? null
+        : convertRate(swath.rate, swath.rateUnit, rateUnit, crop);
+    return rate === null ? [] : { ...swath, rate, rateUnit };
+  });
+
+/** Each cell in the field takes the mean of the readings that passed over its centre. */
+export const rateLayer = (
+  ground: Ground,
+  readings: readonly Reading[],
+): Grid => {
+  const { lattice, step } = coarseLattice(ground, RATE_CELL_M);
+  const sums = new Float64Array(lattice.width * lattice.height);
+  const counts = new Uint32Array(sums.length);
+  const middle = step >> 1;
+  const firstFrom = (fine: number): number =>
+    Math.max(0, Math.ceil((fine - middle) / step));
+
+  const add = ({ top, spans }: Footprint, rate: number): void => {
+    for (
+      let row = firstFrom(top);
+      row * step + middle < top + spans.length / 2;
+      row++
+    ) {
+      const at = 2 * (row * step + middle - top);
+      const field = ground.spansAt(row * step + middle);
+      for (
+        let column = firstFrom(spans[at]!);
+        column * step + middle < spans[at + 1]!;
+        column++
+      ) {
+        if ((fieldBits(field, column * step + middle) & 1) === 0) continue;
+        sums[row * lattice.width + column]! += rate;
+        counts[row * lattice.width + column]!++;
+      }
+    }
+  };
+
+  let previous: Reading | undefined;
+  readings.forEach((reading, index) => {
+    if (!follows(reading, readings[index - 1])) previous = undefined;
+    if (reading.lengthM === 0) return;
+    if (previous) add(joinOf(previous, reading), reading.rate);
+    add(stripOf(reading), reading.rate);
+    previous = reading;
+  });
+  return {
+    ...lattice,
+    values: Float32Array.from(sums, (sum, cell) =>
+      counts[cell] ? sum / counts[cell] : NO_DATA,
+    ),
+  };
+};

@@ -1,0 +1,90 @@
+import { M2_PER_HA } from "../geometry/measure";
+import type { Point } from "../geometry/shapes";
+import { lonLatToCell } from "../grid/grid";
+import type { RunningTime } from "../jobs/runningTimes";
+import type { Activity, RateUnit, SampleInput } from "../records/sample";
+import { CELL_M, type Ground } from "./ground";
+
+export const DEFAULT_WIDTH_M = 12;
+export const MAX_GAP_MS = 15_000;
+const MAX_SPEED_KPH = 60;
+const KPH_PER_MPS = 3.6;
+
+/** What coverage needs of a sample. */
+export type TrackPoint = Omit<SampleInput, "ts" | "fuelPct" | "engineRpm"> & {
+  ms: number;
+};
+
+/** What decides whether a machine's sample works for a job. */
+export interface Work {
+  ground: Ground;
+  activity: Activity;
+  times: readonly RunningTime[];
+  /** These two serve samples that give none of their own. */
+  widthM: number;
+  rateUnit: RateUnit | null;
+}
+
+/** The ground that one working sample stands for. Its ends are in the ground's cells. */
+export interface Swath {
+  from: Point;
+  to: Point;
+  fromMs: number;
+  toMs: number;
+  lengthM: number;
+  widthM: number;
+  speedKph: number;
+  rate: number | null;
+  rateUnit: RateUnit | null;
+}
+
+export const follows = (swath: Swath, previous: Swath | undefined): boolean =>
+  previous !== undefined &&
+  previous.toMs === swath.fromMs &&
+  previous.to[0] === swath.from[0] &&
+  previous.to[1] === swath.from[1];
+
+/** Area as a cab display counts it: by reported speed, with no regard to overlap. */
+export const meteredHa = ({ speedKph, fromMs, toMs, widthM }: Swath): number =>
+  ((speedKph / KPH_PER_MPS) * ((toMs - fromMs) / 1000) * widthM) / M2_PER_HA;
+
+const cellOf = ({ placing }: Ground, { lon, lat }: TrackPoint): Point =>
+  lonLatToCell(placing, [lon, lat]);
+
+export const worksFor = (point: TrackPoint, work: Work): boolean =>
+  point.activity === work.activity &&
+  work.times.some(
+    ({ fromMs, toMs }) => fromMs < point.ms && point.ms <= toMs,
+  ) &&
+  work.ground.isWithin(cellOf(work.ground, point), point.widthM ?? work.widthM);
+
+/** Takes one machine's samples of every activity, in time order. The first only marks where the second began. */
+export const swathsOf = (track: readonly TrackPoint[], work: Work): Swath[] => {
+  const swaths: Swath[] = [];
+  for (let index = 1; index < track.length; index++) {
+    const previous = track[index - 1]!;
+    const point = track[index]!;
+    const gapMs = point.ms - previous.ms;
+    const widthM = point.widthM ?? work.widthM;
+    if (gapMs > MAX_GAP_MS || widthM === 0 || !worksFor(point, work)) continue;
+
+    const from = cellOf(work.ground, previous);
+    const to = cellOf(work.ground, point);
+    const lengthM =
+      Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2) * CELL_M;
+    if ((lengthM / (gapMs / 1000)) * KPH_PER_MPS > MAX_SPEED_KPH) continue;
+
+    swaths.push({
+      from,
+      to,
+      fromMs: previous.ms,
+      toMs: point.ms,
+      lengthM,
+      widthM,
+      speedKph: point.speedKph,
+      rate: point.appliedRate,
+      rateUnit: point.rateUnit ?? work.rateUnit,
+    });
+  }
+  return swaths;
+};
