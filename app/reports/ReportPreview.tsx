@@ -6,9 +6,7 @@ import { IconAction } from "../components/IconAction";
 import { shared } from "../constants/sharedStyles";
 import { palette, TOUCH_TARGET } from "../constants/theme";
 import { useDevice } from "../device/DeviceContext";
-import type { Export } from "./exportFile";
-
-export type Previewable = Exclude<Export, { type: "xlsx" }>;
+import type { Previewable } from "./exportFile";
 
 const SHOWN_CHARACTERS = 20_000;
 

@@ -20,6 +20,8 @@ export type Export =
   | { type: "xlsx"; stem: string; content: Uint8Array }
   | { type: "csv" | "geojson" | "kml"; stem: string; content: string };
 
+export type Previewable = Exclude<Export, { type: "xlsx" }>;
+
 /**
  * Long work calls this between its pieces, with the share done from 0 to 1.
  * It shows the progress, lets the screen draw, and rejects once the user has cancelled.

@@ -6,8 +6,13 @@ import { FillBar } from "../components/FillBar";
 import { Sheet } from "../components/Sheet";
 import { shared } from "../constants/sharedStyles";
 import { useDevice } from "../device/DeviceContext";
-import { type Export, type Step, writeExport } from "./exportFile";
-import { type Previewable, ReportPreview } from "./ReportPreview";
+import {
+  type Export,
+  type Previewable,
+  type Step,
+  writeExport,
+} from "./exportFile";
+import { ReportPreview } from "./ReportPreview";
 
 type Maker<Made> = (step: Step) => Made | Promise<Made>;
 

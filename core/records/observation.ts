@@ -17,6 +17,8 @@ export const categorySchema = z.enum(
 );
 export type Category = z.infer<typeof categorySchema>;
 
+export const SEVERITIES = [1, 2, 3, 4, 5] as const;
+
 const SEVERITY_MESSAGE = "Choose a severity from 1 to 5.";
 
 export const observationInputSchema = z.object({

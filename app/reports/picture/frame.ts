@@ -12,6 +12,7 @@ export interface Frame {
   width: number;
   height: number;
   metresPerPixel: number;
+  corners: LonLat[];
   toPixel: (point: LonLat) => Point;
 }
 
@@ -30,6 +31,11 @@ export const frameAround = (
     width,
     height,
     metresPerPixel,
+    corners: [-width, width].flatMap((x) =>
+      [-height, height].map((y) =>
+        plane.toLonLat([(x * metresPerPixel) / 2, (y * metresPerPixel) / 2]),
+      ),
+    ),
     toPixel: (point) => {
       const [x, y] = plane.toMetres(point);
       return [width / 2 + x / metresPerPixel, height / 2 - y / metresPerPixel];

@@ -1,6 +1,14 @@
-import type { Point, Polygon } from "@fencerow/core/geometry/shapes";
+import {
+  boundsOf,
+  type Point,
+  type Polygon,
+} from "@fencerow/core/geometry/shapes";
 import { resample } from "@fencerow/core/grid/derive";
-import { cellToLonLat, type Grid } from "@fencerow/core/grid/grid";
+import {
+  cellToLonLat,
+  type Grid,
+  lonLatToCell,
+} from "@fencerow/core/grid/grid";
 import type { ColourScale } from "@fencerow/core/grid/scales";
 import { gridPicture } from "../../layers/gridPicture";
 import { type Markup, trusted, xml } from "../markup";
@@ -11,15 +19,28 @@ export interface PaintedLayer {
   scale: ColourScale;
 }
 
-const coarsened = (grid: Grid, maxCells: number): Grid => {
-  const shrink = Math.sqrt(grid.values.length / maxCells);
-  if (shrink <= 1) return grid;
-  const width = Math.ceil(grid.width / shrink);
-  const height = Math.ceil(grid.height / shrink);
-  const across = grid.width / width;
-  const down = grid.height / height;
-  const [lon, lonPerColumn, lonPerRow, lat, latPerColumn, latPerRow] =
-    grid.placing;
+/** The part of a grid that the frame shows, thinned to about `maxCells`. Null when none of it shows. */
+const partInFrame = (
+  grid: Grid,
+  frame: Frame,
+  maxCells: number,
+): Grid | null => {
+  const [left, top, right, bottom] = boundsOf(
+    frame.corners.map((corner) => lonLatToCell(grid.placing, corner)),
+  );
+  const column = Math.max(0, Math.floor(left) - 1);
+  const row = Math.max(0, Math.floor(top) - 1);
+  const columns = Math.min(grid.width, Math.ceil(right) + 1) - column;
+  const rows = Math.min(grid.height, Math.ceil(bottom) + 1) - row;
+  if (columns <= 0 || rows <= 0) return null;
+
+  const shrink = Math.max(1, Math.sqrt((columns * rows) / maxCells));
+  const width = Math.ceil(columns / shrink);
+  const height = Math.ceil(rows / shrink);
+  const across = columns / width;
+  const down = rows / height;
+  const [lon, lat] = cellToLonLat(grid.placing, [column, row]);
+  const [, lonPerColumn, lonPerRow, , latPerColumn, latPerRow] = grid.placing;
   return resample(grid, {
     width,
     height,
@@ -40,8 +61,9 @@ export const gridImage = (
   frame: Frame,
   maxCells: number,
   boundary?: Polygon,
-): Markup => {
-  const grid = coarsened(layer.grid, maxCells);
+): Markup | null => {
+  const grid = partInFrame(layer.grid, frame, maxCells);
+  if (!grid) return null;
   const { width, height, placing } = grid;
   const corner = (cell: Point): Point =>
     frame.toPixel(cellToLonLat(placing, cell));

@@ -1,0 +1,80 @@
+import { padBounds } from "@fencerow/core/geometry/localPlane";
+import { polygonBounds } from "@fencerow/core/geometry/shapes";
+import { INDEX_SCALE } from "@fencerow/core/grid/scales";
+import type { Entry, Section } from "@fencerow/core/scouting/summary";
+import type { Format } from "@fencerow/core/units/format";
+import { severityColour } from "../../constants/severityTones";
+import { palette } from "../../constants/theme";
+import { html, type Markup } from "../markup";
+import { keyLegend, type LegendKey, rampLegend } from "../picture/legend";
+import { mapPicture } from "../picture/mapPicture";
+import type { DatedImage } from "./pictureSource";
+
+/** A pin further out, such as one saved from the office, would shrink the field to a dot. */
+const MAP_REACH_M = 500;
+
+const PIN_KEYS: LegendKey[] = [
+  { label: "Severity 4–5", colour: severityColour(4), shape: "dot" },
+  { label: "Severity 3", colour: severityColour(3), shape: "dot" },
+  { label: "Severity 1–2", colour: severityColour(1), shape: "dot" },
+];
+const ZONE_KEY: LegendKey = {
+  label: "Alert zone",
+  colour: palette.alert,
+  shape: "outline",
+};
+
+export const fieldMap = (
+  { ground, entries, alerts }: Section,
+  image: DatedImage | null,
+  format: Format,
+  size: { width: number; height: number; maxCells: number },
+): Markup => {
+  const [west, south, east, north] = padBounds(
+    polygonBounds(ground.boundary),
+    MAP_REACH_M,
+  );
+  const isNear = ({ lon, lat }: Entry): boolean =>
+    lon >= west && lon <= east && lat >= south && lat <= north;
+  const pins = entries.filter(isNear).map((entry) => ({
+    point: [entry.lon, entry.lat] as [number, number],
+    label: String(entry.number),
+    colour: severityColour(entry.severity),
+  }));
+  const far = entries.filter((entry) => !isNear(entry));
+  const keys = keyLegend([
+    ...PIN_KEYS.filter((key) => pins.some((pin) => pin.colour === key.colour)),
+    ...(alerts.length > 0 ? [ZONE_KEY] : []),
+  ]);
+
+  return html`<figure>
+    ${mapPicture({
+      ...size,
+      format,
+      boundary: ground.boundary,
+      backdrop: image?.colour,
+      layer: image && { grid: image.index, scale: INDEX_SCALE },
+      zones: alerts.map((alert) => alert.zone),
+      pins,
+    })}
+    ${image && rampLegend({ scale: INDEX_SCALE, format })}
+    <div class="under-map">
+      <p class="legend">
+        ${
+          image
+            ? `Vegetation index, ${format.date(image.date)}`
+            : "Field boundary. No clear satellite image was at hand."
+        }
+      </p>
+      ${keys}
+    </div>
+    ${
+      far.length > 0 &&
+      html`<p class="legend watch">
+        Too far from the field to show:
+        ${far.map((entry) => `no. ${entry.number}`).join(", ")}.
+      </p>`
+    }
+    ${image?.credit && html`<p class="credit">${image.credit}</p>`}
+  </figure>`;
+};

@@ -1,0 +1,130 @@
+import {
+  photoAllowance,
+  type PhotoSize,
+} from "@fencerow/core/scouting/photoBudget";
+import type { Entry, Section, Summary } from "@fencerow/core/scouting/summary";
+import type { Instant } from "@fencerow/core/units/dates";
+import type { Format } from "@fencerow/core/units/format";
+import type { Step } from "../exportFile";
+import type { Content, Markup } from "../markup";
+import { type Report, reportPage } from "../page";
+import { bodySize } from "../paper";
+import { reportBody } from "./body";
+import { entryFacts } from "./entryParts";
+import { alertEvidence } from "./evidence";
+import { fieldMap } from "./fieldMap";
+import { FACTS_WIDTH, onePageHeights } from "./onePage";
+import { loadPhoto, missingPhotosLine, photoRows } from "./photos";
+import { nearestClearImage, type PictureSource } from "./pictureSource";
+import { SCOUTING_STYLES } from "./styles";
+
+export interface PdfRequest {
+  summary: Summary;
+  format: Format;
+  source: PictureSource;
+  photoSize: PhotoSize;
+  madeAt: Instant;
+}
+
+const USUAL_HEIGHTS = { map: 390, evidence: 130, photos: 310 };
+
+/** All the satellite pictures of a report share this many cells, about 4 MB of HTML at worst. */
+const GRID_CELLS = 900_000;
+const MOST_CELLS_A_GRID = 60_000;
+
+const utf8Length = (text: string): number =>
+  text.length + 2 * (text.match(/[^\t-~]/g)?.length ?? 0);
+
+export const scoutingPdf = async (
+  { summary, format, source, photoSize, madeAt }: PdfRequest,
+  step: Step,
+): Promise<Report> => {
+  const { sections, entries, photoCount } = summary;
+  const only = entries.length === 1 ? entries[0] : undefined;
+  const page = bodySize(format.units);
+  const subtitle = `${summary.farmName} · ${format.dateRange(summary.from, summary.to)}`;
+  const heights = only
+    ? onePageHeights({
+        entry: only,
+        facts: entryFacts(only, format),
+        subtitle,
+        page,
+      })
+    : USUAL_HEIGHTS;
+
+  const fromAlerts = entries.filter((entry) => entry.alert).length;
+  const maxCells = Math.min(
+    MOST_CELLS_A_GRID,
+    GRID_CELLS / (2 * sections.length + 6 * fromAlerts),
+  );
+  let done = 0;
+  const advance = (label: string): Promise<void> =>
+    step(label, (0.85 * done++) / (sections.length + fromAlerts + photoCount));
+
+  const maps = new Map<Section, Markup>();
+  const evidence = new Map<string, Markup>();
+  const photos = new Map<Entry, Content>();
+  const body = (): Markup =>
+    reportBody(summary, format, { maps, evidence, photos });
+
+  for (const section of sections) {
+    const { ground, lastSeenAt } = section;
+    await advance(`Drawing ${ground.name}`);
+    const date = format.calendarDate(lastSeenAt);
+    const image = await nearestClearImage(source, ground.fieldId, date);
+    const width = only ? page.width - FACTS_WIDTH - 20 : page.width;
+    maps.set(
+      section,
+      fieldMap(section, image, format, {
+        width,
+        height: heights.map,
+        maxCells,
+      }),
+    );
+    for (const { alert } of section.entries) {
+      if (!alert) continue;
+      await advance(`Drawing ${ground.name}`);
+      if (evidence.has(alert.id)) continue;
+      const size = {
+        width: Math.floor((page.width - 50) / 3),
+        height: heights.evidence,
+        maxCells,
+      };
+      evidence.set(
+        alert.id,
+        await alertEvidence(alert, ground, source, format, size),
+      );
+    }
+  }
+
+  const allowance = photoAllowance(
+    photoSize,
+    photoCount,
+    utf8Length(body().toString()),
+  );
+  const maxHeight = (photoCount <= 2 ? heights : USUAL_HEIGHTS).photos;
+  let photosBegun = 0;
+  for (const entry of entries) {
+    const { number, photoKeys } = entry;
+    const found = [];
+    for (const [index, key] of photoKeys.entries()) {
+      await advance(`Photo ${++photosBegun} of ${photoCount}`);
+      const photo = await loadPhoto(source, key, allowance);
+      const caption = `Photo ${only ? "" : `${number}.`}${index + 1}`;
+      if (photo) found.push({ ...photo, caption });
+    }
+    photos.set(entry, [
+      missingPhotosLine(photoKeys.length - found.length, photoKeys.length),
+      photoRows(found, { width: page.width, maxHeight }),
+    ]);
+  }
+
+  return reportPage({
+    title: "Scouting report",
+    subtitle,
+    format,
+    madeAt,
+    styles: SCOUTING_STYLES,
+    body: body(),
+  });
+};

@@ -1,0 +1,74 @@
+import { fitPhoto } from "@fencerow/core/scouting/photoBudget";
+import { sum } from "d3-array";
+import type { PictureSize } from "../../device/pictures";
+import { html, type Markup, trusted } from "../markup";
+import type { PictureSource } from "./pictureSource";
+
+export type ReportPhoto = PictureSize & { base64: string };
+
+export const PHOTO_GAP = 8;
+const QUALITY = 0.7;
+
+/** Null when the photo is neither on the phone nor to be fetched, or its file can't be read. */
+export const loadPhoto = async (
+  source: PictureSource,
+  key: string,
+  allowance: number,
+): Promise<ReportPhoto | null> => {
+  const uri = await source.photoUri(key);
+  if (!uri) return null;
+  return fitPhoto(allowance, (longEdge) =>
+    source.shrinkPhoto(uri, { longEdge, quality: QUALITY }),
+  ).catch(() => null);
+};
+
+type Captioned = ReportPhoto & { caption: string };
+
+const aspect = (photo: PictureSize): number => photo.width / photo.height;
+
+/** Whole photos in rows of one height each. A row moves to the next page rather than split. */
+export const photoRows = (
+  photos: readonly Captioned[],
+  { width, maxHeight }: { width: number; maxHeight: number },
+): Markup[] => {
+  const heightToFill = (row: Captioned[]): number =>
+    (width - PHOTO_GAP * (row.length - 1)) / sum(row, aspect);
+  const rows: Captioned[][] = [];
+  for (const photo of photos) {
+    const row = rows.at(-1);
+    if (row && (photos.length <= 2 || heightToFill(row) > maxHeight)) {
+      row.push(photo);
+    } else {
+      rows.push([photo]);
+    }
+  }
+  return rows.map((row) => {
+    const height = Math.min(maxHeight, heightToFill(row));
+    return html`<div class="photos">
+      ${row.map(
+        (photo) =>
+          html`<figure>
+            <img
+              alt="${photo.caption}"
+              width="${Math.floor(height * aspect(photo))}"
+              height="${Math.floor(height)}"
+              src="data:image/jpeg;base64,${trusted(photo.base64)}"
+            />
+            <figcaption class="credit">${photo.caption}</figcaption>
+          </figure>`,
+      )}
+    </div>`;
+  });
+};
+
+export const missingPhotosLine = (
+  missing: number,
+  all: number,
+): Markup | null =>
+  missing === 0
+    ? null
+    : html`<p class="missing watch">
+        ${all === 1 ? "The photo" : `${missing} of ${all} photos`}
+        ${missing === 1 ? "was" : "were"} not available when this report was
+        made.
+      </p>`;

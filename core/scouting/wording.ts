@@ -1,0 +1,55 @@
+import {
+  CATEGORY_LABELS,
+  JOB_TYPE_LABELS,
+  seasonLabel,
+  SEVERITY_LABELS,
+} from "../labels/labels";
+import type { HealthAlert } from "../records/alert";
+import type { Observation } from "../records/observation";
+import type { Format } from "../units/format";
+import type { Application } from "./cropHistory";
+import type { Entry, Ground } from "./summary";
+
+export const OWN_JOBS_NOTE =
+  "Planting dates and products come only from the sender's own jobs, so some may be missing.";
+
+/** 4 of 5 · heavy */
+export const severityText = (severity: number): string =>
+  `${severity} of 5 · ${SEVERITY_LABELS[severity]!.toLowerCase()}`;
+
+/** Disease in Mill Pond */
+export const entryTitle = ({ category, ground }: Entry): string =>
+  `${CATEGORY_LABELS[category]} in ${ground.name}`;
+
+/** Corn 2026 */
+export const cropText = (ground: Ground): string =>
+  `${ground.crop} ${seasonLabel(ground)}`;
+
+/** Mill Pond · Corn 2026 · 7.2 ha */
+export const groundText = (ground: Ground, format: Format): string =>
+  `${ground.name} · ${cropText(ground)} · ${format.area(ground.areaHa)}`;
+
+export const placementText = (
+  { accuracyM }: Pick<Observation, "accuracyM">,
+  format: Format,
+): string =>
+  accuracyM === null
+    ? "Placed by hand"
+    : `GPS, within ${format.distance(Math.max(1, accuracyM))}`;
+
+/** Glyphosate 2 L/ha, 9 Jun 2026 */
+export const applicationText = (
+  { type, product, rate, at }: Application,
+  format: Format,
+): string =>
+  `${product || JOB_TYPE_LABELS[type]}${rate ? ` ${format.rate(rate.value, rate.unit)}` : ""}, ${format.date(at)}`;
+
+/** Index down 0.18 on 0.5 ha */
+export const dropText = (alert: HealthAlert, format: Format): string =>
+  alert.wholeField
+    ? `Whole field: index down ${format.number(alert.indexDrop, 2)} on ${format.area(alert.areaHa)}`
+    : `Index down ${format.number(alert.indexDrop, 2)} on ${format.area(alert.areaHa)}`;
+
+/** From a medium alert · Index down 0.18 on 0.5 ha */
+export const originText = (alert: HealthAlert, format: Format): string =>
+  `From a ${alert.severity} alert · ${dropText(alert, format)}`;
