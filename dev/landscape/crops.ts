@@ -42,7 +42,7 @@ const outbreakOn = (
   crop: CropName,
   day: number,
 ): Stand["outbreak"] => {
-  const daysSick = day - (parcel.number % 8 === 0 ? -9 : -4);
+  const daysSick = day - (parcel.number % 8 === 6 ? -9 : -4);
   if (
     crop === "Wheat" ||
     parcel.lagDays > -1 ||
