@@ -1,6 +1,7 @@
+import { flatRollup, greatest, groups, sort } from "d3-array";
 import { z } from "zod";
 import { calendarDateSchema, instantSchema, text } from "../records/common";
-import { DAY_MS } from "../units/dates";
+import { calendarDaysBetween, DAY_MS } from "../units/dates";
 
 export const SPARKLINE_DAYS = 30;
 
@@ -30,3 +31,37 @@ export type Markets = z.infer<typeof marketsSchema>;
 
 export const isDelayed = (quote: Pick<Quote, "asOf">, nowMs: number): boolean =>
   nowMs - Date.parse(quote.asOf) > DAY_MS;
+
+export const lastOfEachDay = (
+  quotes: readonly Quote[],
+): (Quote & { date: string })[] =>
+  flatRollup(
+    quotes,
+    (ofDay) => greatest(ofDay, ({ asOf }) => asOf)!,
+    ({ symbol }) => symbol,
+    ({ asOf }) => asOf.slice(0, 10),
+  ).map(([, date, quote]) => ({ ...quote, date }));
+
+/** Each symbol's latest quote with the closes that lead up to it, in order of name. */
+export const commoditiesFrom = (quotes: readonly Quote[]): Commodity[] => {
+  const oldestFirst = sort(lastOfEachDay(quotes), ({ asOf }) => asOf);
+  const commodities = groups(oldestFirst, ({ symbol }) => symbol).map(
+    ([, days]) => {
+      const { date: lastDate, ...latest } = days.at(-1)!;
+      const closes = days
+        // A price in another unit would draw a cliff.
+        .filter(
+          ({ date, unit }) =>
+            unit === latest.unit &&
+            calendarDaysBetween(date, lastDate) < SPARKLINE_DAYS,
+        )
+        .map(({ date, price }) => ({ date, price }));
+      return { ...latest, closes };
+    },
+  );
+  return sort(
+    commodities,
+    ({ name }) => name,
+    ({ symbol }) => symbol,
+  );
+};

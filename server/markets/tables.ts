@@ -1,1 +1,6 @@
-export type MarketsTables = Record<never, never>;
+import type { Quote } from "@fencerow/core/markets/quotes";
+
+export interface MarketsTables {
+  /** Each symbol's last quote of each UTC day. */
+  dailyQuotes: Quote & { date: string; fetchedAt: string };
+}
