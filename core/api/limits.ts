@@ -5,6 +5,7 @@ export const LIMITS = {
   jsonBodyBytes: 4 * MB,
   photoBytes: 15 * MB,
   photoPixels: 64_000_000,
+  photoLongEdgePx: 2048,
   socketMessageBytes: 4096,
   listPageSize: 1000,
   /** Long enough for a photo on one bar of signal. */

@@ -1,8 +1,8 @@
 import type { Refusal } from "../api/envelopes";
 import { areaHa } from "../geometry/measure";
 import type { Polygon } from "../geometry/shapes";
-import { nameKey } from "../records/common";
 import type { Field, FieldInput, Season } from "../records/field";
+import { cropKey } from "../units/crops";
 import { seasonIdOf } from "./seasonId";
 
 /** A field as it stands before an edit. A new one has no `seasonId`. */
@@ -33,7 +33,7 @@ export const cropChangeRefusal = (
   if (
     !season ||
     input.cropChange ||
-    nameKey(season.crop) === nameKey(input.crop) ||
+    cropKey(season.crop) === cropKey(input.crop) ||
     !history.hasLoads(season.id)
   ) {
     return null;
@@ -63,7 +63,7 @@ export const seasonAfterEdit = (
   if (!stored) return season(1, input.boundary);
   if (
     input.cropChange === "second_crop" &&
-    nameKey(stored.crop) !== nameKey(input.crop)
+    cropKey(stored.crop) !== cropKey(input.crop)
   ) {
     return season(stored.cropNumber + 1, input.boundary);
   }

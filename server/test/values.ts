@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { squareField } from "@fencerow/core/test/shapes";
+import sharp from "sharp";
 
 const uniqueName = (noun: string) => `${noun} ${randomUUID().slice(0, 8)}`;
 
@@ -36,3 +37,8 @@ export const observationValues = (fieldId: string, values: object = {}) => ({
   severity: 3,
   ...values,
 });
+
+export const photoBytes = (background = "green") =>
+  sharp({ create: { width: 64, height: 48, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
