@@ -12,7 +12,7 @@ import {
 
 type Topology = Parameters<typeof mesh>[0];
 type Collection = Extract<
-  Topology["objects"][string],
+  Parameters<typeof mesh>[1],
   { type: "GeometryCollection" }
 >;
 

@@ -1,4 +1,6 @@
+import type { LayerSelection } from "../../layers/selection";
+
 export type MapRoutes = {
   FieldDetail: { fieldId: string };
-  FieldMap: { fieldId: string };
+  FieldMap: { fieldId: string; layer?: LayerSelection };
 };

@@ -1,0 +1,100 @@
+import { type Polygon, polygonBounds } from "@fencerow/core/geometry/shapes";
+import { COVERAGE_SCALE } from "@fencerow/core/grid/scales";
+import type { Field } from "@fencerow/core/records/field";
+import type { Job } from "@fencerow/core/records/job";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+import { useRecord } from "../../hooks/useRecords";
+import { coverageClasses } from "../../layers/coverageClasses";
+import { useFieldBackdrop } from "../../layers/useBackdrop";
+import { useGrid } from "../../layers/useGrid";
+import { useJobLayers } from "../../layers/useLayerLists";
+import { useStack } from "../../navigation/useStack";
+import { Card } from "../Card";
+import { IconAction } from "../IconAction";
+import { MapCorner } from "./MapCorner";
+import { MapNote } from "./MapNote";
+import { MapView } from "./MapView";
+import { Swatches } from "./Swatches";
+import { useMachineMark } from "./useMachineMark";
+
+/** A card with a job's coverage, its machine while it runs, and the area of each class. */
+export const JobCoverageMap = ({
+  job,
+  field,
+}: {
+  job: Job;
+  field: Field;
+}): ReactElement => {
+  const stack = useStack();
+  const format = useFormat();
+  const boundary: Polygon = (useRecord("seasons", job.seasonId) ?? field)
+    .boundary;
+  const backdrop = useFieldBackdrop(field);
+  const layers = useJobLayers(job);
+  const coverage = useGrid(layers.data?.coveragePath);
+  const machine = useMachineMark(job);
+  const problem =
+    coverage.problem ?? (layers.data ? null : layers.error?.message);
+
+  return (
+    <Card style={styles.flush}>
+      <MapView
+        title="Coverage map"
+        style={styles.map}
+        frame={useMemo(() => polygonBounds(boundary), [boundary])}
+        credit={backdrop.credit}
+        layers={[
+          backdrop.layer,
+          coverage.grid && {
+            grid: coverage.grid,
+            scale: COVERAGE_SCALE,
+            clip: boundary,
+          },
+        ]}
+        outlines={[{ id: field.id, boundary }]}
+        machine={machine}
+      >
+        <MapCorner at="topLeft">
+          {!job.layersVersion && <MapNote text="No ground covered yet" />}
+          {problem && <MapNote text={problem} />}
+        </MapCorner>
+        {job.layersVersion && (
+          <MapCorner at="topRight">
+            <IconAction
+              floating
+              icon="arrow-expand"
+              label="Full-screen map"
+              onPress={() =>
+                stack.navigate("FieldMap", {
+                  fieldId: field.id,
+                  layer: { kind: "coverage", jobId: job.id },
+                })
+              }
+            />
+          </MapCorner>
+        )}
+      </MapView>
+      {layers.data && (
+        <View style={styles.key}>
+          <Swatches
+            items={coverageClasses(layers.data).map(
+              ({ colour, label, areaHa }) => ({
+                colour,
+                label: `${label} ${format.area(areaHa)}`,
+              }),
+            )}
+          />
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  flush: { padding: 0, gap: 0, overflow: "hidden" },
+  map: { height: 260 },
+  key: { padding: space.between },
+});

@@ -1,0 +1,15 @@
+import type { HealthAlert } from "@fencerow/core/records/alert";
+import type { Scene, Zone } from "@fencerow/map/protocol";
+import { palette } from "../../constants/theme";
+import type { Fix } from "../../device/location";
+
+export const positionMark = (fix: Fix | null): Scene["position"] =>
+  fix && { point: [fix.lon, fix.lat], accuracyM: fix.accuracyM };
+
+export const zoneMark = ({
+  zone,
+  severity,
+}: Pick<HealthAlert, "zone" | "severity">): Zone => ({
+  zone,
+  colour: severity === "low" ? palette.watch : palette.alert,
+});

@@ -1,0 +1,35 @@
+import type { Grid } from "@fencerow/core/grid/grid";
+import { decodeGrid } from "@fencerow/core/grid/gridFile";
+import QuickLRU from "quick-lru";
+import type { FarmServices } from "../services/farmServices";
+
+const RECENT_GRIDS = 16;
+
+// Held by the signed-in member's services, so it goes when they sign out.
+const recentGrids = new WeakMap<FarmServices, QuickLRU<string, Grid>>();
+
+const recentOf = (services: FarmServices): QuickLRU<string, Grid> => {
+  const recent =
+    recentGrids.get(services) ?? new QuickLRU({ maxSize: RECENT_GRIDS });
+  recentGrids.set(services, recent);
+  return recent;
+};
+
+export const gridInMemory = (
+  services: FarmServices,
+  path: string,
+): Grid | undefined => recentOf(services).get(path);
+
+/** From memory, else the phone's files, else the server. Throws a `RequestError` when none has it. */
+export const loadGrid = async (
+  services: FarmServices,
+  path: string,
+): Promise<Grid> => {
+  const recent = recentOf(services);
+  if (!recent.has(path)) {
+    const bytes = await services.grids.read(path);
+    // Two readers get one object, since a grid is known by its identity.
+    if (!recent.has(path)) recent.set(path, decodeGrid(bytes));
+  }
+  return recent.get(path)!;
+};
