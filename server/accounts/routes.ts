@@ -36,8 +36,14 @@ export const accountRoutes = (api: Api): void => {
       await codesPerNetwork.count(ip);
       await codesPerEmail.count(email);
       await codesPerEmailDaily.count(email);
-      await mailCode(api.context, email);
-      return {};
+      if (await mailCode(api.context, email)) return {};
+      await codesPerEmail.forgive(email);
+      await codesPerEmailDaily.forgive(email);
+      throw new Refused(503, {
+        code: "mail_failed",
+        message:
+          "The code could not be mailed. Check the address, or try again in a few minutes.",
+      });
     },
   );
 

@@ -1,28 +1,17 @@
 import { SIGN_IN_CODE } from "@fencerow/core/api/limits";
 import { addMinutes } from "date-fns";
 import type { Context } from "../context";
-import { Refused } from "../http/refusals";
 import { randomCode, sha256 } from "./secrets";
 import { openSession } from "./sessions";
 
 const hashOf = (email: string, code: string) => sha256(`${email} ${code}`);
 
-/** A new code ends the one before it. */
+/** False when the mail server would not take it. A code that was mailed ends the one before it. */
 export const mailCode = async (
   { db, clock, mail, log }: Context,
   email: string,
-): Promise<void> => {
+): Promise<boolean> => {
   const code = randomCode("0123456789", 6);
-  const values = {
-    codeHash: hashOf(email, code),
-    tries: 0,
-    expiresAt: addMinutes(clock.now(), SIGN_IN_CODE.minutes).toISOString(),
-  };
-  await db
-    .insertInto("signInCodes")
-    .values({ email, ...values })
-    .onConflict((conflict) => conflict.column("email").doUpdateSet(values))
-    .execute();
   try {
     await mail.send({
       to: email,
@@ -35,12 +24,19 @@ export const mailCode = async (
     });
   } catch (error) {
     log.error({ err: error }, "Mailing a sign-in code failed");
-    throw new Refused(503, {
-      code: "mail_failed",
-      message:
-        "The code could not be mailed. Check the address, or try again in a few minutes.",
-    });
+    return false;
   }
+  const values = {
+    codeHash: hashOf(email, code),
+    tries: 0,
+    expiresAt: addMinutes(clock.now(), SIGN_IN_CODE.minutes).toISOString(),
+  };
+  await db
+    .insertInto("signInCodes")
+    .values({ email, ...values })
+    .onConflict((conflict) => conflict.column("email").doUpdateSet(values))
+    .execute();
+  return true;
 };
 
 /** Trades a right code for a token. The update locks the code's row, so guesses go one at a time. */
