@@ -1,0 +1,52 @@
+import { useCallback, useState } from "react";
+import { shallowEqual } from "react-redux";
+import { isWaiting } from "../services/outbox/change";
+import { selectOffline } from "../store/connectionSlice";
+import { RECORD_KINDS, selectListsReady } from "../store/membership";
+import { selectChanges } from "../store/outboxSlice";
+import { LAST_SYNC_NAME } from "../store/syncSlice";
+import { usePhoneState } from "./usePhoneState";
+import { useOpenFarm } from "./useServices";
+
+interface SyncState {
+  /** No signal, or the server doesn't answer. */
+  offline: boolean;
+  syncing: boolean;
+  firstSyncDone: boolean;
+  waitingCount: number;
+  refusedCount: number;
+  error: string | null;
+  lastSyncAt: number | null;
+  syncNow(): Promise<void>;
+}
+
+export const useSyncState = (): SyncState => {
+  const { syncNow } = useOpenFarm().sync;
+  return usePhoneState(
+    (state) => ({
+      offline: selectOffline(state),
+      syncing: state.sync.syncing,
+      firstSyncDone: selectListsReady(state, RECORD_KINDS),
+      waitingCount: selectChanges(state).filter(isWaiting).length,
+      refusedCount: selectChanges(state).filter(({ refusal }) => refusal)
+        .length,
+      error: state.sync.error,
+      lastSyncAt: (state.kept[LAST_SYNC_NAME] as number | undefined) ?? null,
+      syncNow,
+    }),
+    shallowEqual,
+  );
+};
+
+export const useOffline = (): boolean => usePhoneState(selectOffline);
+
+/** For pull to refresh: `refreshing` is true only during a sync that `onRefresh` began. */
+export const useRefresh = (): { refreshing: boolean; onRefresh(): void } => {
+  const { sync } = useOpenFarm();
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = useCallback(() => {
+    setRefreshing(true);
+    void sync.syncNow().then(() => setRefreshing(false));
+  }, [sync]);
+  return { refreshing, onRefresh };
+};

@@ -1,0 +1,24 @@
+import type { FarmScope } from "../farmScope";
+import { fileNameOf } from "../ids";
+import { createFileCache } from "./fileCache";
+
+const MAX_BYTES = 300_000_000;
+
+/** For paths whose bytes never change. `read` and `prefetch` throw a `RequestError` when a download fails. */
+export interface Grids {
+  read(serverPath: string): Promise<Uint8Array>;
+  has(serverPath: string): Promise<boolean>;
+  prefetch(serverPath: string): Promise<void>;
+}
+
+export const createGrids = (scope: FarmScope): Grids => {
+  const cache = createFileCache(scope, "grids", MAX_BYTES);
+  const obtain = (path: string) => cache.obtain(fileNameOf(path), path);
+  return {
+    read: async (path) => scope.device.files.readBytes(await obtain(path)),
+    has: async (path) => (await cache.find(fileNameOf(path))) !== null,
+    prefetch: async (path) => {
+      await obtain(path);
+    },
+  };
+};

@@ -1,0 +1,82 @@
+import type { FarmScope } from "../farmScope";
+import { newId } from "../ids";
+import { createFileCache } from "./fileCache";
+
+const MAX_BYTES = 400_000_000;
+const UPLOAD_SIZE = { longEdge: 2048, quality: 0.8 };
+
+export interface Photos {
+  /** Shrinks a picture from the camera or gallery into the app's own folder, and gives its key. */
+  stage(uri: string): Promise<string>;
+  /** For a staged photo that was taken off a form. One that a saved observation lists is left alone. */
+  discard(key: string): Promise<void>;
+  /** Staged, cached or else downloaded. Null when it can't be had. */
+  uri(key: string): Promise<string | null>;
+  /** Throws a `RequestError` when the download fails. */
+  prefetch(key: string): Promise<void>;
+}
+
+export interface StagedPhotos {
+  isStaged(key: string): Promise<boolean>;
+  upload(key: string): Promise<void>;
+  /** Removes staged files that nothing refers to. Call it while no screen is open. */
+  sweep(isInDraft: (key: string) => boolean): Promise<void>;
+}
+
+export const createPhotos = (
+  scope: FarmScope,
+  isQueued: (key: string) => boolean,
+): Photos & StagedPhotos => {
+  const { files, images } = scope.device;
+  const folder = scope.places.photoFolder;
+  const cache = createFileCache(scope, "photos", MAX_BYTES);
+  const stagedPath = (key: string) => `${folder}/${key}.jpg`;
+  const uploadedKeys = new Set<string>();
+
+  const locate = async (key: string): Promise<string> =>
+    (await files.exists(stagedPath(key)))
+      ? stagedPath(key)
+      : cache.obtain(`${key}.jpg`, `/media/${key}`);
+
+  const discard = async (key: string): Promise<void> => {
+    if (!isQueued(key)) await files.remove(stagedPath(key));
+  };
+
+  return {
+    stage: async (uri) => {
+      const key = newId();
+      await images.shrink(uri, stagedPath(key), UPLOAD_SIZE);
+      return key;
+    },
+    discard,
+    uri: (key) =>
+      locate(key).then(
+        (path) => files.uri(path),
+        () => null,
+      ),
+    prefetch: async (key) => {
+      await locate(key);
+    },
+
+    isStaged: async (key) =>
+      !uploadedKeys.has(key) && files.exists(stagedPath(key)),
+
+    // The staged file stays until the next sweep, because a screen or a report may hold its address.
+    upload: async (key) => {
+      const path = stagedPath(key);
+      const body = new FormData();
+      body.append("key", key);
+      body.append("file", await files.uploadPart(path, "image/jpeg"));
+      await scope.api.call({ method: "POST", path: "/media", body });
+      await cache.write(`${key}.jpg`, await files.readBytes(path));
+      uploadedKeys.add(key);
+    },
+
+    sweep: async (isInDraft) => {
+      for (const { path } of await files.list(folder)) {
+        const key = path.slice(folder.length + 1, -".jpg".length);
+        if (!isInDraft(key)) await discard(key);
+      }
+    },
+  };
+};

@@ -1,0 +1,176 @@
+import type { Refusal } from "@fencerow/core/api/envelopes";
+import { invalidRefusal } from "@fencerow/core/api/invalid";
+import { statusRefusal } from "@fencerow/core/jobs/status";
+import type { StatusRequest } from "@fencerow/core/records/job";
+import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
+import { seasonIdOf } from "@fencerow/core/seasons/seasonId";
+import isEqual from "fast-deep-equal";
+import { selectMembership } from "../../store/membership";
+import { selectChanges } from "../../store/outboxSlice";
+import { DERIVE, type Edit } from "../../store/overlay/derive";
+import { layChanges } from "../../store/overlay/layChanges";
+import type { Overlay } from "../../store/overlay/overlay";
+import type { PhoneState } from "../../store/phoneStore";
+import type { Intent, Write } from "./change";
+import { INPUT_SCHEMAS, startingValues } from "./inputs";
+import type { RefusedDraft } from "./ordering";
+import { EDIT_RULES, machineUse, removalRefusal } from "./rules";
+
+/** A change for the outbox, the rule that refuses it, or null when it would change nothing. */
+export type Composed = Intent | Refusal | null;
+
+const DELETED: Refusal = {
+  code: "deleted",
+  message: "This was deleted, so it can't be changed.",
+};
+
+const LINKS = ["fieldId", "seasonId", "machineId", "binId", "alertId"] as const;
+type Links = { [Name in (typeof LINKS)[number]]?: string | null };
+
+/** Values that mean something only side by side, so a teammate's edit must not get between them. */
+const SENT_TOGETHER = [
+  ["crop", "seasonYear"],
+  ["type", "targetRate", "rateUnit"],
+  ["lat", "lon", "accuracyM"],
+];
+
+const recordsIn = (state: PhoneState): Overlay =>
+  layChanges(state.copy, selectChanges(state), selectMembership(state).member);
+
+const linkedIds = (links: Links = {}): string[] =>
+  LINKS.flatMap((name) => links[name] ?? []);
+
+/** An edit is always later than the version it was made from, whatever the clock says. */
+export const stampAfter = (nowMs: number, editedAt?: string): string =>
+  new Date(
+    Math.max(nowMs, editedAt ? Date.parse(editedAt) + 1 : 0),
+  ).toISOString();
+
+/** A record moved to another field takes that field's season of the same year, or else its current one. */
+const seasonFor = (records: Overlay, { fieldId, seasonId }: Links) => {
+  const field = records.get("fields", fieldId);
+  const season = records.get("seasons", seasonId);
+  if (!field || seasonId === null || season?.fieldId === field.id) return {};
+  const sameYear =
+    season && season.year !== field.seasonYear
+      ? records.get("seasons", seasonIdOf(field.id, season.year))
+      : undefined;
+  return { seasonId: sameYear?.id ?? field.seasonId };
+};
+
+export const changedNames = (values: object, before: object = {}): string[] => {
+  const old = before as Record<string, unknown>;
+  const differing = Object.entries(values)
+    .filter(([name, value]) => !isEqual(value, old[name]))
+    .map(([name]) => name);
+  const companions = SENT_TOGETHER.filter((names) =>
+    names.some((name) => differing.includes(name)),
+  );
+  return [...new Set(differing.concat(...companions))];
+};
+
+export const composeWrite = <Kind extends WritableKind>(
+  state: PhoneState,
+  nowMs: number,
+  { kind, id, draft }: { kind: Kind; id: string; draft?: RefusedDraft },
+  values: Partial<InputOf[Kind]>,
+): Composed => {
+  const records = recordsIn(state);
+  const before = records.get(kind, id);
+  const gone = before
+    ? "deletedAt" in before && before.deletedAt
+    : kind === "alerts" || draft?.refused.action === "update";
+  if (gone) return DELETED;
+
+  const now = new Date(nowMs).toISOString();
+  const parsed = INPUT_SCHEMAS[kind].safeParse({
+    ts: now,
+    createdAt: now,
+    ...startingValues(kind, before, draft),
+    ...Object.fromEntries(
+      Object.entries(values).filter(([, value]) => value !== undefined),
+    ),
+  });
+  if (!parsed.success) return invalidRefusal(parsed.error.issues);
+  const input = { ...parsed.data, ...seasonFor(records, parsed.data as Links) };
+  const names = changedNames(input, before);
+  if (names.length === 0) return null;
+
+  const { member } = selectMembership(state);
+  const editedAt = stampAfter(nowMs, before?.editedAt);
+  const stamp = { id, farmId: member.farmId, editedAt };
+  const edit: Edit<Kind> = { input, before, stamp, authorId: member.id };
+  const after = DERIVE[kind](recordsIn(state), edit);
+  const madeIds = kind === "fields" ? [id, ...linkedIds(after as Links)] : [id];
+  return (
+    EDIT_RULES[kind]?.(records, after, edit) ?? {
+      ...({
+        action: before ? "update" : "create",
+        kind,
+        values: input,
+        names,
+      } as Write),
+      id,
+      editedAt,
+      parentIds: [
+        ...new Set([
+          ...linkedIds(input as Links),
+          ...linkedIds(before as Links),
+        ]),
+      ],
+      newIds: madeIds.filter(
+        (made) => !records.get(made === id ? kind : "seasons", made),
+      ),
+    }
+  );
+};
+
+export const composeRemoval = (
+  state: PhoneState,
+  nowMs: number,
+  kind: WritableKind,
+  id: string,
+): Composed => {
+  const records = recordsIn(state);
+  const record = records.get(kind, id);
+  if (!record) return null;
+  return (
+    removalRefusal(records, kind, id) ?? {
+      action: "remove",
+      kind,
+      id,
+      editedAt: stampAfter(nowMs, record.editedAt),
+      parentIds: linkedIds(record as Links),
+      newIds: [],
+    }
+  );
+};
+
+export const composeStatus = (
+  state: PhoneState,
+  nowMs: number,
+  id: string,
+  request: StatusRequest,
+): Composed => {
+  const records = recordsIn(state);
+  const job = records.get("jobs", id);
+  if (!job) return DELETED;
+  const editedAt = stampAfter(nowMs, job.statusChanges.at(-1)?.at);
+  const move = { ...request, at: request.at ?? editedAt };
+  const heardAt = [
+    state.live.samplesByMachine[job.machineId ?? ""]?.ts,
+    records.get("machines", job.machineId)?.lastSeenAt,
+  ];
+  const lastSeenAt = heardAt.filter(Boolean).sort().at(-1) ?? null;
+  return (
+    statusRefusal(job, move, { ...machineUse(records), nowMs, lastSeenAt }) ?? {
+      action: "status",
+      kind: "jobs",
+      id,
+      editedAt,
+      move,
+      parentIds: linkedIds(job),
+      newIds: [],
+    }
+  );
+};

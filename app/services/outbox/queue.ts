@@ -1,0 +1,48 @@
+import {
+  changesDropped,
+  changesStored,
+  selectChanges,
+} from "../../store/outboxSlice";
+import type { FarmScope } from "../farmScope";
+import { readUnder } from "../storedJson";
+import type { WorkStorage } from "../workStorage";
+import type { Change } from "./change";
+
+/** The outbox's items, one storage key each. Screens see a change only once it is stored. */
+export interface Queue {
+  restore(): Promise<void>;
+  /** Oldest first. */
+  changes(): readonly Change[];
+  nextOrder(): number;
+  /** Replaces the change with the same `order`, if there is one. */
+  store(change: Change): Promise<void>;
+  drop(changes: readonly Change[]): Promise<void>;
+}
+
+export const createQueue = (scope: FarmScope, storage: WorkStorage): Queue => {
+  const prefix = scope.places.changePrefix;
+  let lastOrder = 0;
+
+  return {
+    restore: async () => {
+      const found = await readUnder<Change>(scope.device.storage, prefix);
+      const changes = found.map(([, change]) => change);
+      for (const { order, refusedAtOrder = 0 } of changes) {
+        lastOrder = Math.max(lastOrder, order, refusedAtOrder);
+      }
+      scope.dispatch(changesStored(changes));
+    },
+    changes: () => selectChanges(scope.getState()),
+    nextOrder: () => ++lastOrder,
+    store: async (change) => {
+      await storage.set(prefix + change.order, change);
+      scope.dispatch(changesStored([change]));
+    },
+    drop: async (changes) => {
+      if (changes.length === 0) return;
+      const orders = changes.map(({ order }) => order);
+      await storage.remove(orders.map((order) => prefix + order));
+      scope.dispatch(changesDropped(orders));
+    },
+  };
+};

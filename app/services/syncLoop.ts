@@ -1,0 +1,147 @@
+import type { RecordKind } from "@fencerow/core/records/kinds";
+import { RECORD_KINDS } from "../store/membership";
+import { LAST_SYNC_NAME, syncMoved } from "../store/syncSlice";
+import type { Puller } from "./copy/puller";
+import { isFailure, refusalOf } from "./failures";
+import type { FarmScope } from "./farmScope";
+import type { RunFollowers } from "./followers";
+import type { Kept } from "./kept";
+import type { Change } from "./outbox/change";
+import type { Queue } from "./outbox/queue";
+import type { Sender } from "./outbox/sender";
+import { backOffMs, coalesce } from "./pacing";
+
+/** A list, or the profile with its farm. */
+export type Topic = RecordKind | "farm";
+
+export const ALL_TOPICS: readonly Topic[] = ["farm", ...RECORD_KINDS];
+
+/** Where the result of each kind of change shows. */
+const TOUCHED_BY: Record<Change["kind"], Topic[]> = {
+  farm: ["farm"],
+  fields: ["fields", "seasons"],
+  machines: ["machines"],
+  jobs: ["jobs"],
+  alerts: ["alerts", "fields"],
+  observations: ["observations", "alerts", "fields"],
+  bins: ["bins", "loads"],
+  loads: ["loads", "bins"],
+  photos: [],
+};
+
+/** None of these rejects: a failure goes to the store, and is tried again. */
+export interface SyncLoop {
+  /** Sends the waiting records and pulls every list. Photos and followers go on behind it. */
+  syncNow(): Promise<void>;
+  push(): Promise<void>;
+  pull(topics: readonly Topic[]): Promise<void>;
+  /** Resolves once the photos and followers behind a sync have ended too. */
+  finish(): Promise<void>;
+  /** Failures are tried again by timer only while there is a screen. */
+  setRetrying(retrying: boolean): void;
+}
+
+interface SyncParts {
+  queue: Queue;
+  sender: Sender;
+  puller: Puller;
+  kept: Kept;
+  refreshProfile(): Promise<void>;
+  runFollowers: RunFollowers;
+}
+
+export const createSyncLoop = (
+  scope: FarmScope,
+  { queue, sender, puller, kept, refreshProfile, runFollowers }: SyncParts,
+): SyncLoop => {
+  const errors = new Map<unknown, string>();
+  const timers = new Map<unknown, ReturnType<typeof setTimeout>>();
+  const wanted = new Set<Topic>();
+  const changed = new Set<RecordKind>();
+  let following = Promise.resolve();
+  let retrying = false;
+
+  const withBackOff = (work: () => Promise<void>): (() => Promise<void>) => {
+    let failures = 0;
+    const run = coalesce(async () => {
+      clearTimeout(timers.get(work));
+      try {
+        await work();
+        failures = 0;
+        errors.delete(work);
+      } catch (error) {
+        failures += 1;
+        errors.set(work, refusalOf(error).message);
+        if (retrying) timers.set(work, setTimeout(run, backOffMs(failures)));
+      }
+      const [error = null] = errors.values();
+      scope.dispatch(syncMoved({ error }));
+    });
+    return run;
+  };
+
+  const pullWanted = async (): Promise<void> => {
+    const sent = queue.changes().filter((change) => change.sent);
+    const topics = new Set([
+      ...wanted,
+      ...sent.flatMap(({ kind }) => TOUCHED_BY[kind]),
+    ]);
+    wanted.clear();
+    try {
+      if (topics.has("farm")) await refreshProfile();
+      await puller.pull(
+        RECORD_KINDS.filter((kind) => topics.has(kind)),
+        (kind) => changed.add(kind),
+      );
+    } catch (error) {
+      for (const topic of topics) wanted.add(topic);
+      // A list is refused when the role or the membership has ended.
+      if (isFailure(error, "refused")) wanted.add("farm");
+      throw error;
+    }
+    await queue.drop(sent);
+    if (topics.size === ALL_TOPICS.length) {
+      await kept.set(LAST_SYNC_NAME, scope.now());
+    }
+    // The server is back, so waiting work needn't sit out its own back-off.
+    if (retrying && errors.has(pullWanted)) void push();
+    const latest = runFollowers(new Set(changed));
+    following = following.then(() => latest);
+    changed.clear();
+  };
+
+  const pullLane = withBackOff(pullWanted);
+  const photoLane = withBackOff(sender.sendPhotos);
+  const push = withBackOff(async () => {
+    try {
+      await sender.sendRecords();
+    } finally {
+      if (queue.changes().some((change) => change.sent)) void pullLane();
+      void photoLane();
+    }
+  });
+
+  const pull: SyncLoop["pull"] = (topics) => {
+    for (const topic of topics) wanted.add(topic);
+    return pullLane();
+  };
+
+  return {
+    push,
+    pull,
+    syncNow: coalesce(async () => {
+      scope.dispatch(syncMoved({ syncing: true }));
+      await push();
+      for (const kind of RECORD_KINDS) changed.add(kind);
+      await pull(ALL_TOPICS);
+      scope.dispatch(syncMoved({ syncing: false }));
+    }),
+    finish: async () => {
+      await Promise.all([photoLane(), following]);
+    },
+    setRetrying: (value) => {
+      retrying = value;
+      if (!retrying) timers.forEach((timer) => clearTimeout(timer));
+    },
+  };
+};

@@ -1,0 +1,71 @@
+import { applyStatus, NEXT_STATUSES } from "@fencerow/core/jobs/status";
+import type { WritableKind } from "@fencerow/core/records/kinds";
+import type { Member } from "@fencerow/core/records/member";
+import {
+  sentValuesOf,
+  type Change,
+  type Write,
+} from "../../services/outbox/change";
+import { heldChanges } from "../../services/outbox/ordering";
+import type { Copy } from "../recordSlices";
+import { DERIVE, moveGrain } from "./derive";
+import { Overlay } from "./overlay";
+
+const layWrite = <Kind extends WritableKind>(
+  records: Overlay,
+  write: Write<Kind>,
+  { id, editedAt }: Change,
+  member: Member,
+): void => {
+  const before = records.get(write.kind, id);
+  const overtaken = before
+    ? before.editedAt >= editedAt
+    : write.action === "update";
+  if (overtaken) return;
+  const record = DERIVE[write.kind](records, {
+    input: { ...write.values, ...before, ...sentValuesOf(write) },
+    before,
+    stamp: { id, farmId: member.farmId, editedAt },
+    authorId: member.id,
+  });
+  records.set(write.kind, id, record);
+};
+
+const layRemoval = (
+  records: Overlay,
+  { kind, id, editedAt }: Change & { action: "remove" },
+): void => {
+  if (kind === "loads") moveGrain(records, records.get(kind, id), -1);
+  const record = records.get(kind, id);
+  if (!record) return;
+  const hidden = "deletedAt" in record && { ...record, deletedAt: editedAt };
+  records.set(kind, id, hidden || null);
+};
+
+const layStatus = (
+  records: Overlay,
+  { id, move }: Change & { action: "status" },
+): void => {
+  const job = records.get("jobs", id);
+  if (!job || !NEXT_STATUSES[job.status].includes(move.status)) return;
+  if (job.statusChanges.some(({ at }) => at > move.at)) return;
+  const seasonId = records.get("fields", job.fieldId)?.seasonId ?? null;
+  records.set("jobs", id, applyStatus(job, move, seasonId));
+};
+
+/** A change that the copy already shows, or has overtaken, lays nothing. Nor does a refused or held one. */
+export const layChanges = (
+  copy: Copy,
+  changes: readonly Change[],
+  member: Member | null | undefined,
+): Overlay => {
+  const records = new Overlay(copy);
+  const held = heldChanges(changes);
+  for (const change of changes) {
+    if (!member || change.refusal || held.has(change)) continue;
+    if (change.action === "remove") layRemoval(records, change);
+    else if (change.action === "status") layStatus(records, change);
+    else if ("values" in change) layWrite(records, change, change, member);
+  }
+  return records;
+};

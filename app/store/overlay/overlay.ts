@@ -1,0 +1,54 @@
+import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
+import type { Copy } from "../recordSlices";
+
+/** Records as waiting changes leave them, by id. Null for one that they remove. */
+export type Patch<Kind extends RecordKind> = Record<
+  string,
+  RecordOf[Kind] | null
+>;
+export type Patches = { [K in RecordKind]?: Patch<K> };
+
+export const withPatch = <Kind extends RecordKind>(
+  stored: Record<string, RecordOf[Kind]>,
+  patch: Patch<Kind> | undefined,
+): Record<string, RecordOf[Kind]> => {
+  if (!patch) return stored;
+  const records = { ...stored };
+  for (const [id, record] of Object.entries(patch)) {
+    if (record) records[id] = record;
+    else delete records[id];
+  }
+  return records;
+};
+
+/** Reads like the copy, but collects writes beside it. */
+export class Overlay {
+  readonly patches: Patches = {};
+
+  constructor(private readonly copy: Copy) {}
+
+  get<Kind extends RecordKind>(
+    kind: Kind,
+    id: string | null | undefined,
+  ): RecordOf[Kind] | undefined {
+    if (!id) return undefined;
+    const patched = this.patches[kind]?.[id];
+    if (patched === undefined) return this.copy[kind].entities[id];
+    return patched ?? undefined;
+  }
+
+  all<Kind extends RecordKind>(kind: Kind): RecordOf[Kind][] {
+    return Object.values(
+      withPatch(this.copy[kind].entities, this.patches[kind]),
+    );
+  }
+
+  set<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+    record: RecordOf[Kind] | null,
+  ): void {
+    const patch: Patch<Kind> = (this.patches[kind] ??= {});
+    patch[id] = record;
+  }
+}

@@ -1,0 +1,3 @@
+import type { SyncFollower } from "./services/followers";
+
+export const SYNC_FOLLOWERS: SyncFollower[] = [];
