@@ -1,5 +1,5 @@
 import { LIMITS } from "@fencerow/core/api/limits";
-import Fastify, { type FastifyServerOptions } from "fastify";
+import Fastify, { LogController, type FastifyServerOptions } from "fastify";
 import { runMigrations } from "graphile-worker";
 import { AREAS } from "./areas";
 import type { Services } from "./context";
@@ -42,6 +42,8 @@ export const buildServer = async (
 ): Promise<Api> => {
   const api: Api = Fastify({
     logger: { level: logLevel, serializers: { err: describeError } },
+    // Every machine posts every 5 s, so only refusals and failures are logged.
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: LIMITS.requestSeconds * 1000,
@@ -49,7 +51,12 @@ export const buildServer = async (
   const { log } = api;
   const tasks = AREAS.flatMap((area) => area.tasks ?? []);
 
-  const bus = await openBus(services.databaseUrl, log);
+  const bus = await openBus(services.databaseUrl, log).catch((cause) => {
+    throw new Error(
+      `PostgreSQL can't be used at DATABASE_URL (${cause.message || cause.code}). Check that it runs and has that database.`,
+      { cause },
+    );
+  });
   const context = {
     ...services,
     ...connect(services.databaseUrl, log),

@@ -33,13 +33,23 @@ export const answerErrors = (api: Api): void => {
   api.setErrorHandler<FastifyError>((error, request, reply) => {
     const refused = asRefused(error);
     reply.type("application/json").header("cache-control", "no-store");
+    // The route's pattern, since a client may have put a secret in the address.
+    const call = {
+      method: request.method,
+      route: request.routeOptions.url,
+      ip: request.ip,
+    };
     if (refused) {
+      request.log.info(
+        { ...call, code: refused.refusal.code },
+        "Request refused",
+      );
       return reply
         .code(refused.status)
         .headers(refused.headers)
         .send(refused.refusal);
     }
-    request.log.error({ err: error }, "Request failed");
+    request.log.error({ ...call, err: error }, "Request failed");
     return reply.code(500).send({
       code: "server_error",
       message: "The server had a problem. Try again in a moment.",

@@ -16,7 +16,14 @@ export const registerPlugins = async (api: Api): Promise<void> => {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
 
+  let closing = false;
+  api.addHook("preClose", async () => {
+    closing = true;
+  });
+
   api.addHook("onSend", (_request, reply, payload, done) => {
+    // A connection kept alive would hold up the shutdown.
+    if (closing) reply.header("connection", "close");
     reply.header(SERVER_TIME_HEADER, api.context.clock.now().toISOString());
     reply.header("x-content-type-options", "nosniff");
     if (!reply.hasHeader("cache-control")) {
