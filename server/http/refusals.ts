@@ -1,4 +1,5 @@
 import type { Refusal } from "@fencerow/core/api/envelopes";
+import { invalidRefusal } from "@fencerow/core/api/invalid";
 import type { z } from "zod";
 
 /** Thrown anywhere under a route, it rolls the transaction back and becomes the reply. */
@@ -32,17 +33,13 @@ export const forbidden = (
 
 export const invalid = (
   issues: readonly { field: string; message: string }[],
-): Refused => {
-  const fields = new Map<string, string>();
-  for (const { field, message } of issues) {
-    if (field && !fields.has(field)) fields.set(field, message);
-  }
-  return new Refused(400, {
-    code: "invalid",
-    message: issues[0]?.message ?? "The request is not valid.",
-    fields: Object.fromEntries(fields),
-  });
-};
+): Refused =>
+  new Refused(
+    400,
+    invalidRefusal(
+      issues.map(({ field, message }) => ({ path: [field], message })),
+    ),
+  );
 
 export const parseOrRefuse = <Value>(
   schema: z.ZodType<Value>,
@@ -50,10 +47,5 @@ export const parseOrRefuse = <Value>(
 ): Value => {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw invalid(
-    result.error.issues.map(({ path, message }) => ({
-      field: String(path[0] ?? ""),
-      message,
-    })),
-  );
+  throw new Refused(400, invalidRefusal(result.error.issues));
 };

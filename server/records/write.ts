@@ -1,6 +1,8 @@
 import type { Member } from "@fencerow/core/records/member";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { sql } from "kysely";
+import { LRUCache } from "lru-cache";
+import pLimit, { type LimitFunction } from "p-limit";
 import type { Context } from "../context";
 import type { Db } from "../database/tables";
 import { onceOnly } from "./idempotency";
@@ -21,16 +23,24 @@ const takeTurn = async (db: Db, id: string): Promise<void> => {
  */
 export const lockFarm: (db: Db, farmId: string) => Promise<void> = takeTurn;
 
+// Writes wait here and not on the lock, so one busy farm can't hold all of the pool's connections.
+const queues = new LRUCache<string, LimitFunction>({
+  max: 1000,
+  memoMethod: () => pLimit(2),
+});
+
 const transact = <Result>(
   request: FastifyRequest,
   reply: FastifyReply,
   lockId: string,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> =>
-  request.server.context.db.transaction().execute(async (db) => {
-    await takeTurn(db, lockId);
-    return onceOnly(db, request, reply, () => work(db));
-  });
+  queues.memo(lockId)(() =>
+    request.server.context.db.transaction().execute(async (db) => {
+      await takeTurn(db, lockId);
+      return onceOnly(db, request, reply, () => work(db));
+    }),
+  );
 
 /** Runs a member's write in one transaction, under the farm's lock, once per `Idempotency-Key`. */
 export const runWrite = <Result>(
