@@ -65,3 +65,17 @@ export const machineClash = (
       }
     : null;
 };
+
+/** Takes the jobs of the field or machine that is to be deleted. */
+export const inUseRefusal = (
+  noun: "field" | "machine",
+  jobs: readonly Pick<Job, "type" | "status">[],
+): Refusal | null => {
+  const running = jobs.find(({ status }) => status === "in_progress");
+  return running
+    ? {
+        code: "job_running",
+        message: `A ${running.type} job is running on this ${noun}. Pause or complete it first.`,
+      }
+    : null;
+};

@@ -1,6 +1,11 @@
 import type { Sample } from "@fencerow/core/records/sample";
 
+export interface FarmSample {
+  farmId: string;
+  sample: Sample;
+}
+
 export interface SamplesEvent {
   type: "samples";
-  samples: { farmId: string; sample: Sample }[];
+  samples: FarmSample[];
 }

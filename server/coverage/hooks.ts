@@ -1,0 +1,70 @@
+import { runningTimes } from "@fencerow/core/jobs/runningTimes";
+import type { Job } from "@fencerow/core/records/job";
+import { sameBoundary } from "@fencerow/core/seasons/seasonChange";
+import type { Db } from "../database/tables";
+import type { RecordHooks } from "../records/hooks";
+import { recountSeasonCut } from "./seasonCut";
+import { updateStrays } from "./strays";
+import { updateCoverage } from "./updateCoverage";
+import { type JobFilter, workingJobs } from "./workingJobs";
+
+const updateJobs = async (db: Db, filter: JobFilter) => {
+  for (const job of await workingJobs(db, filter))
+    await updateCoverage(db, job);
+};
+
+/** Call it once a job has been saved, moved to another status or deleted. */
+export const followJobChange = async (
+  db: Db,
+  changed: Job,
+  before = changed,
+): Promise<void> => {
+  await updateJobs(db, { id: changed.id });
+
+  const harvests = [before, changed].filter(({ type }) => type === "harvest");
+  for (const seasonId of new Set(harvests.map((job) => job.seasonId))) {
+    if (seasonId) await recountSeasonCut(db, seasonId);
+  }
+  const times = harvests.flatMap(runningTimes);
+  if (times.length === 0) return;
+  const period = {
+    fromMs: Math.min(...times.map(({ fromMs }) => fromMs)),
+    toMs: Math.max(...times.map(({ toMs }) => toMs)),
+  };
+  for (const machineId of new Set(harvests.map((job) => job.machineId))) {
+    if (machineId) await updateStrays(db, machineId, period);
+  }
+};
+
+export const coverageHooks: RecordHooks = {
+  fields: {
+    saved: async ({ db }, { seasonId, boundary }, before) => {
+      if (!before) return;
+      await updateJobs(db, { seasonId });
+      if (sameBoundary(boundary, before.boundary)) return;
+      const cuts = await db
+        .selectFrom("strays")
+        .selectAll()
+        .where("seasonId", "=", seasonId)
+        .execute();
+      for (const { machineId, from, to } of cuts) {
+        await updateStrays(db, machineId, {
+          fromMs: Date.parse(from),
+          toMs: Date.parse(to),
+        });
+      }
+    },
+  },
+  machines: {
+    saved: async ({ db }, { id, widthM }, before) => {
+      if (before && widthM !== before.widthM)
+        await updateJobs(db, { machineId: id, widthM: null });
+    },
+  },
+  jobs: {
+    saved: ({ db }, job, before) => followJobChange(db, job, before),
+    deleting: async ({ db }, { id }) => {
+      await db.deleteFrom("layerSets").where("ownerId", "=", id).execute();
+    },
+  },
+};

@@ -1,0 +1,133 @@
+import { type Chunks, countCells } from "@fencerow/core/coverage/chunks";
+import { CELL_HA } from "@fencerow/core/coverage/ground";
+import {
+  addToMeter,
+  EMPTY_METER,
+  readMeter,
+} from "@fencerow/core/coverage/meter";
+import { chunkKeysOf, laySwaths } from "@fencerow/core/coverage/passGrid";
+import { swathsOf } from "@fencerow/core/coverage/swaths";
+import { sha256 } from "../accounts/secrets";
+import type { Db } from "../database/tables";
+import { type Period, readTrack } from "../telemetry/samples";
+import type { CoverageState } from "../telemetry/tables";
+import { readChunks, writeChunks } from "./chunkStore";
+import { growSeasonCut, recountSeasonCut } from "./seasonCut";
+import { periodsOf, type WorkingJob } from "./workingJobs";
+
+const NOTHING_YET = {
+  throughMs: 0,
+  covered: 0,
+  overlapped: 0,
+  meter: EMPTY_METER,
+  trail: [],
+};
+
+export const digestOf = (...values: unknown[]): string =>
+  sha256(JSON.stringify(values)).slice(0, 16);
+
+/** Times after the last sample are left out, so an ordinary pause or resume needs no replay. */
+const basisOf = (job: WorkingJob, throughMs: number): string =>
+  digestOf(
+    job.machineId,
+    job.activity,
+    job.boundary,
+    job.widthM,
+    job.rateUnit,
+    job.times
+      .filter(({ fromMs }) => fromMs < throughMs)
+      .map(({ fromMs, toMs }) => [fromMs, Math.min(toMs, throughMs)]),
+  );
+
+/** The stored state, unless a late sample or a change to the job has outdated it. */
+const usableState = async (db: Db, job: WorkingJob, arrived?: Period) => {
+  const { state } =
+    (await db
+      .selectFrom("jobCoverage")
+      .select("state")
+      .where("jobId", "=", job.id)
+      .executeTakeFirst()) ?? {};
+  const isLate = state && arrived && arrived.fromMs <= state.throughMs;
+  return state && !isLate && state.basis === basisOf(job, state.throughMs)
+    ? state
+    : null;
+};
+
+const save = async (db: Db, job: WorkingJob, state: CoverageState) => {
+  const row = { jobId: job.id, state: JSON.stringify(state) };
+  await db
+    .insertInto("jobCoverage")
+    .values(row)
+    .onConflict((conflict) => conflict.column("jobId").doUpdateSet(row))
+    .execute();
+
+  const figures = {
+    coveredHa: state.covered * CELL_HA,
+    overlapHa: state.overlapped * CELL_HA,
+    ...readMeter(state.meter, job, job.crop),
+  };
+  const layersVersion =
+    state.meter.workedMs > 0
+      ? digestOf(
+          figures,
+          job.machineId,
+          job.type,
+          job.boundary,
+          job.widthM,
+          job.crop,
+        )
+      : null;
+  if (layersVersion === job.layersVersion) return;
+  await db
+    .updateTable("jobs")
+    .set({ ...figures, layersVersion })
+    .where("id", "=", job.id)
+    .execute();
+};
+
+/**
+ * Brings a job's figures up to date, under the farm's lock. It carries on from the last sample,
+ * touching only the chunks under the new ones, or else replays the job in time order.
+ */
+export const updateCoverage = async (
+  db: Db,
+  job: WorkingJob,
+  arrived?: Period,
+): Promise<void> => {
+  const stored = await usableState(db, job, arrived);
+  const start = stored ?? NOTHING_YET;
+  // Samples past the arrival have one of their own waiting, and would look late if they were taken now.
+  const periods = stored
+    ? periodsOf(job, stored.throughMs, arrived?.toMs)
+    : periodsOf(job);
+  const track = job.machineId
+    ? await readTrack(db, job.machineId, periods)
+    : [];
+  const swaths = swathsOf(track, job);
+
+  let before: Chunks = new Map();
+  if (!stored) {
+    await db.deleteFrom("coverageChunks").where("jobId", "=", job.id).execute();
+  } else if (swaths.length > 0) {
+    before = await readChunks(db, job.id, chunkKeysOf(job.ground, swaths));
+  }
+  const after = structuredClone(before);
+  const { trail } = laySwaths(job.ground, after, swaths, start.trail);
+  if (after.size > 0) await writeChunks(db, job.id, after);
+
+  const was = countCells(before);
+  const now = countCells(after);
+  const throughMs = track.at(-1)?.ms ?? start.throughMs;
+  await save(db, job, {
+    basis: basisOf(job, throughMs),
+    throughMs,
+    covered: start.covered + now.covered - was.covered,
+    overlapped: start.overlapped + now.overlapped - was.overlapped,
+    meter: addToMeter(start.meter, swaths),
+    trail,
+  });
+
+  if (job.type !== "harvest") return;
+  if (!stored) await recountSeasonCut(db, job.seasonId);
+  else if (after.size > 0) await growSeasonCut(db, job, before, after);
+};

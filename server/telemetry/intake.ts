@@ -1,0 +1,121 @@
+import { LIMITS } from "@fencerow/core/api/limits";
+import { receiptSchema } from "@fencerow/core/api/telemetry";
+import {
+  type SampleInput,
+  sampleInputSchema,
+} from "@fencerow/core/records/sample";
+import { isOnline } from "@fencerow/core/telemetry/online";
+import type { FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import { z } from "zod";
+import { sha256 } from "../accounts/secrets";
+import { catchUpFarm } from "../coverage/catchUp";
+import { bearerToken } from "../http/access";
+import type { Api } from "../http/api";
+import { Refused } from "../http/refusals";
+import { throttle } from "../http/throttle";
+import type { FarmSample } from "../live/busEvents";
+import { publishSamples } from "../live/publishSamples";
+import { checkSamples } from "./checkSamples";
+import { grouped } from "./grouped";
+import { sampleOf } from "./samples";
+import { type Post, storePosts } from "./store";
+
+interface Device {
+  keyHash: string;
+  machineId: string;
+  farmId: string;
+}
+
+/** From this size a post is a backlog. It is stored apart, and answered once coverage has taken it in. */
+const BACKLOG_SAMPLES = 5;
+
+const unknownKey = (): Refused =>
+  new Refused(401, {
+    code: "unknown_device_key",
+    message:
+      "This device key isn't valid. Make a new one on the machine's screen.",
+  });
+
+export const serveIntake = (api: Api): void => {
+  const { context } = api;
+  const { db, clock, log } = context;
+  const posts = new RateLimiterMemory({
+    points: LIMITS.requestsPerUserPerMinute,
+    duration: 60,
+  });
+  const devices = new LRUCache<string, Device>({
+    max: 50_000,
+    fetchMethod: async (keyHash) => {
+      const machine = await db
+        .selectFrom("machines")
+        .select(["id as machineId", "farmId"])
+        .where("deviceKeyHash", "=", keyHash)
+        .executeTakeFirst();
+      return machine && { ...machine, keyHash };
+    },
+  });
+  const storeWithOthers = grouped((group: Post[]) =>
+    storePosts(context, group),
+  );
+  // Apart from the store, because NOTIFY makes commits queue behind one another's disk flush.
+  const announce = grouped((group: FarmSample[]) =>
+    publishSamples(context, group).catch((error) =>
+      log.warn({ err: error }, "Live samples were not sent"),
+    ),
+  );
+
+  const identify = async (request: FastifyRequest) => {
+    const key = bearerToken(request);
+    const device = key && (await devices.fetch(sha256(key)));
+    if (!device) throw unknownKey();
+    await throttle(posts, device.machineId);
+    request.setDecorator("device", device);
+  };
+
+  const take = async (
+    { keyHash, machineId, farmId }: Device,
+    samples: SampleInput[],
+  ) => {
+    const post = { keyHash, samples };
+    const isBacklog = samples.length >= BACKLOG_SAMPLES;
+    const newestMs = await (isBacklog
+      ? storePosts(context, [post])
+      : storeWithOthers(post));
+    if (!newestMs.has(keyHash)) throw unknownKey();
+
+    const newest = samples.find(
+      ({ ts }) => Date.parse(ts) === newestMs.get(keyHash),
+    );
+    if (newest && isOnline(newest.ts, clock.now().getTime())) {
+      void announce({ farmId, sample: sampleOf(machineId, newest) });
+    }
+    if (isBacklog) await catchUpFarm(context, farmId);
+  };
+
+  api.decorateRequest("device");
+  api.post(
+    "/telemetry",
+    {
+      config: { permission: "device" },
+      logLevel: "warn",
+      onRequest: identify,
+      // Samples are checked one at a time, so that a bad one doesn't lose its batch.
+      validatorCompiler: () => (value) => ({ value }),
+      schema: {
+        summary: "Store one sample, or a batch",
+        body: z.union([sampleInputSchema, sampleInputSchema.array()]),
+        response: { 200: receiptSchema },
+      },
+    },
+    async (request) => {
+      const { samples, rejected } = checkSamples(
+        request.body,
+        clock.now().getTime(),
+      );
+      await take(request.getDecorator<Device>("device"), samples);
+      return { accepted: samples.length, rejected };
+    },
+  );
+};
