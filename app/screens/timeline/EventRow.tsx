@@ -1,0 +1,143 @@
+import type { TimelineEvent } from "@fencerow/core/api/timeline";
+import {
+  ALERT_SEVERITY_LABELS,
+  ALERT_STATUS_LABELS,
+  CATEGORY_LABELS,
+  JOB_TYPE_LABELS,
+  SEVERITY_LABELS,
+} from "@fencerow/core/labels/labels";
+import type { ReactElement } from "react";
+import { Card } from "../../components/Card";
+import { Icon, type IconName } from "../../components/Icon";
+import { ListRow } from "../../components/ListRow";
+import { Pill } from "../../components/Pill";
+import { palette, type Tone } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+import { useRecord, useWaitingIds } from "../../hooks/useRecords";
+import { useStack } from "../../navigation/useStack";
+
+interface EntryProps {
+  refId: string;
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  facts: (string | false | null | undefined)[];
+  onPress?: () => void;
+}
+
+const Entry = ({ refId, facts, onPress, ...row }: EntryProps): ReactElement => (
+  <Card onPress={onPress}>
+    <ListRow
+      {...row}
+      detail={facts.filter(Boolean).join(" · ")}
+      trailing={
+        useWaitingIds().has(refId) ? (
+          <Pill label="Unsent" tone="neutral" />
+        ) : (
+          onPress && <Icon name="chevron-right" color={palette.textFaint} />
+        )
+      }
+    />
+  </Card>
+);
+
+const JobEntry = ({ refId, ts }: TimelineEvent): ReactElement | undefined => {
+  const job = useRecord("jobs", refId);
+  const format = useFormat();
+  const stack = useStack();
+  return (
+    job && (
+      <Entry
+        refId={refId}
+        icon="clipboard-check-outline"
+        tone="good"
+        title={`${JOB_TYPE_LABELS[job.type]} completed`}
+        facts={[
+          format.dayTime(ts),
+          job.product,
+          job.coveredHa > 0 && format.area(job.coveredHa),
+        ]}
+        onPress={() => stack.navigate("JobDetail", { jobId: refId })}
+      />
+    )
+  );
+};
+
+const ObservationEntry = ({
+  refId,
+  ts,
+}: TimelineEvent): ReactElement | undefined => {
+  const observation = useRecord("observations", refId);
+  const author = useRecord("members", observation?.authorId);
+  const format = useFormat();
+  const stack = useStack();
+  if (!observation) return undefined;
+  const photos = observation.photoKeys.length;
+  return (
+    <Entry
+      refId={refId}
+      icon="binoculars"
+      title={`${CATEGORY_LABELS[observation.category]} observation`}
+      facts={[
+        format.dayTime(ts),
+        SEVERITY_LABELS[observation.severity],
+        photos > 0 && format.count(photos, "photo"),
+        author?.displayName,
+      ]}
+      onPress={() =>
+        stack.navigate("ObservationDetail", { observationId: refId })
+      }
+    />
+  );
+};
+
+const AlertEntry = ({ refId }: TimelineEvent): ReactElement | undefined => {
+  const alert = useRecord("alerts", refId);
+  const format = useFormat();
+  const stack = useStack();
+  return (
+    alert && (
+      <Entry
+        refId={refId}
+        icon="alert-outline"
+        tone={alert.status === "open" ? "alert" : "neutral"}
+        title={`${ALERT_SEVERITY_LABELS[alert.severity]} alert`}
+        facts={[
+          format.day(alert.imageDate),
+          alert.wholeField ? "Whole field" : format.area(alert.areaHa),
+          ALERT_STATUS_LABELS[alert.status],
+        ]}
+        onPress={() => stack.navigate("AlertDetail", { alertId: refId })}
+      />
+    )
+  );
+};
+
+const LoadEntry = ({ refId, ts }: TimelineEvent): ReactElement => {
+  const load = useRecord("loads", refId);
+  const bin = useRecord("bins", load?.binId);
+  const format = useFormat();
+  const stack = useStack();
+  return (
+    <Entry
+      refId={refId}
+      icon="truck-outline"
+      tone="neutral"
+      title={load ? `Load of ${format.weight(load.netKg)}` : "Load taken"}
+      facts={[format.dayTime(ts), load && (bin?.name ?? "Off the farm")]}
+      onPress={load && (() => stack.navigate("LoadEditor", { loadId: refId }))}
+    />
+  );
+};
+
+const ENTRIES = {
+  job: JobEntry,
+  observation: ObservationEntry,
+  alert: AlertEntry,
+  load: LoadEntry,
+};
+
+export const EventRow = ({ event }: { event: TimelineEvent }): ReactElement => {
+  const KindEntry = ENTRIES[event.kind];
+  return <KindEntry {...event} />;
+};
