@@ -7,14 +7,14 @@ import { inWords, rowName, type Wording } from "./words";
 const LOAD_COUNTS = ["one load", "two loads", "three loads", "four loads"];
 const MOST_NAMES = 3;
 
-/** "57.7 t less", as weighed where the field has no moisture for the basis asked. */
+/** "57.7 t less" */
 export const gapInWords = (
   row: FieldYield,
   basis: Basis,
   { format }: Wording,
 ): string => {
   const tonnes = Math.abs(gapT(row));
-  return `${format.mass(tonnesOnBasis(tonnes, row, basis) ?? tonnes, row.season.crop)} ${gapT(row) < 0 ? "less" : "more"}`;
+  return `${format.mass(tonnesOnBasis(tonnes, row, basis)!, row.season.crop)} ${gapT(row) < 0 ? "less" : "more"}`;
 };
 
 export const factorLabel = (

@@ -1,12 +1,9 @@
 import { least, median } from "d3-array";
+import type { Load } from "../records/load";
 import { KG_PER_T } from "../units/conversions";
 import { DAY_MS } from "../units/dates";
 import { type Calibration, calibrations, soleCombine } from "./calibration";
-import {
-  type Duplicate,
-  probableDuplicates,
-  type TicketedLoad,
-} from "./duplicates";
+import { type Duplicate, probableDuplicates } from "./duplicates";
 import type { FieldYield } from "./fieldYield";
 
 export type Cause =
@@ -27,10 +24,7 @@ export const gapT = (row: FieldYield): number =>
   row.weighing.netT - row.cutting.machineT!;
 
 /** Only those whose removal would bring the scale nearer to the combine. */
-const duplicateLoads = (
-  row: FieldYield,
-  loads: readonly TicketedLoad[],
-): Cause[] =>
+const duplicateLoads = (row: FieldYield, loads: readonly Load[]): Cause[] =>
   probableDuplicates(loads)
     .filter((duplicate) => gapT(row) > duplicate.loads[1].netKg / KG_PER_T / 2)
     .map((duplicate) => ({ kind: "duplicate", ...duplicate }));
@@ -105,7 +99,7 @@ const wholeLoads = (row: FieldYield, usualLoadT: number): Cause[] => {
  */
 export const likelyCauses = (
   row: FieldYield,
-  loads: readonly TicketedLoad[],
+  loads: readonly Load[],
   peers: readonly FieldYield[],
 ): Cause[] => {
   if (row.deviationPct === null) return [];

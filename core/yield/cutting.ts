@@ -46,6 +46,9 @@ export interface Grain {
   dryShare: number | null;
 }
 
+export const sentReadings = (job: HarvestJob): boolean =>
+  Boolean(job.machineT || job.machineBu);
+
 export const jobTonnes = (
   job: HarvestJob,
   { bushelKg, dryShare }: Grain,

@@ -3,14 +3,9 @@ import { nameKey } from "../records/common";
 import { type Load, toGrams } from "../records/load";
 import { MINUTE_MS } from "../units/dates";
 
-export type TicketedLoad = Pick<
-  Load,
-  "id" | "grossKg" | "tareKg" | "netKg" | "ticket" | "ts"
->;
-
 export interface Duplicate {
   /** The earlier, then the later. */
-  loads: [TicketedLoad, TicketedLoad];
+  loads: [Load, Load];
   sameTicket: boolean;
 }
 
@@ -18,17 +13,15 @@ const REFILL_MS = 30 * MINUTE_MS;
 
 /** Three or more alike are a habit, such as a contract number or a cart's usual weight, and not a slip. */
 const pairsBy = (
-  loads: readonly TicketedLoad[],
-  keyOf: (load: TicketedLoad) => string,
+  loads: readonly Load[],
+  keyOf: (load: Load) => string,
 ): Duplicate["loads"][] =>
   [...group(loads, keyOf).values()]
     .filter((alike): alike is Duplicate["loads"] => alike.length === 2)
     .map((pair) => pair.sort((a, b) => ascending(a.ts, b.ts)));
 
 /** Two loads under one ticket, or with the same gross and tare within half an hour and no tickets to tell them apart. */
-export const probableDuplicates = (
-  loads: readonly TicketedLoad[],
-): Duplicate[] => [
+export const probableDuplicates = (loads: readonly Load[]): Duplicate[] => [
   ...pairsBy(
     loads.filter((load) => load.ticket),
     (load) => nameKey(load.ticket!),

@@ -33,9 +33,10 @@ export const WITHHELD_REASONS = [
 
 export type Grade = (typeof GRADES)[number];
 
-/** Why a deviation would mislead, and the combines concerned. */
+/** Why a deviation would mislead, and the jobs and combines concerned. */
 export interface Withheld {
   reason: (typeof WITHHELD_REASONS)[number];
+  jobs: readonly HarvestJob[];
   machineIds: (string | null)[];
 }
 
@@ -92,10 +93,14 @@ const stageOf = ({
 
 const because = (
   reason: Withheld["reason"],
-  records: readonly { machineId: string | null }[] = [],
+  jobs: readonly HarvestJob[] = [],
+  strays: readonly Stray[] = [],
 ): Withheld => ({
   reason,
-  machineIds: [...new Set(records.map((record) => record.machineId))],
+  jobs,
+  machineIds: [
+    ...new Set([...jobs, ...strays].map(({ machineId }) => machineId)),
+  ],
 });
 
 export const fieldYield = (records: SeasonRecords): FieldYield => {
@@ -118,7 +123,7 @@ export const fieldYield = (records: SeasonRecords): FieldYield => {
   );
 
   const missingGrain = (): Withheld | null => {
-    if (strays.length > 0) return because("cut_without_job", strays);
+    if (strays.length > 0) return because("cut_without_job", [], strays);
     if (machineT === null) return null;
     if (silentJobs.length > 0) return because("job_without_figure", silentJobs);
     const tracksFallShort =

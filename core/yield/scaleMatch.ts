@@ -1,5 +1,6 @@
 import { M2_PER_HA } from "../geometry/measure";
 import { cellAreaM2, type Grid } from "../grid/grid";
+import { sentReadings } from "./cutting";
 import type { FieldYield } from "./fieldYield";
 
 /** The grain on a t/ha grid. */
@@ -17,9 +18,7 @@ export const canMatchToScale = (row: FieldYield): boolean =>
   row.stage === "finished" &&
   row.weighing.loadCount > 0 &&
   row.cutHa !== null &&
-  row.cutting.combines.every(({ jobs }) =>
-    jobs.every((job) => job.machineT || job.machineBu),
-  );
+  row.cutting.combines.every(({ jobs }) => jobs.every(sentReadings));
 
 export interface MatchedMap {
   grid: Grid;

@@ -1,0 +1,10 @@
+import type { Wording } from "@fencerow/core/yield/words";
+
+/** What every yield export needs beside its figures. */
+export interface Sources extends Wording {
+  farmName: string;
+  binName: (binId: string | null) => string;
+  /** Records with a change that the server doesn't have yet. */
+  waitingIds: ReadonlySet<string>;
+  now: () => number;
+}

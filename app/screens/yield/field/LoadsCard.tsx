@@ -1,0 +1,55 @@
+import type { FieldAccount } from "@fencerow/core/yield/fieldAccount";
+import type { ReactElement } from "react";
+import { Text, View } from "react-native";
+import { ActionButton } from "../../../components/ActionButton";
+import { Card } from "../../../components/Card";
+import { shared } from "../../../constants/sharedStyles";
+import { useStack } from "../../../navigation/useStack";
+import type { Sources } from "../../../reports/yield/sources";
+import { LoadLine } from "./LoadLine";
+
+const SHOWN = 4;
+
+export const LoadsCard = ({
+  account: { row, loads },
+  sources,
+}: {
+  account: FieldAccount;
+  sources: Sources;
+}): ReactElement => {
+  const stack = useStack();
+  const { id: seasonId, fieldId } = row.season;
+  const hasMore = loads.length > SHOWN;
+  return (
+    <Card title={hasMore ? "Latest loads" : "Loads"}>
+      {loads.length === 0 && (
+        <Text style={shared.detail}>
+          Add each load as it crosses the scale.
+        </Text>
+      )}
+      {loads
+        .slice(-SHOWN)
+        .reverse()
+        .map((load) => (
+          <LoadLine key={load.id} load={load} sources={sources} />
+        ))}
+      <View style={shared.row}>
+        {hasMore && (
+          <ActionButton
+            look="outline"
+            style={shared.fill}
+            label={`All ${sources.format.count(loads.length, "load")}`}
+            onPress={() => stack.navigate("FieldLoads", { seasonId })}
+          />
+        )}
+        <ActionButton
+          look="outline"
+          style={shared.fill}
+          icon="plus"
+          label="Add load"
+          onPress={() => stack.navigate("LoadEditor", { fieldId, seasonId })}
+        />
+      </View>
+    </Card>
+  );
+};

@@ -1,0 +1,22 @@
+import { wordingFor } from "@fencerow/core/yield/words";
+import { useFormat } from "../../hooks/useFormat";
+import { useFarm } from "../../hooks/useMembership";
+import {
+  useAllRecords,
+  useRecordsById,
+  useWaitingIds,
+} from "../../hooks/useRecords";
+import { useServices } from "../../hooks/useServices";
+import type { Sources } from "../../reports/yield/sources";
+
+export const useSources = (): Sources => {
+  const bins = useRecordsById("bins");
+  return {
+    ...wordingFor(useFormat(), useAllRecords("machines")),
+    farmName: useFarm().name,
+    binName: (binId) =>
+      binId === null ? "Off the farm" : (bins[binId]?.name ?? "A bin"),
+    waitingIds: useWaitingIds(),
+    now: useServices().now,
+  };
+};
