@@ -32,3 +32,10 @@ export const courseBetween = (from: LonLat, to: LonLat): Course => {
 
 export const contains = (polygon: Polygon, point: LonLat): boolean =>
   booleanPointInPolygon(point, polygon);
+
+/** True when a corner of either lies in the other, which settles it for shapes as finely drawn as zones. */
+export const overlaps = (a: Polygon, b: Polygon): boolean => {
+  const reaches = (from: Polygon, into: Polygon) =>
+    (from.coordinates[0] ?? []).some((corner) => contains(into, corner));
+  return reaches(a, b) || reaches(b, a);
+};

@@ -1,4 +1,5 @@
 import { CLOUD, NO_DATA } from "../grid/grid";
+import { widen } from "../grid/widen";
 import { calendarDaysBetween } from "../units/dates";
 import { type Bands, SCENE_CLASS } from "./bands";
 import { CLOUD_RIM_M, type FieldFrame } from "./fieldFrame";
@@ -70,25 +71,6 @@ const markHaze = (
   }
 };
 
-/** Widens each run of cloud in a row to a rectangle. */
-const widen = (cloud: Uint8Array, { window }: FieldFrame): Uint8Array => {
-  const { width, height, cellM } = window;
-  const reach = Math.ceil(CLOUD_RIM_M / cellM);
-  const wide = new Uint8Array(cloud.length);
-  for (let start = cloud.indexOf(1); start >= 0;) {
-    const row = Math.floor(start / width);
-    let end = start + 1;
-    while (end < (row + 1) * width && cloud[end]) end++;
-    const from = Math.max(0, start - row * width - reach);
-    const to = Math.min(width, end - row * width + reach);
-    const lastRow = Math.min(height - 1, row + reach);
-    for (let near = Math.max(0, row - reach); near <= lastRow; near++)
-      wide.fill(1, near * width + from, near * width + to);
-    start = cloud.indexOf(1, end);
-  }
-  return wide;
-};
-
 const findCloud = (
   frame: FieldFrame,
   date: string,
@@ -105,7 +87,11 @@ const findCloud = (
   ) {
     markHaze(cloud, frame.cells, bands, baseline);
   }
-  return widen(cloud, frame);
+  return widen(
+    cloud,
+    frame.window,
+    Math.ceil(CLOUD_RIM_M / frame.window.cellM),
+  );
 };
 
 export const judgeImage = (

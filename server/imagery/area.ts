@@ -1,3 +1,30 @@
+import { sameBoundary } from "@fencerow/core/seasons/seasonChange";
 import type { Area } from "../area";
+import {
+  detectionTask,
+  previewTask,
+  requestDetection,
+  scheduleTask,
+} from "./detection/tasks";
+import { imageryRoutes } from "./routes";
 
-export const imageryArea: Area = {};
+export const imageryArea: Area = {
+  routes: imageryRoutes,
+  tasks: [detectionTask, previewTask, scheduleTask],
+  hooks: {
+    fields: {
+      saved: async ({ db }, field, before) => {
+        const redrawn =
+          !before || !sameBoundary(before.boundary, field.boundary);
+        if (redrawn || before.seasonYear !== field.seasonYear)
+          await requestDetection(db, field, { redrawn });
+      },
+      deleting: async ({ db }, { id }) => {
+        await db
+          .deleteFrom("imageryWatches")
+          .where("fieldId", "=", id)
+          .execute();
+      },
+    },
+  },
+};

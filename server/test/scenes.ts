@@ -82,3 +82,18 @@ export const paintScene = (date: string, paint, options = {}) => {
   };
   return { item, files };
 };
+
+export const evenScene = (date: string, index = 0.8) =>
+  paintScene(date, () => crop(index));
+
+/** Half a hectare of the field. */
+export const PATCH = pixelBlock(50, 50, 10, 5);
+
+export const patchScene = (
+  date,
+  index,
+  { patch = PATCH, rest = 0.8, id } = {},
+) =>
+  paintScene(date, (...pixel) => crop(patch.has(...pixel) ? index : rest), {
+    id,
+  });

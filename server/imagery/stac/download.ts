@@ -49,7 +49,7 @@ export const createDownload = (
     for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
       if (!origins.includes(url.origin)) {
         throw new Error(
-          `${url.protocol}//${url.host} is not the origin of IMAGERY_URL or one of IMAGERY_ASSET_ORIGINS.`,
+          `${url.protocol}//${url.host} is not among this feed's configured origins.`,
         );
       }
       const { response, bytes } = await limit(send, url, request);

@@ -120,11 +120,11 @@ test("no link or redirect leads to an origin that isn't configured", async () =>
     response.writeHead(302, { location: elsewhere.url + request.url }).end();
 
   catalogue.intercept = redirect;
-  await expect(search()).rejects.toThrow(/IMAGERY_ASSET_ORIGINS/);
+  await expect(search()).rejects.toThrow(/configured origins/);
 
   catalogue.intercept = (request, response) =>
     request.url.endsWith(".tif") && redirect(request, response);
-  await expect(readFirst()).rejects.toThrow(/IMAGERY_ASSET_ORIGINS/);
+  await expect(readFirst()).rejects.toThrow(/configured origins/);
 
   const links = [{ rel: "self", href: `${elsewhere.url}/item.json` }];
   const page = {
@@ -133,7 +133,7 @@ test("no link or redirect leads to an origin that isn't configured", async () =>
   };
   catalogue.intercept = (_request, response) =>
     response.end(JSON.stringify(page));
-  await expect(readFirst()).rejects.toThrow(/IMAGERY_ASSET_ORIGINS/);
+  await expect(readFirst()).rejects.toThrow(/configured origins/);
   expect(elsewhere.requests).toEqual([]);
 
   const { red } = await readFirst({ assetOrigins: [elsewhere.url] });

@@ -1,0 +1,99 @@
+import { setImmediate } from "node:timers/promises";
+import { firstDayToRead } from "@fencerow/core/imagery/alertRules";
+import { calendarDateIn } from "@fencerow/core/units/dates";
+import { group, min, sort, union } from "d3-array";
+import pLimit from "p-limit";
+import { FeedFault, FeedUnreachable } from "../feed";
+import { type History, historyOf, pastImages } from "./history";
+import { createImageWriter } from "./imageWriter";
+import { byDistrict, type Run, survey } from "./survey";
+import { answerWatches, dueWatches, type Watch } from "./watches";
+
+const FIELDS_AT_ONCE = 16;
+
+const readHistories = async (run: Run, watches: Watch[]) => {
+  const fieldIds = watches.map(({ fieldId }) => fieldId);
+  const past = group(
+    await pastImages(run.db, fieldIds),
+    (image) => image.fieldId,
+  );
+  const pastOf = ({ fieldId }: Watch) => past.get(fieldId) ?? [];
+  const today = calendarDateIn(run.clock.now(), run.farm.timeZone);
+  const firstDayOf = (watch: Watch) =>
+    min([
+      firstDayToRead(watch.seasonYear, today),
+      // A corrected boundary keeps the dates of its earlier seasons.
+      ...pastOf(watch)
+        .filter((image) => image.boundaryNumber < watch.boundaryNumber)
+        .map((image) => image.date),
+    ])!;
+  const sites = await survey(run, watches, min(watches, firstDayOf)!);
+  return sites.map((site) =>
+    historyOf(run.db, site, pastOf(site), firstDayOf(site)),
+  );
+};
+
+/** Returns the fields for which something couldn't be read, or null if the time ran out. */
+const detectDistrict = async (
+  run: Run,
+  watches: Watch[],
+  isTimeUp: () => boolean,
+): Promise<Set<string> | null> => {
+  const failedIds = new Set<string>();
+  const logged = new Set<string>();
+  let feedDown = false;
+  const noteFault = (error: unknown, fields: { fieldId: string }[]) => {
+    if (!(error instanceof FeedFault)) throw error;
+    if (!logged.has(error.message))
+      run.log.warn({ err: error }, "Imagery could not be read");
+    logged.add(error.message);
+    feedDown ||= error instanceof FeedUnreachable;
+    for (const { fieldId } of feedDown ? watches : fields)
+      failedIds.add(fieldId);
+  };
+
+  const histories =
+    (await readHistories(run, watches).catch((error) =>
+      noteFault(error, watches),
+    )) ?? [];
+  const writer = createImageWriter(run);
+  const limit = pLimit(FIELDS_AT_ONCE);
+  let judged = 0;
+  const judge = async (history: History, date: string) => {
+    // Cached tiles need no waiting, and requests must still get their turn.
+    await setImmediate();
+    if (feedDown) return;
+    const day = await history
+      .judge(date)
+      .catch((error) => noteFault(error, [history]));
+    if (!day) return;
+    judged++;
+    await writer.add(day);
+  };
+
+  // Day by day and not field by field, so that each tile is fetched and decoded once.
+  const dates = sort(union(...histories.map(({ pending }) => pending)));
+  while (dates.length > 0 && !(judged > 0 && isTimeUp())) {
+    const date = dates.shift()!;
+    await Promise.all(
+      histories
+        .filter(({ pending }) => pending.has(date))
+        .map((history) => limit(judge, history, date)),
+    );
+  }
+  await writer.finish();
+  return dates.length === 0 ? failedIds : null;
+};
+
+/** Judges every new date of a farm's due fields. Returns false if it stopped for time, with its progress stored. */
+export const detect = async (run: Run, budgetMs: number): Promise<boolean> => {
+  const { db, clock, farm } = run;
+  const deadline = performance.now() + budgetMs;
+  const isTimeUp = () => performance.now() > deadline;
+  for (const watches of byDistrict(await dueWatches(db, farm.id))) {
+    const failedIds = await detectDistrict(run, watches, isTimeUp);
+    if (!failedIds) return false;
+    await answerWatches(db, farm.id, watches, failedIds, clock.now());
+  }
+  return true;
+};

@@ -1,0 +1,98 @@
+import { decodeGrid } from "@fencerow/core/grid/gridFile";
+import { type Baseline, INDEX_BANDS } from "@fencerow/core/imagery/fieldImage";
+import { max } from "d3-array";
+import type { Db } from "../../database/tables";
+import { FeedUnreachable } from "../feed";
+import { readScenes } from "../readScenes";
+import type { ImageRow } from "../tables";
+import { type JudgedDay, judgeDay, sceneIdsOf } from "./judgeDay";
+import type { Site } from "./survey";
+
+export type PastImage = Pick<
+  ImageRow,
+  "fieldId" | "date" | "boundaryNumber" | "sceneIds" | "cloudy"
+>;
+
+export const pastImages = (db: Db, fieldIds: string[]): Promise<PastImage[]> =>
+  db
+    .selectFrom("fieldImages")
+    .select(["fieldId", "date", "boundaryNumber", "sceneIds", "cloudy"])
+    .where("fieldId", "in", fieldIds)
+    .where("provisional", "=", false)
+    .execute();
+
+const loadBaseline = async (
+  db: Db,
+  { fieldId, boundaryNumber, frame, scenes }: Site,
+  date: string,
+): Promise<Baseline> => {
+  const { indexGrid } = await db
+    .selectFrom("fieldImages")
+    .select("indexGrid")
+    .where("fieldId", "=", fieldId)
+    .where("date", "=", date)
+    .where("boundaryNumber", "=", boundaryNumber)
+    .executeTakeFirstOrThrow();
+  const ofDay = scenes.get(date);
+  // Files that have since been removed must not hold up every later date.
+  const bands = ofDay
+    ? await readScenes(ofDay, frame.window, INDEX_BANDS).catch((error) => {
+        if (error instanceof FeedUnreachable) throw error;
+        return null;
+      })
+    : null;
+  return { date, index: decodeGrid(indexGrid!).values, bands };
+};
+
+export interface History {
+  fieldId: string;
+  /** The dates that are new, or whose scenes have changed. */
+  pending: Set<string>;
+  /** Call it oldest date first. */
+  judge: (date: string) => Promise<JudgedDay>;
+}
+
+/** Walks one field through its dates, keeping the last clear image at hand. */
+export const historyOf = (
+  db: Db,
+  site: Site,
+  past: PastImage[],
+  firstDay: string,
+): History => {
+  const known = new Map(
+    past
+      .filter((image) => image.boundaryNumber === site.boundaryNumber)
+      .map((image) => [image.date, image]),
+  );
+  const pending = [...site.scenes]
+    .filter(
+      ([date, scenes]) => known.get(date)?.sceneIds !== sceneIdsOf(scenes),
+    )
+    .map(([date]) => date)
+    .filter((date) => date >= firstDay);
+  let held: Baseline | null = null;
+
+  const baselineFor = async (date: string) => {
+    const lastClear = max(known.values(), (image) =>
+      image.date < date && !image.cloudy ? image.date : undefined,
+    );
+    if (!lastClear) return null;
+    return held?.date === lastClear ? held : loadBaseline(db, site, lastClear);
+  };
+
+  return {
+    fieldId: site.fieldId,
+    pending: new Set(pending),
+    judge: async (date) => {
+      const { day, lastClear } = await judgeDay(
+        site,
+        date,
+        await baselineFor(date),
+      );
+      const { indexGrid, colourGrid, ...summary } = day.image;
+      known.set(date, summary);
+      held = lastClear;
+      return day;
+    },
+  };
+};

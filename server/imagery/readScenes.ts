@@ -1,0 +1,48 @@
+import type { Point } from "@fencerow/core/geometry/shapes";
+import { cellToLonLat } from "@fencerow/core/grid/grid";
+import type { Band, Bands } from "@fencerow/core/imagery/bands";
+import { fillGaps, hasGaps, resample } from "@fencerow/core/imagery/mosaic";
+import {
+  placeWindow,
+  type SceneWindow,
+  windowOver,
+} from "@fencerow/core/imagery/sceneWindow";
+import { blameFeed, type Scene } from "./feed";
+
+const readScene = async <Wanted extends Band>(
+  scene: Scene,
+  window: SceneWindow,
+  bands: readonly (Wanted | "red")[],
+): Promise<Pick<Bands, Wanted | "red">> => {
+  const pixels = await scene.lattice();
+  if (pixels.epsg === window.epsg) return scene.read(window, bands);
+
+  const target = placeWindow(window);
+  const { width, height, cellM } = window;
+  const corners: Point[] = [
+    [0, 0],
+    [width, 0],
+    [0, height],
+    [width, height],
+  ];
+  const own = windowOver(
+    { ...pixels, cellM },
+    corners.map((corner) => cellToLonLat(target.placing, corner)),
+    { marginM: 2 * cellM, maxCells: Infinity },
+  );
+  return resample(await scene.read(own, bands), placeWindow(own), target);
+};
+
+/** Joins one or more scenes into one image. Each is read only if those before it left gaps. */
+export const readScenes = async <Wanted extends Band>(
+  [first, ...others]: readonly Scene[],
+  window: SceneWindow,
+  bands: readonly (Wanted | "red")[],
+): Promise<Pick<Bands, Wanted | "red">> => {
+  const image = await readScene(first!, window, bands).catch(blameFeed);
+  for (const scene of others) {
+    if (!hasGaps(image)) break;
+    fillGaps(image, await readScene(scene, window, bands).catch(blameFeed));
+  }
+  return image;
+};
