@@ -1,3 +1,4 @@
+import { keepLayers } from "./layers/keepLayers";
 import type { SyncFollower } from "./services/followers";
 
-export const SYNC_FOLLOWERS: SyncFollower[] = [];
+export const SYNC_FOLLOWERS: SyncFollower[] = [keepLayers];

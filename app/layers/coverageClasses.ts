@@ -1,5 +1,6 @@
 import { COVERAGE_CLASS, type JobLayers } from "@fencerow/core/api/layers";
 import { COVERAGE_COLOURS } from "@fencerow/core/grid/scales";
+import type { Format } from "@fencerow/core/units/format";
 
 export interface AreaClass {
   label: string;
@@ -36,3 +37,9 @@ export const coverageClasses = (
     areaHa: layers.untouchedHa,
   },
 ];
+
+export const coverageKey = (layers: JobLayers, format: Format): AreaClass[] =>
+  coverageClasses(layers).map((ground) => ({
+    ...ground,
+    label: `${ground.label} ${format.area(ground.areaHa)}`,
+  }));

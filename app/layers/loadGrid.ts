@@ -2,18 +2,13 @@ import type { Grid } from "@fencerow/core/grid/grid";
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import QuickLRU from "quick-lru";
 import type { FarmServices } from "../services/farmServices";
+import { perFarm } from "./perFarm";
 
 const RECENT_GRIDS = 16;
 
-// Held by the signed-in member's services, so it goes when they sign out.
-const recentGrids = new WeakMap<FarmServices, QuickLRU<string, Grid>>();
-
-const recentOf = (services: FarmServices): QuickLRU<string, Grid> => {
-  const recent =
-    recentGrids.get(services) ?? new QuickLRU({ maxSize: RECENT_GRIDS });
-  recentGrids.set(services, recent);
-  return recent;
-};
+const recentOf = perFarm(
+  () => new QuickLRU<string, Grid>({ maxSize: RECENT_GRIDS }),
+);
 
 export const gridInMemory = (
   services: FarmServices,

@@ -10,7 +10,7 @@ import type { Field } from "@fencerow/core/records/field";
 import type { Job } from "@fencerow/core/records/job";
 import { useMemo } from "react";
 import { useRecords, useWaitingIds } from "../hooks/useRecords";
-import { useReply } from "../hooks/useReply";
+import { type ShownReply, useReply } from "../hooks/useReply";
 import {
   imageryList,
   jobLayerList,
@@ -18,17 +18,15 @@ import {
   yieldMapList,
 } from "./layerLists";
 
-type ListState<Reply> = ReturnType<typeof useReply<Reply>>;
-
 const useList = <Reply>(
   list: LayerList<Reply> | null | undefined,
   schema: LayerList<Reply>["schema"],
-): ListState<Reply> =>
+): ShownReply<Reply> =>
   useReply(list?.path ?? null, schema, { version: list?.version });
 
 export const useFieldImagery = (
   field: Field | undefined,
-): ListState<FieldImagery> => {
+): ShownReply<FieldImagery> => {
   // The server has not yet heard of a field that is waiting to be sent.
   const unsent = useWaitingIds().has(field?.id ?? "") && !field?.imageryVersion;
   return useList(
@@ -37,12 +35,12 @@ export const useFieldImagery = (
   );
 };
 
-export const useJobLayers = (job: Job | undefined): ListState<JobLayers> =>
+export const useJobLayers = (job: Job | undefined): ShownReply<JobLayers> =>
   useList(job && jobLayerList(job), jobLayersSchema);
 
 export const useYieldMap = (
   seasonId: string | undefined,
-): ListState<YieldMap> => {
+): ShownReply<YieldMap> => {
   const jobs = useRecords("jobs");
   return useList(
     useMemo(

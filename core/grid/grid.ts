@@ -1,6 +1,6 @@
 import { areaHa, M2_PER_HA } from "../geometry/measure";
 import { forEachSpan } from "../geometry/scanline";
-import type { LonLat, Point, Polygon } from "../geometry/shapes";
+import type { Bounds, LonLat, Point, Polygon } from "../geometry/shapes";
 
 /** No grid sent to a phone is larger. */
 export const MAX_GRID_CELLS = 250_000;
@@ -86,3 +86,14 @@ export const polygonMask = (lattice: Lattice, polygon: Polygon): Uint8Array => {
   );
   return mask;
 };
+
+export const coversBounds = (
+  { width, height, placing }: Lattice,
+  [west, south, east, north]: Bounds,
+): boolean =>
+  [west, east].every((lon) =>
+    [south, north].every((lat) => {
+      const [column, row] = lonLatToCell(placing, [lon, lat]);
+      return column >= 0 && row >= 0 && column <= width && row <= height;
+    }),
+  );

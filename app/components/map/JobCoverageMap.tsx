@@ -1,4 +1,4 @@
-import { type Polygon, polygonBounds } from "@fencerow/core/geometry/shapes";
+import { polygonBounds } from "@fencerow/core/geometry/shapes";
 import { COVERAGE_SCALE } from "@fencerow/core/grid/scales";
 import type { Field } from "@fencerow/core/records/field";
 import type { Job } from "@fencerow/core/records/job";
@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useRecord } from "../../hooks/useRecords";
-import { coverageClasses } from "../../layers/coverageClasses";
+import { coverageKey } from "../../layers/coverageClasses";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
 import { useGrid } from "../../layers/useGrid";
 import { useJobLayers } from "../../layers/useLayerLists";
@@ -30,8 +30,7 @@ export const JobCoverageMap = ({
 }): ReactElement => {
   const stack = useStack();
   const format = useFormat();
-  const boundary: Polygon = (useRecord("seasons", job.seasonId) ?? field)
-    .boundary;
+  const boundary = (useRecord("seasons", job.seasonId) ?? field).boundary;
   const backdrop = useFieldBackdrop(field);
   const layers = useJobLayers(job);
   const coverage = useGrid(layers.data?.coveragePath);
@@ -79,14 +78,7 @@ export const JobCoverageMap = ({
       </MapView>
       {layers.data && (
         <View style={styles.key}>
-          <Swatches
-            items={coverageClasses(layers.data).map(
-              ({ colour, label, areaHa }) => ({
-                colour,
-                label: `${label} ${format.area(areaHa)}`,
-              }),
-            )}
-          />
+          <Swatches items={coverageKey(layers.data, format)} />
         </View>
       )}
     </Card>

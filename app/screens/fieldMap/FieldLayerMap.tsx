@@ -1,0 +1,151 @@
+import {
+  type Bounds,
+  boundsOf,
+  polygonBounds,
+} from "@fencerow/core/geometry/shapes";
+import { coversBounds } from "@fencerow/core/grid/grid";
+import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
+import { severityText } from "@fencerow/core/scouting/wording";
+import type { Pin } from "@fencerow/map/protocol";
+import { useIsFocused } from "@react-navigation/native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { LocateButton } from "../../components/map/LocateButton";
+import { MapCorner } from "../../components/map/MapCorner";
+import { MapNote } from "../../components/map/MapNote";
+import {
+  type MapHandle,
+  MapView,
+  type MapViewProps,
+} from "../../components/map/MapView";
+import { positionMark, zoneMark } from "../../components/map/marks";
+import { useMachineMark } from "../../components/map/useMachineMark";
+import { severityColour } from "../../constants/severityTones";
+import { usePosition } from "../../device/usePosition";
+import { useFormat } from "../../hooks/useFormat";
+import type { ScaledLayer } from "../../layers/fieldLayer";
+import { alertsOnMap } from "../../layers/picks";
+import { useFieldBackdrop, useViewBackdrop } from "../../layers/useBackdrop";
+import type { FieldSources } from "../../layers/useFieldSources";
+import { useStack } from "../../navigation/useStack";
+import { useLingering } from "./useLingering";
+
+interface Props extends Pick<
+  MapViewProps,
+  "title" | "style" | "spot" | "ring" | "onTap" | "onRingEdit" | "onViewChange"
+> {
+  sources: FieldSources;
+  /** One layer, or the left and right of a comparison. */
+  shown: ScaledLayer[];
+  /** Buttons for the top right. */
+  tools: ReactNode;
+}
+
+const SIDES = ["left", "right"] as const;
+
+/** A field's layers with all that is drawn on every one of them. */
+export const FieldLayerMap = ({
+  sources,
+  shown,
+  tools,
+  onViewChange,
+  ...passed
+}: Props): ReactElement => {
+  const { field, observations } = sources;
+  const stack = useStack();
+  const format = useFormat();
+  const map = useRef<MapHandle>(null);
+  const frame = useMemo(() => polygonBounds(field.boundary), [field.boundary]);
+  const position = usePosition({ enabled: useIsFocused() });
+  const machine = useMachineMark(
+    shown.find(({ job }) => job?.status === "in_progress")?.job,
+  );
+
+  const [view, setView] = useState<Bounds>();
+  const backdrop = useFieldBackdrop(field);
+  const showsBareGround =
+    view && backdrop.layer && !coversBounds(backdrop.layer.grid, view);
+  const surroundings = useViewBackdrop(showsBareGround ? view : null);
+
+  const drawing = Boolean(passed.ring);
+  const pins = useMemo(
+    () =>
+      observations.map(
+        ({ id, lon, lat, category, severity, createdAt }): Pin => ({
+          id,
+          point: [lon, lat],
+          colour: severityColour(severity),
+          label: String(severity),
+          name: `${CATEGORY_LABELS[category]}, ${severityText(severity)}, ${format.day(createdAt)}`,
+          pressable: !drawing,
+        }),
+      ),
+    [observations, format, drawing],
+  );
+
+  const slow = useLingering(shown.some(({ loading }) => loading));
+  const troubled = shown.find(({ problem }) => problem);
+
+  return (
+    <MapView
+      {...passed}
+      ref={map}
+      frame={frame}
+      credit={sources.images.length > 0 ? sources.imagery.data?.credit : null}
+      comparing={shown.length > 1}
+      layers={[
+        surroundings.layer,
+        backdrop.layer,
+        ...shown.map(
+          ({ kind, grid, scale, boundary }, index) =>
+            grid && {
+              grid,
+              scale,
+              clip: kind === "satellite" ? undefined : boundary,
+              side: shown.length > 1 ? SIDES[index] : undefined,
+            },
+        ),
+      ]}
+      outlines={[{ id: field.id, boundary: shown.at(-1)!.boundary }]}
+      zones={alertsOnMap(sources.alerts, shown).map(zoneMark)}
+      pins={pins}
+      position={positionMark(position.fix)}
+      machine={machine}
+      onPinPress={(observationId) =>
+        stack.navigate("ObservationDetail", { observationId })
+      }
+      onViewChange={(bounds) => {
+        setView(bounds);
+        onViewChange?.(bounds);
+      }}
+    >
+      <MapCorner at="topLeft">
+        {slow && <MapNote busy text="Loading the layer" />}
+        {troubled?.problem && (
+          <MapNote
+            text={troubled.problem}
+            action={
+              troubled.retry && { label: "Retry", onPress: troubled.retry }
+            }
+          />
+        )}
+      </MapCorner>
+      <MapCorner at="topRight">
+        {tools}
+        <LocateButton
+          position={position}
+          onFound={(point) =>
+            map.current?.fit(
+              boundsOf([point, ...field.boundary.coordinates[0]!]),
+            )
+          }
+        />
+      </MapCorner>
+    </MapView>
+  );
+};

@@ -1,0 +1,77 @@
+import { HEALTH_LABELS } from "@fencerow/core/labels/labels";
+import { memo, type ReactElement } from "react";
+import { Text, View } from "react-native";
+import { Card } from "../../components/Card";
+import { JobCard } from "../../components/JobCard";
+import { ListRow } from "../../components/ListRow";
+import { Pill } from "../../components/Pill";
+import { shared } from "../../constants/sharedStyles";
+import { useFormat } from "../../hooks/useFormat";
+import { useServices } from "../../hooks/useServices";
+import type { FieldSources } from "../../layers/useFieldSources";
+import { useStack } from "../../navigation/useStack";
+import { FieldLinks } from "./FieldLinks";
+import { HEALTH_TONES, imageGapNote } from "./health";
+
+const RECENT_JOBS = 3;
+
+/** All of a field's screen that lies below its map. */
+export const FieldRecords = memo(
+  ({
+    field,
+    jobs,
+    observations,
+  }: Pick<
+    FieldSources,
+    "field" | "alerts" | "jobs" | "observations"
+  >): ReactElement => {
+    const stack = useStack();
+    const format = useFormat();
+    const gap = imageGapNote(
+      field,
+      format.calendarDate(useServices().now()),
+      format,
+    );
+    const recentJobs = jobs
+      .filter(({ status }) => status !== "cancelled")
+      .slice(0, RECENT_JOBS);
+
+    return (
+      <View style={shared.page}>
+        <View style={shared.spread}>
+          <View style={shared.fill}>
+            <Text style={shared.strong}>
+              {field.crop} {field.seasonYear} · {format.area(field.areaHa)}
+            </Text>
+            {gap && <Text style={shared.caption}>{gap}</Text>}
+          </View>
+          <Pill
+            label={HEALTH_LABELS[field.healthStatus]}
+            tone={HEALTH_TONES[field.healthStatus]}
+          />
+        </View>
+        <FieldLinks fieldId={field.id} />
+        {recentJobs.length > 0 && (
+          <Text role="heading" style={shared.strong}>
+            Recent jobs
+          </Text>
+        )}
+        {recentJobs.map((job) => (
+          <JobCard key={job.id} job={job} />
+        ))}
+        {observations.length > 0 && (
+          <Card>
+            <ListRow
+              icon="share-variant"
+              title="Share observations"
+              detail={`${format.count(observations.length, "observation")} this season`}
+              onPress={() =>
+                stack.navigate("ShareObservations", { fieldId: field.id })
+              }
+            />
+          </Card>
+        )}
+      </View>
+    );
+  },
+);

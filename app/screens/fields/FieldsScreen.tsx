@@ -1,0 +1,164 @@
+import { choicesOf } from "@fencerow/core/labels/labels";
+import { nameOrder } from "@fencerow/core/labels/nameOrder";
+import { worstAlertFirst } from "@fencerow/core/scouting/alerts";
+import { HOUR_MS } from "@fencerow/core/units/dates";
+import { least, rollup, sort, sum } from "d3-array";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { Card } from "../../components/Card";
+import { RecordList } from "../../components/RecordList";
+import { Screen } from "../../components/Screen";
+import { Segments } from "../../components/Segments";
+import { Stats } from "../../components/Stats";
+import { shared } from "../../constants/sharedStyles";
+import { space } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+import { useCan } from "../../hooks/useMembership";
+import { useNow } from "../../hooks/useNow";
+import { useRecords } from "../../hooks/useRecords";
+import { useStack } from "../../navigation/useStack";
+import { FarmMap } from "./FarmMap";
+import { FieldRow } from "./FieldRow";
+import { HEALTH_ORDER } from "./health";
+
+const VIEWS = choicesOf({ list: "List", map: "Map" });
+
+export const FieldsScreen = (): ReactElement => {
+  const stack = useStack();
+  const format = useFormat();
+  const canEdit = useCan("fields.edit");
+  const today = format.calendarDate(useNow(HOUR_MS));
+  const [view, setView] = useState<"list" | "map">("list");
+
+  const unsorted = useRecords("fields");
+  const fields = useMemo(
+    () =>
+      sort(
+        unsorted,
+        ({ healthStatus }) => HEALTH_ORDER[healthStatus],
+        ({ name }) => nameOrder(name),
+      ),
+    [unsorted],
+  );
+  const alerts = useRecords("alerts");
+  const open = useMemo(() => {
+    const fieldIds = new Set(unsorted.map(({ id }) => id));
+    return alerts.filter(
+      ({ status, fieldId }) => status === "open" && fieldIds.has(fieldId),
+    );
+  }, [alerts, unsorted]);
+  const worstOf = useMemo(
+    () =>
+      rollup(
+        open,
+        (ofField) => least(ofField, worstAlertFirst),
+        ({ fieldId }) => fieldId,
+      ),
+    [open],
+  );
+
+  const hasFields = fields.length > 0;
+  const showsMap = hasFields && view === "map";
+  const summary = hasFields && (
+    <Card style={styles.summary}>
+      <Stats
+        items={[
+          {
+            value: format.number(fields.length),
+            caption: fields.length === 1 ? "field" : "fields",
+          },
+          {
+            value: format.area(sum(fields, ({ areaHa }) => areaHa)),
+            caption: "in all",
+          },
+          {
+            value: format.number(open.length),
+            caption: open.length === 1 ? "open alert" : "open alerts",
+            tone: open.length > 0 ? "alert" : undefined,
+            onPress: () => stack.navigate("Scouting"),
+          },
+        ]}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        canEdit && (
+          <>
+            <ActionButton
+              look="outline"
+              icon="file-import-outline"
+              label="Import"
+              onPress={() => stack.navigate("ImportBoundaries")}
+            />
+            <ActionButton
+              icon="plus"
+              label="Add field"
+              onPress={() => stack.navigate("FieldEditor", {})}
+            />
+          </>
+        )
+      }
+    >
+      <View style={[shared.spread, styles.top, showsMap && styles.aboveMap]}>
+        <Text role="heading" style={shared.headline}>
+          Fields
+        </Text>
+        {hasFields && (
+          <Segments
+            label="Show fields as"
+            choices={VIEWS}
+            value={view}
+            onChange={setView}
+            style={styles.views}
+          />
+        )}
+      </View>
+      {showsMap ? (
+        <FarmMap fields={fields} alerts={open} />
+      ) : (
+        <RecordList
+          kinds={["fields"]}
+          data={fields}
+          header={summary}
+          renderItem={(field) => (
+            <FieldRow
+              field={field}
+              alert={worstOf.get(field.id)}
+              today={today}
+            />
+          )}
+          empty={
+            canEdit
+              ? {
+                  icon: "texture-box",
+                  title: "Add your first field",
+                  message:
+                    "Draw it on the map, walk its edge, or import the boundaries that you already have.",
+                }
+              : {
+                  icon: "texture-box",
+                  title: "No fields yet",
+                  message: "They appear here once a manager has added them.",
+                }
+          }
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {
+    minHeight: 58,
+    paddingHorizontal: space.page,
+    paddingTop: space.between,
+  },
+  aboveMap: { marginBottom: space.between },
+  views: { minWidth: 160 },
+  summary: { paddingVertical: 8 },
+});
