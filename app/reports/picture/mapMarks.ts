@@ -1,4 +1,10 @@
-import type { LonLat } from "@fencerow/core/geometry/shapes";
+import {
+  centreOf,
+  type LonLat,
+  type Point,
+  type Polygon,
+  polygonBounds,
+} from "@fencerow/core/geometry/shapes";
 import { scaleBar } from "@fencerow/core/grid/scaleBar";
 import type { UnitSystem } from "@fencerow/core/records/farm";
 import { palette } from "../../constants/theme";
@@ -14,7 +20,11 @@ export interface PicturePin {
   colour: string;
 }
 
-export const pinMarks = (all: readonly PicturePin[], frame: Frame): Markup => {
+export const pinMarks = (
+  all: readonly PicturePin[],
+  zones: readonly Polygon[],
+  frame: Frame,
+): Markup => {
   const pins = all
     .map((pin) => ({ ...pin, spot: frame.toPixel(pin.point) }))
     .filter(
@@ -22,10 +32,16 @@ export const pinMarks = (all: readonly PicturePin[], frame: Frame): Markup => {
         x >= 0 && y >= 0 && x <= frame.width && y <= frame.height,
     );
   const radius = pins.length > 40 ? 9 : 12;
+  const smallZones = zones.map(polygonBounds).flatMap((bounds) => {
+    const [x, y] = frame.toPixel(centreOf(bounds));
+    const [right, top] = frame.toPixel([bounds[2], bounds[3]]);
+    return Math.max(right - x, y - top) < radius * 1.4 ? [[x, y] as Point] : [];
+  });
   const discs = spreadPins(
     pins.map((pin) => pin.spot),
     radius,
     frame,
+    smallZones,
   );
   const leaders = pins.map(({ spot, colour }, index) => {
     const disc = discs[index]!;

@@ -82,6 +82,6 @@ export const mapPicture = ({
       ${region && casedLine(region, palette.primary)}
     </g>
     ${!bare && [northArrow(frame), scaleMark(frame, format.units)]}
-    ${pinMarks(pins, frame)}
+    ${pinMarks(pins, zones, frame)}
   </svg>`;
 };

@@ -5,19 +5,22 @@ const within = (a: Point, b: Point, distance: number): boolean =>
 
 /**
  * Where to draw each pin's numbered disc. A pin with room stays on its spot;
- * a crowded one takes the nearest place in the frame that hides no other disc and no spot.
+ * a crowded one takes the nearest place in the frame that hides no other disc, no spot and no small zone.
  */
 export const spreadPins = (
   spots: readonly Point[],
   radius: number,
   { width, height }: { width: number; height: number },
+  smallZones: readonly Point[] = [],
 ): Point[] => {
   const apart = radius * 2 + 2;
   const discs: Point[] = [];
   const crowds = spots.map((spot) =>
-    spots.filter((other) => within(spot, other, apart)),
+    [...spots, ...smallZones].filter((other) => within(spot, other, apart)),
   );
-  const alone = spots.filter((_, index) => crowds[index]!.length === 1);
+  const alone = spots
+    .filter((_, index) => crowds[index]!.length === 1)
+    .concat(smallZones);
 
   const isFree = (place: Point): boolean =>
     Math.min(place[0], place[1], width - place[0], height - place[1]) >

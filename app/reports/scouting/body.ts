@@ -40,7 +40,7 @@ export const reportBody = (
 
   const entryBlock = (entry: Entry): Markup => {
     const runsOn = isLongNote(entry.note);
-    return html`<article class="entry">
+    return html`<article class="entry ${!runsOn && "keep"}">
       <div class="keep">
         ${entryHeading(entry)} ${facts(entry)}
         ${!runsOn && noteParagraph(entry)}

@@ -20,11 +20,11 @@ const textHeight = (text: string, size: number, width: number): number =>
   );
 
 /** A picture's least and greatest height, and what its captions, legend and margins add. */
-const MAP = { least: 150, most: 420, around: 74 };
+const MAP = { least: 150, most: 420, around: 70 };
 const EVIDENCE = { least: 70, most: 150, around: 86 };
-const PHOTOS = { least: 100, most: 330, around: 48 };
-/** The title block, the heading's margins, a line for a caveat, and some to spare. */
-const FIXED_HEIGHT = 110;
+const PHOTOS = { least: 100, most: 330, around: 40 };
+/** The title, the margins between the parts, and a line for a caveat. */
+const FIXED_HEIGHT = 96;
 
 interface OnePage {
   entry: Entry;
@@ -62,8 +62,8 @@ export const onePageHeights = ({
     };
   };
 
-  for (let twentieths = 20; twentieths >= 0; twentieths--) {
-    const heights = heightsAt(twentieths / 20);
+  for (let steps = 50; steps >= 0; steps--) {
+    const heights = heightsAt(steps / 50);
     const needed =
       heights.map +
       MAP.around +

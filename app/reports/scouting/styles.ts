@@ -15,19 +15,22 @@ export const SCOUTING_STYLES = `
 .legend + .under-map { margin-top: -5px }
 .credit { margin-top: 2px; font-size: 9px; color: ${palette.textFaint} }
 .entries td:first-child { padding-top: 3px; padding-bottom: 3px }
+.entries { margin-top: 6px }
+.entries .tight { padding-right: 20px }
 .entries th:last-child { width: 100% }
+.counts + table .number:not(:last-child) { padding-right: 32px }
 .entry { margin-top: 26px }
 .entry-heading { display: flex; align-items: center; gap: 10px; margin-bottom: 10px }
 .entry .entry-heading { padding-bottom: 8px; margin-bottom: 8px; border-bottom: 1px solid ${palette.border} }
 .entry-heading .disc { width: 28px; font-size: 13px; line-height: 28px }
 .entry-heading h3 { flex: 1; min-width: 0; font-size: 18px; line-height: 22px }
-.facts { display: flex; gap: 20px; font-size: 12px }
-.facts div { flex: none; max-width: 150px }
-.facts div:last-child { flex: 1; min-width: 0; max-width: none }
+.facts { display: flex; gap: 12px; font-size: 12px }
+.facts div { flex: none; width: 142px }
+.facts div:last-child { flex: 1; min-width: 0 }
 .beside { display: flex; gap: 20px; margin-top: 12px; break-inside: avoid }
 .beside figure { flex: 1; min-width: 0 }
 .beside .facts { display: block; width: ${FACTS_WIDTH}px }
-.beside .facts div { max-width: none; margin-bottom: 7px }
+.beside .facts div { width: auto; margin-bottom: 7px }
 .note { margin-top: 10px; font-size: ${NOTE_SIZES.usual}px }
 .note.long { font-size: ${NOTE_SIZES.long}px }
 .evidence { margin-top: 10px; padding: 8px 12px 4px }
