@@ -1,8 +1,9 @@
 import type { LaunchOptions } from "@playwright/test";
+import { loadSettings } from "./settings";
 
 /** The system's Chromium, able to reach nothing but this machine. */
 export const chromiumOptions = (): LaunchOptions => ({
-  executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
+  executablePath: loadSettings().CHROMIUM_PATH,
   args: [
     "--disable-background-networking",
     "--disable-component-update",

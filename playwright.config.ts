@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumOptions } from "./dev/chromium";
+
+export default defineConfig({
+  testDir: "test/browser",
+  testMatch: "*.spec.ts",
+  outputDir: "test-results/browser",
+  globalSetup: "./test/browser/support/exportApp.ts",
+  reporter: "list",
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "America/Winnipeg",
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
