@@ -1,5 +1,6 @@
 import { descending, group } from "d3-array";
 import type { Field } from "../records/field";
+import type { RecordKind } from "../records/kinds";
 import { cropKey, kgPerBushel, standardMoisturePct } from "../units/crops";
 import type { HarvestJob } from "./cutting";
 import {
@@ -10,6 +11,16 @@ import {
   type YieldSeason,
 } from "./fieldYield";
 import type { WeighedLoad } from "./weighing";
+
+/** The lists that yields are worked out from. */
+export const YIELD_KINDS: RecordKind[] = [
+  "fields",
+  "seasons",
+  "machines",
+  "jobs",
+  "strays",
+  "loads",
+];
 
 export interface FarmRecords {
   standardMoisture: Record<string, number>;

@@ -34,7 +34,13 @@ export const likelyCuttingTime = (
   loads: readonly Load[],
   nowMs: number,
 ): Pick<PastHarvest, "at" | "until"> => {
-  if (stray) return { at: stray.from, until: stray.to };
+  if (stray) {
+    // A reading at the very moment that a job starts is not the job's.
+    return {
+      at: new Date(Date.parse(stray.from) - 1).toISOString(),
+      until: stray.to,
+    };
+  }
   const [first = nowMs, last = nowMs] = extent(loads, ({ ts }) =>
     Date.parse(ts),
   );

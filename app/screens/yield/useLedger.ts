@@ -1,6 +1,9 @@
-import type { RecordKind } from "@fencerow/core/records/kinds";
 import type { Load } from "@fencerow/core/records/load";
-import { createLedger, type Ledger } from "@fencerow/core/yield/ledger";
+import {
+  createLedger,
+  type Ledger,
+  YIELD_KINDS,
+} from "@fencerow/core/yield/ledger";
 import { lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { useFarm } from "../../hooks/useMembership";
@@ -10,15 +13,6 @@ import {
   usePartialSeasons,
   useRecords,
 } from "../../hooks/useRecords";
-
-export const YIELD_KINDS: RecordKind[] = [
-  "fields",
-  "seasons",
-  "machines",
-  "jobs",
-  "strays",
-  "loads",
-];
 
 // A plain loop: on a large farm this passes over every load of every year.
 const groupBySeason = lruMemoize((loads: readonly Load[]) => {

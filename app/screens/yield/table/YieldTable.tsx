@@ -1,3 +1,4 @@
+import { YIELD_KINDS } from "@fencerow/core/yield/ledger";
 import { HIGHEST_FIRST, sortLines } from "@fencerow/core/yield/sorting";
 import {
   type CropTable,
@@ -19,7 +20,7 @@ import { tableReport } from "../../../reports/yield/tableReport";
 import { BasisMenu, useBasis } from "../BasisMenu";
 import { PartialSeason } from "../PartialSeason";
 import { ShareYield } from "../ShareYield";
-import { useLedger, YIELD_KINDS } from "../useLedger";
+import { useLedger } from "../useLedger";
 import { useWaitingSeasons } from "../useWaitingSeasons";
 import { CropHeading } from "./CropHeading";
 import { YieldRow } from "./YieldRow";
