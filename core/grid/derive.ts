@@ -8,6 +8,17 @@ import {
   NO_DATA,
 } from "./grid";
 
+/** Null when they don't overlap. */
+export const sharedBounds = (a: Bounds, b: Bounds): Bounds | null => {
+  const shared: Bounds = [
+    Math.max(a[0], b[0]),
+    Math.max(a[1], b[1]),
+    Math.min(a[2], b[2]),
+    Math.min(a[3], b[3]),
+  ];
+  return shared[0] < shared[2] && shared[1] < shared[3] ? shared : null;
+};
+
 /** A north-up lattice that fills the bounds. */
 export const latticeOver = (
   [west, south, east, north]: Bounds,

@@ -1,6 +1,6 @@
 import { M2_PER_HA } from "../geometry/measure";
 import { type Polygon, polygonBounds } from "../geometry/shapes";
-import { latticeOver } from "./derive";
+import { latticeOver, sharedBounds } from "./derive";
 import { cellAreaM2, CLOUD, type Grid, polygonMask } from "./grid";
 import { legendTicks } from "./legend";
 import { colourOf, type RampScale } from "./scales";
@@ -56,11 +56,9 @@ const AREA_LATTICE_EDGE = 200;
 
 /** The part of a region that is in the field, so a region drawn over the fence or a pond isn't overstated. */
 export const regionAreaHa = (region: Polygon, boundary: Polygon): number => {
-  const lattice = latticeOver(
-    polygonBounds(region),
-    AREA_LATTICE_EDGE,
-    AREA_LATTICE_EDGE,
-  );
+  const shared = sharedBounds(polygonBounds(region), polygonBounds(boundary));
+  if (!shared) return 0;
+  const lattice = latticeOver(shared, AREA_LATTICE_EDGE, AREA_LATTICE_EDGE);
   const inRegion = polygonMask(lattice, region);
   const inField = polygonMask(lattice, boundary);
   let cells = 0;

@@ -14,8 +14,8 @@ import { reportTouches } from "./touches";
 import { controlView } from "./view";
 
 const map = L.map("map", {
-  center: [35, -20],
-  zoom: 1,
+  center: [20, -30],
+  zoom: 1.6,
   minZoom: 1,
   maxZoom: 20,
   zoomSnap: 0,

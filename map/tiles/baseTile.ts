@@ -1,5 +1,5 @@
 export const BASE_MAX_ZOOM = 5;
-export const BASE_EXTENT = 1024;
+export const BASE_EXTENT = 2048;
 export const BASE_TILES_ELEMENT = "base-tiles";
 
 /** Named as in Natural Earth, from the bottom up. */

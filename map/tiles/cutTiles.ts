@@ -83,7 +83,7 @@ export const cutTiles = (): BaseTiles => {
   for (const theme of BASE_THEMES) {
     const index = geojsonvt(
       { type: "GeometryCollection", geometries: shapesOf(world, theme) },
-      { extent: BASE_EXTENT, buffer: 8, tolerance: 3 },
+      { extent: BASE_EXTENT, maxZoom: BASE_MAX_ZOOM, buffer: 16, tolerance: 8 },
     );
     for (let z = 0; z <= BASE_MAX_ZOOM; z++) {
       for (let x = 0; x < 2 ** z; x++) {

@@ -1,4 +1,5 @@
 import { type Bounds, polygonBounds } from "@fencerow/core/geometry/shapes";
+import { sharedBounds } from "@fencerow/core/grid/derive";
 import type { Grid } from "@fencerow/core/grid/grid";
 import { INDEX_SCALE, TRUE_COLOUR } from "@fencerow/core/grid/scales";
 import type { Field } from "@fencerow/core/records/field";
@@ -14,9 +15,6 @@ import { useViewBackdrop } from "../../layers/useBackdrop";
 const MOST_IN_DETAIL = 24;
 const FIELDS_PER_DRAW = 24;
 
-const overlap = (a: Bounds, b: Bounds): boolean =>
-  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
 /** The latest index of every field in sight, filled in as it is read. */
 export const useFarmLayers = (
   fields: readonly Field[],
@@ -30,7 +28,7 @@ export const useFarmLayers = (
   const inSight = useMemo(
     () =>
       fields.filter(
-        ({ boundary }) => view && overlap(view, polygonBounds(boundary)),
+        ({ boundary }) => view && sharedBounds(view, polygonBounds(boundary)),
       ),
     [fields, view],
   );

@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+import { seasonCurve } from "./seasonCurve";
+
+const image = (date, cloudy = false) => ({ date, cloudy, meanIndex: 0.5 });
+const dates = (points) => points.map(({ date }) => date);
+
+test("last season lies over this one by the calendar, without cloudy images", () => {
+  const { current, previous } = seasonCurve(
+    [image("2025-06-01"), image("2026-05-20", true), image("2026-06-01")],
+    2026,
+    [],
+  );
+  expect(dates(current)).toEqual(["2026-06-01"]);
+  expect(previous).toEqual([{ ...current[0], date: "2025-06-01" }]);
+});
+
+test("winter wheat's season starts in the autumn before its year", () => {
+  const { current, previous } = seasonCurve(
+    [image("2025-06-01"), image("2025-11-01"), image("2026-06-01")],
+    2026,
+    ["2025-10-05"],
+  );
+  expect(dates(current)).toEqual(["2025-11-01", "2026-06-01"]);
+  expect(dates(previous)).toEqual(["2025-06-01"]);
+});
+
+test("a southern summer crop with no planting job runs on past New Year", () => {
+  const { current } = seasonCurve(
+    [image("2026-11-01"), image("2027-02-10")],
+    2026,
+    [],
+  );
+  expect(dates(current)).toEqual(["2026-11-01", "2027-02-10"]);
+});
