@@ -1,5 +1,6 @@
-import { descending, groups } from "d3-array";
-import type { HealthAlert } from "../records/alert";
+import { descending } from "d3-array";
+import type { AlertStatus, HealthAlert } from "../records/alert";
+import type { Field } from "../records/field";
 
 /** Severity follows the drop, so this orders by severity and within it. */
 export const worstAlertFirst = (a: HealthAlert, b: HealthAlert): number =>
@@ -7,14 +8,18 @@ export const worstAlertFirst = (a: HealthAlert, b: HealthAlert): number =>
   b.areaHa - a.areaHa ||
   descending(a.imageDate, b.imageDate);
 
-/** The open alerts that the user has not been told of: one group for each field, worst first. */
-export const untoldAlerts = (
+const latestAlertFirst = (a: HealthAlert, b: HealthAlert): number =>
+  descending(a.imageDate, b.imageDate) || worstAlertFirst(a, b);
+
+/** Open alerts are work to do, worst first; the others are history, latest first. Deleted fields have none. */
+export const alertsToList = (
   alerts: readonly HealthAlert[],
-  told: ReadonlySet<string>,
-): HealthAlert[][] =>
-  groups(
-    alerts
-      .filter((alert) => alert.status === "open" && !told.has(alert.id))
-      .sort(worstAlertFirst),
-    (alert) => alert.fieldId,
-  ).map(([, ofField]) => ofField);
+  status: AlertStatus,
+  fieldOf: (id: string) => Field | undefined,
+): HealthAlert[] =>
+  alerts
+    .filter(
+      (alert) =>
+        alert.status === status && fieldOf(alert.fieldId)?.deletedAt === null,
+    )
+    .sort(status === "open" ? worstAlertFirst : latestAlertFirst);

@@ -1,6 +1,6 @@
 import { ascending, extent, group, groups, rollup, sum } from "d3-array";
+import { nameOrder } from "../labels/nameOrder";
 import type { HealthAlert } from "../records/alert";
-import { nameKey } from "../records/common";
 import type { Field, Season } from "../records/field";
 import type { Job } from "../records/job";
 import type { Member } from "../records/member";
@@ -74,7 +74,7 @@ export const inReportOrder = (
       ] ?? { ...field, year: field.seasonYear, cropNumber: 1 };
       const { id: fieldId, name } = field;
       return {
-        order: nameKey(name),
+        order: nameOrder(name),
         ground: { fieldId, name, year, cropNumber, crop, boundary, areaHa },
         observations: seen.sort(
           (a, b) => b.severity - a.severity || newestFirst(a, b),

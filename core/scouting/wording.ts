@@ -53,3 +53,54 @@ export const dropText = (alert: HealthAlert, format: Format): string =>
 /** From a medium alert · Index down 0.18 on 0.5 ha */
 export const originText = (alert: HealthAlert, format: Format): string =>
   `From a ${alert.severity} alert · ${dropText(alert, format)}`;
+
+export type Fact = [name: string, lines: string[]];
+
+export const entryFacts = (entry: Entry, format: Format): Fact[] => [
+  ["Seen", [format.dateTime(entry.createdAt), `by ${entry.author}`]],
+  ["Where", [format.coordinates(entry), placementText(entry, format)]],
+  [
+    "Crop",
+    [
+      cropText(entry.ground),
+      entry.plantedAt
+        ? `Planted ${format.date(entry.plantedAt)}`
+        : "No planting recorded",
+    ],
+  ],
+  [
+    "Latest products applied",
+    entry.applications.length > 0
+      ? entry.applications.map((each) => applicationText(each, format))
+      : ["None recorded"],
+  ],
+];
+
+/** Yesterday, 09:14 · 4 photos · waiting to send */
+export const listLine = (
+  { createdAt, photoKeys }: Observation,
+  { waiting, now }: { waiting: boolean; now: number },
+  format: Format,
+): string =>
+  [
+    `${format.relativeDay(createdAt, now)}, ${format.time(createdAt)}`,
+    photoKeys.length > 0 && format.count(photoKeys.length, "photo"),
+    waiting && "waiting to send",
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+const DISMISSED_FOR = {
+  stale: "dismissed, as the image was old",
+  harvest: "dismissed, as harvest had begun",
+};
+
+export const alertStateText = ({
+  status,
+  dismissedReason,
+}: HealthAlert): string => {
+  if (status === "open") return "not scouted yet";
+  return status === "dismissed" && dismissedReason
+    ? DISMISSED_FOR[dismissedReason]
+    : status;
+};

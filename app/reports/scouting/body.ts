@@ -1,9 +1,12 @@
 import type { Entry, Section, Summary } from "@fencerow/core/scouting/summary";
-import { groundText, OWN_JOBS_NOTE } from "@fencerow/core/scouting/wording";
+import {
+  entryFacts,
+  groundText,
+  OWN_JOBS_NOTE,
+} from "@fencerow/core/scouting/wording";
 import type { Format } from "@fencerow/core/units/format";
 import { type Content, html, type Markup } from "../markup";
 import {
-  entryFacts,
   entryHeading,
   factList,
   isLongNote,

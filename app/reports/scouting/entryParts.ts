@@ -1,12 +1,9 @@
 import type { Entry } from "@fencerow/core/scouting/summary";
 import {
-  applicationText,
-  cropText,
   entryTitle,
-  placementText,
+  type Fact,
   severityText,
 } from "@fencerow/core/scouting/wording";
-import type { Format } from "@fencerow/core/units/format";
 import { severityTone } from "../../constants/severityTones";
 import { html, type Markup } from "../markup";
 
@@ -21,28 +18,6 @@ export const entryHeading = (entry: Entry): Markup =>
       >${severityText(entry.severity)}</span
     >
   </div>`;
-
-export type Fact = [name: string, lines: string[]];
-
-export const entryFacts = (entry: Entry, format: Format): Fact[] => [
-  ["Seen", [format.dateTime(entry.createdAt), `by ${entry.author}`]],
-  ["Where", [format.coordinates(entry), placementText(entry, format)]],
-  [
-    "Crop",
-    [
-      cropText(entry.ground),
-      entry.plantedAt
-        ? `Planted ${format.date(entry.plantedAt)}`
-        : "No planting recorded",
-    ],
-  ],
-  [
-    "Latest products applied",
-    entry.applications.length > 0
-      ? entry.applications.map((each) => applicationText(each, format))
-      : ["None recorded"],
-  ],
-];
 
 export const factList = (facts: readonly Fact[]): Markup =>
   html`<dl class="facts">

@@ -1,7 +1,7 @@
 import type { Entry } from "@fencerow/core/scouting/summary";
-import { entryTitle } from "@fencerow/core/scouting/wording";
+import { entryTitle, type Fact } from "@fencerow/core/scouting/wording";
 import { sum } from "d3-array";
-import { type Fact, isLongNote } from "./entryParts";
+import { isLongNote } from "./entryParts";
 
 export const FACTS_WIDTH = 220;
 export const NOTE_SIZES = { usual: 14, long: 12 };

@@ -3,6 +3,7 @@ import {
   type PhotoSize,
 } from "@fencerow/core/scouting/photoBudget";
 import type { Entry, Section, Summary } from "@fencerow/core/scouting/summary";
+import { entryFacts } from "@fencerow/core/scouting/wording";
 import type { Instant } from "@fencerow/core/units/dates";
 import type { Format } from "@fencerow/core/units/format";
 import type { Step } from "../exportFile";
@@ -10,7 +11,6 @@ import type { Content, Markup } from "../markup";
 import { type Report, reportPage } from "../page";
 import { bodySize } from "../paper";
 import { reportBody } from "./body";
-import { entryFacts } from "./entryParts";
 import { alertEvidence } from "./evidence";
 import { fieldMap } from "./fieldMap";
 import { FACTS_WIDTH, onePageHeights } from "./onePage";

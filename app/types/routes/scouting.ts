@@ -1,4 +1,5 @@
 import type { LonLat } from "@fencerow/core/geometry/shapes";
+import type { ObservationFilter } from "@fencerow/core/scouting/filter";
 
 export type ScoutingRoutes = {
   Scouting: undefined;
@@ -11,5 +12,5 @@ export type ScoutingRoutes = {
     alertId?: string;
     point?: LonLat;
   };
-  ShareObservations: { fieldId?: string; alertId?: string };
+  ShareObservations: ObservationFilter;
 };

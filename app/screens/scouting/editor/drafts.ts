@@ -1,0 +1,22 @@
+import type { ObservationInput } from "@fencerow/core/records/observation";
+import type { FarmServices } from "../../../services/farmServices";
+
+type Kept = FarmServices["kept"];
+export type ObservationDraft = Partial<ObservationInput>;
+
+const NAME = "draft/observations";
+
+/** What was in each open editor, by the observation's id. A tapped alert can open a second editor over the first. */
+export const unsavedObservations = (
+  kept: Kept,
+): Record<string, ObservationDraft> => kept.get(NAME) ?? {};
+
+/** Null forgets the draft. */
+export const keepDraft = (
+  kept: Kept,
+  id: string,
+  draft: ObservationDraft | null,
+): Promise<void> => {
+  const { [id]: _earlier, ...others } = unsavedObservations(kept);
+  return kept.set(NAME, draft ? { ...others, [id]: draft } : others);
+};

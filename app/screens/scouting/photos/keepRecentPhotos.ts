@@ -1,0 +1,21 @@
+import { newestFirst } from "@fencerow/core/scouting/filter";
+import { DAY_MS } from "@fencerow/core/units/dates";
+import type { SyncFollower } from "../../../services/followers";
+
+const RECENT_DAYS = 14;
+const MOST_PHOTOS = 100;
+
+/** Fetches the team's newest photos while there is signal, so that they can be shared without it. */
+export const keepRecentPhotos: SyncFollower = {
+  kinds: ["observations"],
+  run: async (services) => {
+    const since = new Date(services.now() - RECENT_DAYS * DAY_MS).toISOString();
+    const keys = services
+      .records("observations")
+      .filter((observation) => observation.createdAt >= since)
+      .sort(newestFirst)
+      .flatMap((observation) => observation.photoKeys)
+      .slice(0, MOST_PHOTOS);
+    for (const key of keys) await services.photos.prefetch(key);
+  },
+};

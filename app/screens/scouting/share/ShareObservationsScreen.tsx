@@ -1,0 +1,120 @@
+import { countPhotos, inReportOrder } from "@fencerow/core/scouting/summary";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { ActionButton } from "../../../components/ActionButton";
+import { RecordList } from "../../../components/RecordList";
+import { Screen } from "../../../components/Screen";
+import { shared } from "../../../constants/sharedStyles";
+import { palette, radius, space } from "../../../constants/theme";
+import { useFormat } from "../../../hooks/useFormat";
+import { useListsReady, useRecordsById } from "../../../hooks/useRecords";
+import type { ScreenProps } from "../../../types/navigation";
+import { FilterChips } from "../FilterChips";
+import { useObservations } from "../useObservations";
+import { ChoiceRow } from "./ChoiceRow";
+import { ChosenMap } from "./ChosenMap";
+import { ShareBar } from "./ShareBar";
+
+export const ShareObservationsScreen = ({
+  route,
+}: ScreenProps<"ShareObservations">): ReactElement => {
+  const format = useFormat();
+  const ready = useListsReady("observations", "jobs");
+  const fields = useRecordsById("fields");
+  const seasons = useRecordsById("seasons");
+  const [filter, setFilter] = useState(route.params);
+  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
+
+  const found = useObservations(filter);
+  const matching = useMemo(
+    () =>
+      inReportOrder(found, { fields, seasons }).flatMap(
+        (group) => group.observations,
+      ),
+    [found, fields, seasons],
+  );
+  const chosen = useMemo(
+    () => matching.filter(({ id }) => !unticked.has(id)),
+    [matching, unticked],
+  );
+  const numbers = useMemo(
+    () => new Map(chosen.map(({ id }, index) => [id, index + 1])),
+    [chosen],
+  );
+
+  const toggle = (id: string): void => {
+    const next = new Set(unticked);
+    if (!next.delete(id)) next.add(id);
+    setUnticked(next);
+  };
+  const allTicked = chosen.length === matching.length;
+  const filtered = Object.values(filter).some(Boolean);
+  const anyShown = ready && matching.length > 0;
+
+  return (
+    <Screen
+      title="Share observations"
+      scroll={false}
+      footer={anyShown && <ShareBar observations={chosen} />}
+    >
+      <RecordList
+        joined
+        kinds={["observations", "jobs"]}
+        data={matching}
+        renderItem={(observation, index) => (
+          <ChoiceRow
+            observation={observation}
+            number={numbers.get(observation.id)}
+            last={index === matching.length - 1}
+            onToggle={() => toggle(observation.id)}
+          />
+        )}
+        header={
+          <>
+            <FilterChips filter={filter} onChange={setFilter} />
+            {anyShown && <ChosenMap matching={matching} chosen={chosen} />}
+            {anyShown && (
+              <View style={[shared.spread, styles.tally]}>
+                <Text role="heading" style={[shared.strong, shared.fill]}>
+                  {chosen.length === 0
+                    ? "Nothing to share"
+                    : `${format.count(chosen.length, "observation")} · ${format.count(countPhotos(chosen), "photo")}`}
+                </Text>
+                <ActionButton
+                  look="text"
+                  label={allTicked ? "Clear" : "Tick all"}
+                  onPress={() =>
+                    setUnticked(new Set(allTicked ? numbers.keys() : []))
+                  }
+                />
+              </View>
+            )}
+          </>
+        }
+        empty={{
+          icon: "share-off-outline",
+          title: "Nothing to share",
+          message: filtered
+            ? "No observation matches these filters."
+            : "Record an observation first.",
+          action: filtered
+            ? { label: "Clear filters", onPress: () => setFilter({}) }
+            : undefined,
+        }}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The top of the card that the rows continue.
+  tally: {
+    marginBottom: -space.between,
+    paddingLeft: space.inCard,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: palette.surface,
+  },
+});
