@@ -1,3 +1,4 @@
+import { polygonOf } from "@fencerow/core/geometry/rings";
 import type { LonLat, Polygon } from "@fencerow/core/geometry/shapes";
 import type { DraftRing, RingEdit } from "@fencerow/map/protocol";
 import { useMemo, useState } from "react";
@@ -24,10 +25,7 @@ export const useRegion = (): RegionDrawing => {
   return {
     ring,
     region: useMemo(
-      () =>
-        corners && corners.length >= 3
-          ? { type: "Polygon", coordinates: [[...corners, corners[0]!]] }
-          : null,
+      () => (corners && corners.length >= 3 ? polygonOf([corners]) : null),
       [corners],
     ),
     toggle: () => setRing(ring ? null : { points: [] }),

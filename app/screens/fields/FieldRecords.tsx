@@ -1,4 +1,5 @@
 import { HEALTH_LABELS } from "@fencerow/core/labels/labels";
+import { worstAlertFirst } from "@fencerow/core/scouting/alerts";
 import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
 import { Card } from "../../components/Card";
@@ -10,6 +11,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../hooks/useServices";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
+import { AlertCard } from "../scouting/AlertCard";
 import { FieldLinks } from "./FieldLinks";
 import { HEALTH_TONES, imageGapNote } from "./health";
 
@@ -19,6 +21,7 @@ const RECENT_JOBS = 3;
 export const FieldRecords = memo(
   ({
     field,
+    alerts,
     jobs,
     observations,
   }: Pick<
@@ -50,6 +53,12 @@ export const FieldRecords = memo(
             tone={HEALTH_TONES[field.healthStatus]}
           />
         </View>
+        {alerts
+          .filter(({ status }) => status === "open")
+          .sort(worstAlertFirst)
+          .map((alert) => (
+            <AlertCard key={alert.id} alert={alert} />
+          ))}
         <FieldLinks fieldId={field.id} />
         {recentJobs.length > 0 && (
           <Text role="heading" style={shared.strong}>

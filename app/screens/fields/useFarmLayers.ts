@@ -1,5 +1,8 @@
-import { type Bounds, polygonBounds } from "@fencerow/core/geometry/shapes";
-import { sharedBounds } from "@fencerow/core/grid/derive";
+import {
+  type Bounds,
+  boundsMeet,
+  polygonBounds,
+} from "@fencerow/core/geometry/shapes";
 import type { Grid } from "@fencerow/core/grid/grid";
 import { INDEX_SCALE, TRUE_COLOUR } from "@fencerow/core/grid/scales";
 import type { Field } from "@fencerow/core/records/field";
@@ -28,7 +31,7 @@ export const useFarmLayers = (
   const inSight = useMemo(
     () =>
       fields.filter(
-        ({ boundary }) => view && sharedBounds(view, polygonBounds(boundary)),
+        ({ boundary }) => view && boundsMeet(view, polygonBounds(boundary)),
       ),
     [fields, view],
   );
