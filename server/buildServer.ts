@@ -12,6 +12,7 @@ import { answerErrors } from "./http/errors";
 import { serveHealth } from "./http/health";
 import { serveOpenApi } from "./http/openapi";
 import { registerPlugins } from "./http/plugins";
+import { cursorsFor } from "./records/cursors";
 import { startWorker, workerOptions } from "./tasks/worker";
 
 export interface ServerOptions {
@@ -74,6 +75,7 @@ export const buildServer = async (
 
   try {
     await migrate(context.db);
+    api.decorate("cursors", await cursorsFor(context.db));
     await runMigrations(workerOptions(context, tasks));
 
     answerErrors(api);

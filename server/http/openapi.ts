@@ -1,7 +1,7 @@
 import swagger from "@fastify/swagger";
 import { refusalSchema } from "@fencerow/core/api/envelopes";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import manifest from "../package.json";
+import manifest from "../package.json" with { type: "json" };
 import type { Api } from "./api";
 
 /** Describes the routes added after it, from their own schemas and permissions. */

@@ -12,7 +12,7 @@ create sequence change_positions;
 
 -- Runs at commit, under a lock that is held until the commit is visible. So positions are in
 -- commit order and a cursor never passes a slow transaction. NOTIFY queues commits the same way.
--- Positions follow the clock, so phones' cursors still work after a backup is restored.
+-- Positions follow the clock, so they never go back after a failover and don't count other farms' work.
 create function note_change() returns trigger language plpgsql as $$
 declare
   farm uuid := coalesce(new.farm_id, old.farm_id);

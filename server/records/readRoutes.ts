@@ -5,8 +5,8 @@ import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
 import { sql } from "kysely";
 import { z } from "zod";
 import type { Api } from "../http/api";
-import { Refused } from "../http/refusals";
 import { idParams } from "../http/schemas";
+import type { Cursors } from "./cursors";
 import {
   readRecords,
   requireRecord,
@@ -14,27 +14,19 @@ import {
   type RecordSource,
 } from "./source";
 
-const START = "0";
-
-const positionOf = (cursor: string): number => {
-  if (/^\d{1,16}$/.test(cursor)) return Number(cursor);
-  throw new Refused(400, {
-    code: "bad_cursor",
-    message: "Use the cursor of an earlier page, or none to start again.",
-  });
-};
-
 const listPage = async <Kind extends RecordKind>(
   reader: Reader,
   source: RecordSource<Kind>,
-  { since = START, ...filters }: Record<string, string | undefined>,
+  cursors: Cursors,
+  { since, ...filters }: Record<string, string | undefined>,
 ): Promise<ListPage<RecordOf[Kind]>> => {
+  const start = since ? cursors.positionOf(since) : 0;
   let query = reader.db
     .selectFrom("changes")
     .select(["recordId", "position"])
     .where("farmId", "=", reader.member.farmId)
     .where("kind", "=", source.kind as RecordKind)
-    .where("position", ">", positionOf(since))
+    .where("position", ">", start)
     .orderBy("position")
     .limit(LIMITS.listPageSize + 1);
   for (const [column, value] of Object.entries(filters)) {
@@ -53,8 +45,8 @@ const listPage = async <Kind extends RecordKind>(
     items: ids
       .map((id) => visible.get(id))
       .filter((item) => item !== undefined),
-    removed: since === START ? [] : ids.filter((id) => !visible.has(id)),
-    cursor: String(page.at(-1)?.position ?? since),
+    removed: start === 0 ? [] : ids.filter((id) => !visible.has(id)),
+    cursor: cursors.at(page.at(-1)?.position ?? start),
     more: changes.length > page.length,
   };
 };
@@ -81,7 +73,7 @@ export const serveReads = <Kind extends RecordKind>(
         response: { 200: listPageSchema(schema) },
       },
     },
-    ({ member, query }) => listPage({ db, member }, source, query),
+    ({ member, query }) => listPage({ db, member }, source, api.cursors, query),
   );
 
   api.get(

@@ -62,7 +62,7 @@ export const apiClient = (url: string, token?: string) => {
     /** Every page of a list. */
     list: async <Kind extends RecordKind>(kind: Kind) => {
       const items = new Map<string, RecordOf[Kind]>();
-      for (let page = { cursor: "0", more: true }; page.more;) {
+      for (let page = { cursor: "", more: true }; page.more;) {
         const next = await ok("GET", `/${kind}?since=${page.cursor}`);
         for (const item of next.items) items.set(item.id, item);
         for (const id of next.removed) items.delete(id);

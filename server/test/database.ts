@@ -10,10 +10,8 @@ const SERVER_URL =
 
 /** An empty database beside the one in `DATABASE_URL`, which is itself left alone. */
 export const createTestDatabase = async () => {
-  const url = siblingDatabaseUrl(
-    SERVER_URL,
-    `fencerow_test_${randomBytes(6).toString("hex")}`,
-  );
+  const name = `fencerow_test_${randomBytes(6).toString("hex")}`;
+  const url = siblingDatabaseUrl(SERVER_URL, name);
   await createDatabaseIfMissing(url);
-  return { url, drop: () => dropDatabase(url) };
+  return { name, url, drop: () => dropDatabase(url) };
 };

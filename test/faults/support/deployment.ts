@@ -1,12 +1,23 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { siblingDatabaseUrl } from "@fencerow/server/database/admin";
 import { newClient } from "@fencerow/server/database/connect";
 import { accountsAt } from "@fencerow/server/test/accounts";
 import { apiClient } from "@fencerow/server/test/client";
 import { createTestDatabase } from "@fencerow/server/test/database";
 import { startMailServer } from "./mailServer";
 import { spawnServer } from "./serverProcess";
+
+const query = async (url: string, text: string, values?: unknown[]) => {
+  const client = newClient(url);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+};
 
 /** A database, a media folder and a mail server, on which production processes can be started and killed. */
 export const newDeployment = async (settings: Record<string, string> = {}) => {
@@ -42,14 +53,22 @@ export const newDeployment = async (settings: Record<string, string> = {}) => {
       };
     },
 
-    query: async (text: string, values?: unknown[]) => {
-      const client = newClient(database.url);
-      await client.connect();
-      try {
-        return (await client.query(text, values)).rows;
-      } finally {
-        await client.end();
-      }
+    query: (text: string, values?: unknown[]) =>
+      query(database.url, text, values),
+
+    /** False is an outage of this database alone: its connections are cut and new ones refused. */
+    allowConnections: async (allowed: boolean) => {
+      const server = siblingDatabaseUrl(database.url, "postgres");
+      await query(
+        server,
+        `alter database ${database.name} allow_connections ${allowed}`,
+      );
+      if (allowed) return;
+      await query(
+        server,
+        "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1",
+        [database.name],
+      );
     },
 
     close: async () => {

@@ -1,13 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
-import { vi } from "vitest";
+import { eventually } from "./eventually";
 
 const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
-
-/** Retries `check` until it passes. The limit is only there to end a test that has failed. */
-export const eventually = <Result>(check: () => Result | Promise<Result>) =>
-  vi.waitFor(check, { timeout: 45_000, interval: 50 });
 
 /** The production entry, as `npm start` runs it, with no settings but these. */
 export const spawnServer = (settings: Record<string, string>) => {
