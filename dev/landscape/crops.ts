@@ -1,12 +1,12 @@
-import { noise, ramp } from "./noise";
+import { clamp, noise, ramp } from "./noise";
 import { outsideDiscM, type Parcel } from "./parcels";
 
 // Days count from the day that the demo farm was made, which always falls in wheat harvest
 // with corn and soybeans standing. That way there is both grain to weigh and a crop to scout.
 export const CROP_CALENDAR = {
-  Corn: { sown: -72, closed: -8, turning: 40, cut: 105 },
-  Soybeans: { sown: -62, closed: 4, turning: 42, cut: 100 },
-  Wheat: { sown: -185, closed: -90, turning: -72, cut: -10 },
+  Corn: { sown: -72, closed: -8, turning: 22, cut: 105 },
+  Soybeans: { sown: -62, closed: 4, turning: 18, cut: 100 },
+  Wheat: { sown: -185, closed: -105, turning: -95, cut: -10 },
 };
 export type CropName = keyof typeof CROP_CALENDAR;
 
@@ -62,7 +62,8 @@ export const standOn = (parcel: Parcel, day: number): Stand => {
   const crop = cropOf(parcel, season);
   const { sown, closed, turning, cut } = CROP_CALENDAR[crop];
   const age = day - season * YEAR_DAYS - parcel.lagDays;
-  const ripeness = ramp(turning, cut, age);
+  // The index falls evenly as a crop ripens, too slowly to raise an alert.
+  const ripeness = 1 - clamp((cut - age) / (cut - turning)) ** 1.1;
   return {
     crop,
     green:

@@ -25,7 +25,7 @@ import { toSurvey } from "./township";
 
 const REVISIT_DAYS = 5;
 const CLOUD: Spectrum = [0.52, 0.53, 0.55, 0.6];
-const CACHED_PIXELS = 1_000_000;
+const CACHED_PIXELS = 400_000;
 
 /** The passes around the farm's first day are clear, so that it starts with fresh alerts. */
 const isCloudy = (pass: number): boolean =>

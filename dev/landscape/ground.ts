@@ -111,9 +111,15 @@ export const reflectanceOf = (
   const green =
     Math.min(0.98, stand.green * (1 + soil * (soil < 0 ? 0.24 : 0.13))) *
     health;
-  const floor = darken(
-    blend(SOIL, STRAW, Math.min(1, stand.straw + (1 - health) * 0.6)),
-    soil * 0.2,
-  );
-  return blend(uncropped, blend(floor, LEAF[stand.crop], green), croppedShare);
+  const straw = Math.min(1, stand.straw + (1 - health) * 0.6);
+  const floor = (1 - green) * (1 - soil * 0.2);
+  const leaf = LEAF[stand.crop];
+  const light = uncropped.slice() as Spectrum;
+  for (let band = 0; band < light.length; band++) {
+    const crop =
+      green * leaf[band]! +
+      floor * (straw * STRAW[band]! + (1 - straw) * SOIL[band]!);
+    light[band]! += (crop - light[band]!) * croppedShare;
+  }
+  return light;
 };

@@ -16,8 +16,10 @@ export const randomFor = (...keys: number[]): (() => number) =>
     }, SEED),
   );
 
+export const clamp = (share: number): number => Math.max(0, Math.min(1, share));
+
 /** Eases from 0 at `from` to 1 at `to`. */
 export const ramp = (from: number, to: number, value: number): number => {
-  const share = Math.max(0, Math.min(1, (value - from) / (to - from)));
+  const share = clamp((value - from) / (to - from));
   return share * share * (3 - 2 * share);
 };
