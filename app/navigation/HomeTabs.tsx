@@ -6,6 +6,7 @@ import { Icon, type IconName } from "../components/Icon";
 import { Screen } from "../components/Screen";
 import { palette, typeScale } from "../constants/theme";
 import { useMember } from "../hooks/useMembership";
+import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
 import type { TabRoutes } from "../types/navigation";
 import { screens } from "./screens";
 
@@ -28,34 +29,37 @@ const BAR_HEIGHT = 60;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-export const HomeTabs = (): ReactElement => (
-  <Tabs.Navigator
-    screenOptions={{
-      headerShown: false,
-      tabBarActiveTintColor: palette.primary,
-      tabBarInactiveTintColor: palette.textFaint,
-      tabBarLabelPosition: "below-icon",
-      tabBarAllowFontScaling: false,
-      tabBarLabelStyle: { fontSize: typeScale.caption, fontWeight: "600" },
-      tabBarStyle: {
-        height: BAR_HEIGHT + useSafeAreaInsets().bottom,
-        paddingTop: 2,
-      },
-    }}
-  >
-    {TABS_OF_ROLE[useMember().role].map((name) => (
-      <Tabs.Screen
-        key={name}
-        name={name}
-        component={screens[name] ?? Screen}
-        options={{
-          title: TABS[name].title,
-          tabBarAccessibilityLabel: TABS[name].title,
-          tabBarIcon: ({ color }) => (
-            <Icon name={TABS[name].icon} color={color} />
-          ),
-        }}
-      />
-    ))}
-  </Tabs.Navigator>
-);
+export const HomeTabs = (): ReactElement => {
+  useScoutingLinks();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.textFaint,
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: typeScale.caption, fontWeight: "600" },
+        tabBarStyle: {
+          height: BAR_HEIGHT + useSafeAreaInsets().bottom,
+          paddingTop: 2,
+        },
+      }}
+    >
+      {TABS_OF_ROLE[useMember().role].map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screens[name] ?? Screen}
+          options={{
+            title: TABS[name].title,
+            tabBarAccessibilityLabel: TABS[name].title,
+            tabBarIcon: ({ color }) => (
+              <Icon name={TABS[name].icon} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+};
