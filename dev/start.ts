@@ -57,6 +57,7 @@ const server = await startDemoServer(
   },
   () => console.log("Making the demo farm. This happens once."),
 );
+await server.startMachines();
 
 let printer: Promise<Browser> | undefined;
 const workbench = await startWorkbench({

@@ -1,6 +1,7 @@
 import { flatRollup, greatest, groups, sort } from "d3-array";
 import { z } from "zod";
 import { calendarDateSchema, instantSchema, text } from "../records/common";
+import { roundTo } from "../units/conversions";
 import { calendarDaysBetween, DAY_MS } from "../units/dates";
 
 export const SPARKLINE_DAYS = 30;
@@ -65,3 +66,7 @@ export const commoditiesFrom = (quotes: readonly Quote[]): Commodity[] => {
     ({ symbol }) => symbol,
   );
 };
+
+/** Grain futures move in quarters of a cent. */
+export const priceDigits = (price: number): number =>
+  roundTo(price, 2) === roundTo(price, 4) ? 2 : 4;

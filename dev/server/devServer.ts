@@ -4,6 +4,7 @@ import { type Clock, systemClock } from "@fencerow/server/clock";
 import type { Context } from "@fencerow/server/context";
 import type { ImageryFeed } from "@fencerow/server/imagery/feed";
 import { folderMediaStore } from "@fencerow/server/media/store";
+import { type StandInMachines, startMachines } from "../machines/startMachines";
 import type { Letter, Place, ServerSwitches } from "../workbenchState";
 import { createStandIns, type StandIns } from "./standIns";
 
@@ -24,6 +25,8 @@ export interface DevServer extends Omit<StandIns, "services"> {
   url: string;
   context: Context;
   setSwitches(change: Partial<ServerSwitches>): void;
+  /** Plugs stand-in devices into the machines, and waits for their first samples. */
+  startMachines(): Promise<StandInMachines>;
   places(): Promise<Place[]>;
   close(): Promise<void>;
 }
@@ -54,6 +57,7 @@ export const startDevServer = async ({
   );
   const url = await api.listen({ host, port });
   const { context } = api;
+  let machines: StandInMachines | undefined;
 
   return {
     ...standIns,
@@ -61,6 +65,15 @@ export const startDevServer = async ({
     context,
     setSwitches: (change) => {
       Object.assign(standIns.switches, change);
+    },
+    startMachines: async () => {
+      machines ??= startMachines({
+        url,
+        context,
+        isOn: () => standIns.switches.machines,
+      });
+      await machines.report();
+      return machines;
     },
     places: async () => {
       // "alert" sorts first, so the phone starts where there is something to scout.
@@ -76,6 +89,9 @@ export const startDevServer = async ({
         at: innerPoint(boundary),
       }));
     },
-    close: () => api.close(),
+    close: async () => {
+      await machines?.stop();
+      await api.close();
+    },
   };
 };

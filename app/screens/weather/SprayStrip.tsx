@@ -1,0 +1,82 @@
+import type { ForecastHour } from "@fencerow/core/weather/forecast";
+import { sprayObstacles } from "@fencerow/core/weather/spray";
+import { OBSTACLE_LABELS } from "@fencerow/core/weather/wording";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { Icon } from "../../components/Icon";
+import { shared } from "../../constants/sharedStyles";
+import { palette, radius } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+
+export const SprayStrip = ({
+  hours,
+}: {
+  hours: readonly ForecastHour[];
+}): ReactElement => {
+  const format = useFormat();
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Spray window by hour"
+      tabIndex={0}
+      contentContainerStyle={styles.strip}
+    >
+      {hours.map((hour, index) => {
+        const reasons = sprayObstacles(hour).map(
+          (obstacle) => OBSTACLE_LABELS[obstacle],
+        );
+        const green = reasons.length === 0;
+        const weekday = format.weekday(hour.at);
+        const before = hours[index - 1];
+        const verdict = green
+          ? "good to spray"
+          : `don't spray, ${reasons.join(", ").toLowerCase()}`;
+        return (
+          <View
+            key={hour.at}
+            accessible
+            role="img"
+            aria-label={`${weekday} ${format.time(hour.at)}: ${verdict}`}
+            style={styles.hour}
+          >
+            <Text style={[shared.caption, styles.day]}>
+              {before && format.weekday(before.at) === weekday ? " " : weekday}
+            </Text>
+            <Text style={[shared.caption, shared.centred]}>
+              {format.time(hour.at)}
+            </Text>
+            <View
+              style={[
+                styles.light,
+                { backgroundColor: green ? palette.good : palette.alert },
+              ]}
+            >
+              <Icon
+                name={green ? "check" : "close"}
+                size={20}
+                color={palette.onSolid}
+              />
+            </View>
+            <Text style={[shared.caption, shared.centred, styles.reason]}>
+              {reasons.join("\n")}
+            </Text>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { gap: 3, paddingBottom: 4 },
+  hour: { minWidth: 54, gap: 2 },
+  day: { fontWeight: "700", color: palette.text, textAlign: "center" },
+  light: {
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+  },
+  reason: { color: palette.alert },
+});
