@@ -11,6 +11,7 @@ import type {
   Background,
   Foreground,
   Network,
+  PhoneScreen,
   PhoneSettings,
   Region,
 } from "./system";
@@ -25,6 +26,7 @@ export interface Device {
   foreground: Foreground;
   background: Background;
   region: Region;
+  screen: PhoneScreen;
   settings: PhoneSettings;
   location: Location;
   camera: Camera;

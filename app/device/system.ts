@@ -30,3 +30,8 @@ export interface PhoneSettings {
   /** Opens the app's page in the phone's settings, where a refused permission can be given. */
   open(): Promise<void>;
 }
+
+export interface PhoneScreen {
+  /** Stops the screen from locking, which would also stop the GPS. */
+  keepAwake(): Unsubscribe;
+}

@@ -8,7 +8,7 @@ import { notifications } from "./notifications";
 import { camera, gallery, images } from "./pictures";
 import { clipboard, printer, share } from "./sharing";
 import { secrets, storage } from "./storage";
-import { background, foreground, network, region } from "./system";
+import { background, foreground, network, region, screen } from "./system";
 import { WebPage } from "./WebPage";
 
 export const expoDevice: Device = {
@@ -19,6 +19,7 @@ export const expoDevice: Device = {
   foreground,
   background,
   region,
+  screen,
   settings: { open: () => Linking.openSettings() },
   location,
   camera,

@@ -1,9 +1,17 @@
 import NetInfo from "@react-native-community/netinfo";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getCalendars, getLocales } from "expo-localization";
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
-import type { Background, Foreground, Network, Region } from "../system";
+import { v4 as randomId } from "uuid";
+import type {
+  Background,
+  Foreground,
+  Network,
+  PhoneScreen,
+  Region,
+} from "../system";
 
 // Left on, netinfo probes a Google host from iOS.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -39,6 +47,16 @@ export const background: Background = {
       ),
     );
     return registerTaskAsync(TASK_NAME, { minimumInterval: 15 });
+  },
+};
+
+export const screen: PhoneScreen = {
+  keepAwake: () => {
+    const tag = randomId();
+    // Android refuses both calls once the app's window has gone, and then there is no screen to keep on.
+    const started = Promise.allSettled([activateKeepAwakeAsync(tag)]);
+    return () =>
+      void started.then(() => Promise.allSettled([deactivateKeepAwake(tag)]));
   },
 };
 

@@ -45,6 +45,12 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     locale: navigator.language,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
+  screen: {
+    keepAwake: () => {
+      const lock = navigator.wakeLock.request().catch(() => null);
+      return () => void lock.then((held) => held?.release());
+    },
+  },
   settings: { open: async () => setSwitches({ denied: [] }) },
   location,
   camera: { ...needs("camera"), View: CameraView },
