@@ -14,8 +14,9 @@ export interface ApiRequest {
   idempotencyKey?: string;
 }
 
-/** Both throw a `RequestError` when the request fails. */
+/** Calls throw a `RequestError` when the request fails. */
 export interface Api {
+  url: string;
   call<Reply = unknown>(
     request: ApiRequest,
     schema?: z.ZodType<Reply>,
@@ -91,6 +92,8 @@ export const connectApi = ({
     };
 
     return {
+      url: apiUrl,
+
       call: async <Reply>(
         { method, path, body, idempotencyKey }: ApiRequest,
         schema?: z.ZodType<Reply>,

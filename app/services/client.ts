@@ -63,6 +63,7 @@ export const createClient = ({
   };
 
   const restore = async (): Promise<void> => {
+    show("opening");
     if ((await upgradeStore(device)) === "too_new")
       return show("store_too_new");
     const [token, profile, connected] = await Promise.all([
@@ -99,11 +100,10 @@ export const createClient = ({
     store,
     farm: () => session?.farm() ?? null,
 
-    open: () =>
-      (opening ??= restore().catch(() => {
-        opening = null;
-        show("unreadable_store");
-      })),
+    open: () => {
+      if (store.getState().account.stage === "unreadable_store") opening = null;
+      return (opening ??= restore().catch(() => show("unreadable_store")));
+    },
 
     requestCode: async (email) => {
       await apiFor().call({

@@ -71,8 +71,8 @@ export const createSession = (
         dispatch: (action) => void (signal.aborted || store.dispatch(action)),
       },
       { apiUrl, token, followers, refreshProfile },
-    );
-    show("in_farm", profile);
+    ).catch(() => null);
+    show(farm ? "in_farm" : "unreadable_store", profile);
   };
 
   const leave = async (): Promise<void> => {

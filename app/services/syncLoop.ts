@@ -57,7 +57,7 @@ export const createSyncLoop = (
   const errors = new Map<unknown, string>();
   const timers = new Map<unknown, ReturnType<typeof setTimeout>>();
   const wanted = new Set<Topic>();
-  const changed = new Set<RecordKind>();
+  const toFollow = new Set<RecordKind>();
   let following = Promise.resolve();
   let retrying = false;
 
@@ -80,6 +80,22 @@ export const createSyncLoop = (
     return run;
   };
 
+  const pullTopics = async (topics: ReadonlySet<Topic>, sent: Change[]) => {
+    if (topics.has("farm")) await refreshProfile();
+    const { changed, failures } = await puller.pull(
+      RECORD_KINDS.filter((kind) => topics.has(kind)),
+    );
+    const failed = new Set<Topic>(failures.keys());
+    await queue.drop(
+      sent.filter(
+        ({ kind }) => !TOUCHED_BY[kind].some((topic) => failed.has(topic)),
+      ),
+    );
+    for (const kind of changed) toFollow.add(kind);
+    const [failure] = failures.values();
+    if (failure) throw failure;
+  };
+
   const pullWanted = async (): Promise<void> => {
     const sent = queue.changes().filter((change) => change.sent);
     const topics = new Set([
@@ -88,26 +104,21 @@ export const createSyncLoop = (
     ]);
     wanted.clear();
     try {
-      if (topics.has("farm")) await refreshProfile();
-      await puller.pull(
-        RECORD_KINDS.filter((kind) => topics.has(kind)),
-        (kind) => changed.add(kind),
-      );
+      await pullTopics(topics, sent);
     } catch (error) {
       for (const topic of topics) wanted.add(topic);
       // A list is refused when the role or the membership has ended.
       if (isFailure(error, "refused")) wanted.add("farm");
       throw error;
     }
-    await queue.drop(sent);
     if (topics.size === ALL_TOPICS.length) {
       await kept.set(LAST_SYNC_NAME, scope.now());
     }
     // The server is back, so waiting work needn't sit out its own back-off.
     if (retrying && errors.has(pullWanted)) void push();
-    const latest = runFollowers(new Set(changed));
+    const latest = runFollowers(new Set(toFollow));
     following = following.then(() => latest);
-    changed.clear();
+    toFollow.clear();
   };
 
   const pullLane = withBackOff(pullWanted);
@@ -132,7 +143,7 @@ export const createSyncLoop = (
     syncNow: coalesce(async () => {
       scope.dispatch(syncMoved({ syncing: true }));
       await push();
-      for (const kind of RECORD_KINDS) changed.add(kind);
+      for (const kind of RECORD_KINDS) toFollow.add(kind);
       await pull(ALL_TOPICS);
       scope.dispatch(syncMoved({ syncing: false }));
     }),

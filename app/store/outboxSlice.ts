@@ -1,9 +1,11 @@
 import {
   createEntityAdapter,
+  createSelector,
   createSlice,
   type EntityState,
 } from "@reduxjs/toolkit";
 import type { Change } from "../services/outbox/change";
+import { inSendingOrder } from "../services/outbox/ordering";
 import { farmClosed } from "./accountSlice";
 
 const adapter = createEntityAdapter({
@@ -24,6 +26,8 @@ export const outboxSlice = createSlice({
 
 export const { changesStored, changesDropped } = outboxSlice.actions;
 
-export const selectChanges = adapter.getSelectors(
+const { selectAll } = adapter.getSelectors(
   (state: { outbox: EntityState<Change, number> }) => state.outbox,
-).selectAll;
+);
+
+export const selectChanges = createSelector([selectAll], inSendingOrder);

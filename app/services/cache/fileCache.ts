@@ -1,13 +1,18 @@
 import type { FarmScope } from "../farmScope";
 import { shareRuns } from "../pacing";
 
+interface KeptFile {
+  path: string;
+  size: number;
+}
+
 /** A folder that stays under a size by removing the files that were used longest ago. */
 export interface FileCache {
   /** The file's path if it is kept. Finding it counts as using it. */
   find(name: string): Promise<string | null>;
   write(name: string, content: Uint8Array | string): Promise<string>;
-  /** The file's path, after downloading it if it isn't kept. */
-  obtain(name: string, serverPath: string): Promise<string>;
+  /** Downloads the file if it isn't kept. */
+  obtain(name: string, serverPath: string): Promise<KeptFile>;
 }
 
 export const createFileCache = (
@@ -16,7 +21,7 @@ export const createFileCache = (
   maxBytes: number,
 ): FileCache => {
   const folder = `${places.cacheFolder}/${folderName}`;
-  const shared = shareRuns<string>();
+  const shared = shareRuns<KeptFile>();
   let index: Promise<Map<string, number>> | undefined;
 
   /** Sizes by path, in order of last use. */
@@ -60,10 +65,11 @@ export const createFileCache = (
     find,
     write,
     obtain: (name, serverPath) =>
-      shared(
-        name,
-        async () =>
-          (await find(name)) ?? write(name, await api.bytes(serverPath)),
-      ),
+      shared(name, async () => {
+        const path =
+          (await find(name)) ??
+          (await write(name, await api.bytes(serverPath)));
+        return { path, size: (await readIndex()).get(path) ?? 0 };
+      }),
   };
 };

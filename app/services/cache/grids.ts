@@ -8,17 +8,17 @@ const MAX_BYTES = 300_000_000;
 export interface Grids {
   read(serverPath: string): Promise<Uint8Array>;
   has(serverPath: string): Promise<boolean>;
-  prefetch(serverPath: string): Promise<void>;
+  /** Gives the size in bytes. */
+  prefetch(serverPath: string): Promise<number>;
 }
 
 export const createGrids = (scope: FarmScope): Grids => {
   const cache = createFileCache(scope, "grids", MAX_BYTES);
   const obtain = (path: string) => cache.obtain(fileNameOf(path), path);
   return {
-    read: async (path) => scope.device.files.readBytes(await obtain(path)),
+    read: async (path) =>
+      scope.device.files.readBytes((await obtain(path)).path),
     has: async (path) => (await cache.find(fileNameOf(path))) !== null,
-    prefetch: async (path) => {
-      await obtain(path);
-    },
+    prefetch: async (path) => (await obtain(path)).size,
   };
 };

@@ -1,9 +1,15 @@
+import { LIMITS } from "@fencerow/core/api/limits";
+import { RequestError } from "../failures";
 import type { FarmScope } from "../farmScope";
 import { newId } from "../ids";
 import { createFileCache } from "./fileCache";
 
 const MAX_BYTES = 400_000_000;
-const UPLOAD_SIZE = { longEdge: 2048, quality: 0.8 };
+const UPLOAD_SIZE = { longEdge: LIMITS.photoLongEdgePx, quality: 0.8 };
+const LOST = {
+  code: "deleted",
+  message: "This photo is no longer on the phone.",
+};
 
 export interface Photos {
   /** Shrinks a picture from the camera or gallery into the app's own folder, and gives its key. */
@@ -12,6 +18,8 @@ export interface Photos {
   discard(key: string): Promise<void>;
   /** Staged, cached or else downloaded. Null when it can't be had. */
   uri(key: string): Promise<string | null>;
+  /** Whether `uri` would need no download. */
+  has(key: string): Promise<boolean>;
   /** Throws a `RequestError` when the download fails. */
   prefetch(key: string): Promise<void>;
 }
@@ -36,7 +44,7 @@ export const createPhotos = (
   const locate = async (key: string): Promise<string> =>
     (await files.exists(stagedPath(key)))
       ? stagedPath(key)
-      : cache.obtain(`${key}.jpg`, `/media/${key}`);
+      : (await cache.obtain(`${key}.jpg`, `/media/${key}`)).path;
 
   const discard = async (key: string): Promise<void> => {
     if (!isQueued(key)) await files.remove(stagedPath(key));
@@ -54,6 +62,9 @@ export const createPhotos = (
         (path) => files.uri(path),
         () => null,
       ),
+    has: async (key) =>
+      (await cache.find(`${key}.jpg`)) !== null ||
+      files.exists(stagedPath(key)),
     prefetch: async (key) => {
       await locate(key);
     },
@@ -64,6 +75,7 @@ export const createPhotos = (
     // The staged file stays until the next sweep, because a screen or a report may hold its address.
     upload: async (key) => {
       const path = stagedPath(key);
+      if (!(await files.exists(path))) throw new RequestError("refused", LOST);
       const body = new FormData();
       body.append("key", key);
       body.append("file", await files.uploadPart(path, "image/jpeg"));

@@ -14,11 +14,10 @@ type AnyRecord = RecordOf[RecordKind];
 /** The only way that records enter the copy. */
 export interface Puller {
   restore(kinds: readonly RecordKind[]): Promise<void>;
-  /** Pulls each list to its end. `onChanged` hears of each list that had news. */
+  /** Pulls each list to its end. One that fails doesn't stop the others. */
   pull(
     kinds: readonly RecordKind[],
-    onChanged: (kind: RecordKind) => void,
-  ): Promise<void>;
+  ): Promise<{ changed: Set<RecordKind>; failures: Map<RecordKind, unknown> }>;
   pullDroppedSeasons(): Promise<void>;
 }
 
@@ -58,36 +57,35 @@ export const createPuller = (
     }
   };
 
-  const pull: Puller["pull"] = async (kinds, onChanged) => {
+  const pull: Puller["pull"] = async (kinds) => {
+    const changed = new Set<RecordKind>();
+    const failures = new Map<RecordKind, unknown>();
     let unfinished = listed(kinds);
-    let failure: unknown;
     while (unfinished.length > 0) {
-      const failed = new Set<RecordKind>();
       const answers = await Promise.all(
         unfinished.map((kind) =>
           nextPage(kind).catch((error: unknown) => {
-            failure = error;
-            failed.add(kind);
+            failures.set(kind, error);
             // A bin's fill is adjusted by the loads that the copy lacks, so neither list may run ahead.
-            if (kind === "bins") failed.add("loads");
-            if (kind === "loads") failed.add("bins");
+            if (kind === "bins") failures.set("loads", error);
+            if (kind === "loads") failures.set("bins", error);
             return null;
           }),
         ),
       );
       const pages = answers
         .filter((answer) => answer !== null)
-        .filter(([kind]) => !failed.has(kind));
+        .filter(([kind]) => !failures.has(kind));
 
       scope.dispatch(listsArrived(Object.fromEntries(pages) as ListUpdates));
       for (const [kind, { items, removed, cursor }] of pages) {
         cursors.set(kind, cursor);
-        if (items.length + removed.length > 0) onChanged(kind);
+        if (items.length + removed.length > 0) changed.add(kind);
       }
       await storedCopy.save(pages);
       unfinished = pages.filter(([, { more }]) => more).map(([kind]) => kind);
     }
-    if (failure) throw failure;
+    return { changed, failures };
   };
 
   // From the start, but beside the list's own cursor, which still has to bring the removals.
@@ -112,7 +110,7 @@ export const createPuller = (
         scope.dispatch(listsArrived(found.lists));
       }),
 
-    pull: (kinds, onChanged) => inTurn(() => pull(kinds, onChanged)),
+    pull: (kinds) => inTurn(() => pull(kinds)),
 
     pullDroppedSeasons: () =>
       inTurn(async () => {

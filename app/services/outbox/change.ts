@@ -41,6 +41,8 @@ export type Change = Intent & {
   refusal?: Refusal;
   /** The last `order` given out when it was refused. The record's changes up to there were built on it. */
   refusedAtOrder?: number;
+  /** Likewise when a refused draft was saved again. It keeps its place, but follows its parents' changes up to there. */
+  resavedAtOrder?: number;
 };
 
 export type SaveResult =

@@ -1,6 +1,7 @@
 import type { Refusal } from "@fencerow/core/api/envelopes";
 import { invalidRefusal } from "@fencerow/core/api/invalid";
 import { statusRefusal } from "@fencerow/core/jobs/status";
+import type { FarmSettings } from "@fencerow/core/records/farm";
 import type { StatusRequest } from "@fencerow/core/records/job";
 import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
 import { seasonIdOf } from "@fencerow/core/seasons/seasonId";
@@ -41,7 +42,7 @@ const linkedIds = (links: Links = {}): string[] =>
   LINKS.flatMap((name) => links[name] ?? []);
 
 /** An edit is always later than the version it was made from, whatever the clock says. */
-export const stampAfter = (nowMs: number, editedAt?: string): string =>
+const stampAfter = (nowMs: number, editedAt?: string): string =>
   new Date(
     Math.max(nowMs, editedAt ? Date.parse(editedAt) + 1 : 0),
   ).toISOString();
@@ -58,7 +59,7 @@ const seasonFor = (records: Overlay, { fieldId, seasonId }: Links) => {
   return { seasonId: sameYear?.id ?? field.seasonId };
 };
 
-export const changedNames = (values: object, before: object = {}): string[] => {
+const changedNames = (values: object, before: object = {}): string[] => {
   const old = before as Record<string, unknown>;
   const differing = Object.entries(values)
     .filter(([name, value]) => !isEqual(value, old[name]))
@@ -173,4 +174,25 @@ export const composeStatus = (
       newIds: [],
     }
   );
+};
+
+export const composeSettings = (
+  state: PhoneState,
+  nowMs: number,
+  values: FarmSettings,
+): Composed => {
+  const { farm } = selectMembership(state);
+  const names = changedNames(values, farm);
+  if (names.length === 0) return null;
+  return {
+    action: "settings",
+    kind: "farm",
+    id: farm.id,
+    editedAt: stampAfter(nowMs, farm.editedAt),
+    settings: Object.fromEntries(
+      Object.entries(values).filter(([name]) => names.includes(name)),
+    ),
+    parentIds: [],
+    newIds: [],
+  };
 };

@@ -1,4 +1,26 @@
+import { group } from "d3-array";
 import { isWaiting, isWrite, type Change, type Write } from "./change";
+
+/** Oldest first, except that a draft saved again follows what was done to its parents meanwhile, such as a new bin for it. */
+export const inSendingOrder = (changes: readonly Change[]): Change[] => {
+  const changesOf = group(changes, ({ id }) => id);
+  const placed = new Set<Change>();
+  const place = (change: Change): void => {
+    if (placed.has(change)) return;
+    for (const id of [change.id, ...change.parentIds]) {
+      const upTo =
+        id === change.id
+          ? change.order
+          : (change.resavedAtOrder ?? change.order);
+      for (const other of changesOf.get(id) ?? []) {
+        if (other.order < upTo) place(other);
+      }
+    }
+    placed.add(change);
+  };
+  changes.forEach(place);
+  return [...placed];
+};
 
 /** The waiting changes that depend on a refused draft, directly or through each other. */
 export const heldChanges = (changes: readonly Change[]): Set<Change> => {

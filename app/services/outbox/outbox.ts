@@ -2,7 +2,6 @@ import type { FarmSettings } from "@fencerow/core/records/farm";
 import type { StatusRequest } from "@fencerow/core/records/job";
 import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
 import { selectOffline } from "../../store/connectionSlice";
-import { selectMembership } from "../../store/membership";
 import type { StagedPhotos } from "../cache/photos";
 import { refusalOf } from "../failures";
 import type { FarmScope } from "../farmScope";
@@ -10,11 +9,10 @@ import { newId } from "../ids";
 import { takeTurns } from "../pacing";
 import type { Change, Intent, SaveResult } from "./change";
 import {
-  changedNames,
   composeRemoval,
+  composeSettings,
   composeStatus,
   composeWrite,
-  stampAfter,
   type Composed,
 } from "./compose";
 import { discardedWith, refusedDraftOf, type RefusedDraft } from "./ordering";
@@ -59,8 +57,15 @@ export const createOutbox = (
 ): Outbox => {
   const inTurn = takeTurns();
 
-  const enqueue = async (intent: Intent, order = queue.nextOrder()) => {
-    const change = { ...intent, order, idempotencyKey: newId() };
+  const enqueue = async (intent: Intent, replaced?: Change) => {
+    const order = queue.nextOrder();
+    const change: Change = {
+      ...intent,
+      ...(replaced
+        ? { order: replaced.order, resavedAtOrder: order }
+        : { order }),
+      idempotencyKey: newId(),
+    };
     await queue.store(change);
     return change;
   };
@@ -82,32 +87,30 @@ export const createOutbox = (
     }
   };
 
-  /** Stored in an order that loses nothing if the app is killed between any two steps. */
-  const store = async (intent: Intent | null, draft?: RefusedDraft) => {
-    const replaces = intent && "values" in intent ? draft?.refused : undefined;
-    const order = replaces?.order ?? queue.nextOrder();
-    if (intent) await enqueuePhotos(intent);
-    const change = intent && (await enqueue(intent, order));
-    if (draft) await queue.drop(draft.laterEdits);
-    if (draft && !replaces) await discard(draft.refused);
-    return change;
-  };
-
   const discard = (refused: Change): Promise<void> =>
     queue.drop(discardedWith(queue.changes(), refused));
 
-  const awaitAnswer = (change: Change, mayDrop: () => boolean) =>
+  /** In an order that loses nothing if the app is killed between any two steps. */
+  const store = async (intent: Intent | null, draft?: RefusedDraft) => {
+    const replaced = intent && "values" in intent ? draft?.refused : undefined;
+    if (intent) await enqueuePhotos(intent);
+    const change = intent && (await enqueue(intent, replaced));
+    if (draft) await queue.drop(draft.laterEdits);
+    if (draft && !replaced) await discard(draft.refused);
+    return change;
+  };
+
+  const awaitAnswer = ({ idempotencyKey }: Change) =>
     new Promise<SaveResult>((resolve) => {
       const finish = (result: SaveResult = { ok: true, sent: false }) => {
         clearTimeout(timer);
-        sender.listeners.delete(change.idempotencyKey);
+        sender.listeners.delete(idempotencyKey);
         resolve(result);
       };
       const timer = setTimeout(() => finish(), REFUSAL_WAIT_MS);
-      sender.listeners.set(change.idempotencyKey, (refusal) => {
-        finish(refusal ? { ok: false, refusal } : { ok: true, sent: true });
-        return mayDrop();
-      });
+      sender.listeners.set(idempotencyKey, (refusal) =>
+        finish(refusal ? { ok: false, refusal } : { ok: true, sent: true }),
+      );
       void push().then(() => finish());
       if (selectOffline(getState())) finish();
     });
@@ -115,46 +118,37 @@ export const createOutbox = (
   const submit = async (
     isFormOpen: () => boolean,
     compose: (draft?: RefusedDraft) => Composed,
-    draftId = "",
+    findDraft?: () => RefusedDraft | undefined,
   ): Promise<SaveResult> => {
     try {
       await restored;
-      const { result } = await inTurn(async () => {
-        const draft = refusedDraftOf(queue.changes(), draftId);
+      const { answer, droppable } = await inTurn(async () => {
+        const draft = findDraft?.();
         const composed = compose(draft);
         if (composed && "code" in composed) {
-          return { result: { ok: false, refusal: composed } as const };
+          return { answer: { ok: false, refusal: composed } as const };
         }
         const change = await store(composed, draft);
-        if (change) {
-          // A draft that is refused again stays a draft, as other changes may be held with it.
-          return { result: awaitAnswer(change, () => !draft && isFormOpen()) };
-        }
+        // A draft that is refused again stays a draft, as other changes may be held with it.
+        if (change)
+          return { answer: awaitAnswer(change), droppable: !draft && change };
         void push();
-        const sent = queue.changes().every((c) => c.id !== draftId || c.sent);
-        return { result: { ok: true, sent } as const };
+        return { answer: { ok: true, sent: true } as const };
       });
-      return await result;
+      const result = await answer;
+      if (!result.ok && droppable && isFormOpen()) await discard(droppable);
+      return result;
     } catch (error) {
       return { ok: false, refusal: refusalOf(error) };
     }
   };
 
-  const composeSettings = (values: FarmSettings): Composed => {
-    const { farm } = selectMembership(getState());
-    const names = changedNames(values, farm);
-    if (names.length === 0) return null;
-    return {
-      action: "settings",
-      kind: "farm",
-      id: farm.id,
-      editedAt: stampAfter(now(), farm.editedAt),
-      settings: Object.fromEntries(
-        Object.entries(values).filter(([name]) => names.includes(name)),
-      ),
-      parentIds: [],
-      newIds: [],
-    };
+  /** Emptying a bin, say, has nothing to do with a refused change of its name. */
+  const draftCorrectedBy = (id: string, values: object) => {
+    const draft = refusedDraftOf(queue.changes(), id);
+    return draft?.refused.names.some((name) => name in values)
+      ? draft
+      : undefined;
   };
 
   return {
@@ -164,27 +158,23 @@ export const createOutbox = (
           isFormOpen,
           (draft) =>
             composeWrite(getState(), now(), { kind, id, draft }, values),
-          id,
+          () => draftCorrectedBy(id, values),
         ),
       remove: (kind, id) =>
         submit(
           isFormOpen,
           () => composeRemoval(getState(), now(), kind, id),
-          id,
+          () => refusedDraftOf(queue.changes(), id),
         ),
       changeJobStatus: (id, request) =>
         submit(isFormOpen, () => composeStatus(getState(), now(), id, request)),
       saveSettings: (values) =>
-        submit(isFormOpen, () => composeSettings(values)),
+        submit(isFormOpen, () => composeSettings(getState(), now(), values)),
     }),
 
     retry: async (refused) => {
-      await queue.store({
-        ...refused,
-        refusal: undefined,
-        refusedAtOrder: undefined,
-        idempotencyKey: newId(),
-      });
+      const { refusal, refusedAtOrder, ...intent } = refused;
+      await enqueue(intent, refused);
       await push();
     },
 

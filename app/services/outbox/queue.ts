@@ -11,7 +11,7 @@ import type { Change } from "./change";
 /** The outbox's items, one storage key each. Screens see a change only once it is stored. */
 export interface Queue {
   restore(): Promise<void>;
-  /** Oldest first. */
+  /** In the order in which they go out. */
   changes(): readonly Change[];
   nextOrder(): number;
   /** Replaces the change with the same `order`, if there is one. */
@@ -27,8 +27,8 @@ export const createQueue = (scope: FarmScope, storage: WorkStorage): Queue => {
     restore: async () => {
       const found = await readUnder<Change>(scope.device.storage, prefix);
       const changes = found.map(([, change]) => change);
-      for (const { order, refusedAtOrder = 0 } of changes) {
-        lastOrder = Math.max(lastOrder, order, refusedAtOrder);
+      for (const { order, refusedAtOrder = 0, resavedAtOrder = 0 } of changes) {
+        lastOrder = Math.max(lastOrder, order, refusedAtOrder, resavedAtOrder);
       }
       scope.dispatch(changesStored(changes));
     },

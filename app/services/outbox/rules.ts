@@ -5,12 +5,14 @@ import {
   overfillRefusal,
 } from "@fencerow/core/bins/capacity";
 import {
+  inUseRefusal,
   machineClash,
   type MachineUse,
 } from "@fencerow/core/jobs/runningTimes";
 import type { RecordOf, WritableKind } from "@fencerow/core/records/kinds";
 import { nameRefusal } from "@fencerow/core/records/uniqueName";
 import { cropChangeRefusal } from "@fencerow/core/seasons/seasonChange";
+import { serialRefusal } from "@fencerow/core/telemetry/serial";
 import { fieldHistory, type Edit } from "../../store/overlay/derive";
 import type { Overlay } from "../../store/overlay/overlay";
 
@@ -32,7 +34,8 @@ export const EDIT_RULES: {
     cropChangeRefusal(edit.input, fieldHistory(records, edit)),
 
   machines: (records, machine) =>
-    nameRefusal("machine", machine, records.all("machines")),
+    nameRefusal("machine", machine, records.all("machines")) ??
+    serialRefusal(machine, records.all("machines")),
 
   jobs: (records, job, { before }) =>
     job.machineId === before?.machineId
@@ -53,6 +56,14 @@ export const removalRefusal = (
   kind: WritableKind,
   id: string,
 ): Refusal | null => {
+  if (kind === "fields" || kind === "machines") {
+    return inUseRefusal(
+      kind === "fields" ? "field" : "machine",
+      records
+        .all("jobs")
+        .filter((job) => job.fieldId === id || job.machineId === id),
+    );
+  }
   const bin = kind === "bins" && records.get(kind, id);
   return bin ? binDeleteRefusal(bin) : null;
 };

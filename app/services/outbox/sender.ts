@@ -31,15 +31,13 @@ const requestOf = (
   }
 };
 
-/** Hears the server's answer to one change. It returns true if it showed a refusal, so no draft is needed. */
-export type AnswerListener = (refusal: Refusal | null) => boolean;
-
 /** Both senders go on past a change that fails, then throw that failure so that they are run again. */
 export interface Sender {
   sendRecords(): Promise<void>;
   /** Apart from the records, so that a slow upload holds none of them up. */
   sendPhotos(): Promise<void>;
-  listeners: Map<Change["idempotencyKey"], AnswerListener>;
+  /** By idempotency key. Each hears the server's answer to one change, once that answer is stored. */
+  listeners: Map<string, (refusal: Refusal | null) => void>;
 }
 
 export const createSender = (
@@ -62,25 +60,27 @@ export const createSender = (
     }
   };
 
-  const settle = async (change: Change, refusal: Refusal | null) => {
-    if (refusal === null) {
-      if (change.action === "upload") await queue.drop([change]);
-      else await queue.store({ ...change, sent: true });
-      listeners.get(change.idempotencyKey)?.(null);
-      return;
-    }
-    const removedSince = queue
+  const isRemovedLater = ({ id, order }: Change): boolean =>
+    queue
       .changes()
       .some(
-        ({ action, id, order }) =>
-          action === "remove" && id === change.id && order > change.order,
+        (later) =>
+          later.action === "remove" && later.id === id && later.order > order,
       );
-    if (listeners.get(change.idempotencyKey)?.(refusal) || removedSince) {
+
+  const settle = async (change: Change, refusal: Refusal | null) => {
+    if (refusal ? isRemovedLater(change) : change.action === "upload") {
       await queue.drop([change]);
+    } else if (refusal) {
+      await queue.store({
+        ...change,
+        refusal,
+        refusedAtOrder: queue.nextOrder(),
+      });
     } else {
-      const refusedAtOrder = queue.nextOrder();
-      await queue.store({ ...change, refusal, refusedAtOrder });
+      await queue.store({ ...change, sent: true });
     }
+    listeners.get(change.idempotencyKey)?.(refusal);
   };
 
   const sendAll = async (isWanted: (change: Change) => boolean) => {
@@ -100,8 +100,10 @@ export const createSender = (
       try {
         await settle(change, await deliver(change));
       } catch (error) {
+        // A first silence may be a proxy's dislike of that one change.
         const stopsAll =
-          isFailure(error, "unreachable") ||
+          (isFailure(error, "unreachable") &&
+            isFailure(failure, "unreachable")) ||
           isFailure(error, "signed_out") ||
           (isFailure(error, "busy") && error.status === 429);
         if (stopsAll) throw error;

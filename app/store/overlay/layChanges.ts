@@ -1,3 +1,4 @@
+import { healthOf } from "@fencerow/core/imagery/alertRules";
 import { applyStatus, NEXT_STATUSES } from "@fencerow/core/jobs/status";
 import type { WritableKind } from "@fencerow/core/records/kinds";
 import type { Member } from "@fencerow/core/records/member";
@@ -38,7 +39,10 @@ const layRemoval = (
   if (kind === "loads") moveGrain(records, records.get(kind, id), -1);
   const record = records.get(kind, id);
   if (!record) return;
-  const hidden = "deletedAt" in record && { ...record, deletedAt: editedAt };
+  const hidden = "deletedAt" in record && {
+    ...record,
+    deletedAt: record.deletedAt ?? editedAt,
+  };
   records.set(kind, id, hidden || null);
 };
 
@@ -51,6 +55,21 @@ const layStatus = (
   if (job.statusChanges.some(({ at }) => at > move.at)) return;
   const seasonId = records.get("fields", job.fieldId)?.seasonId ?? null;
   records.set("jobs", id, applyStatus(job, move, seasonId));
+};
+
+const layHealthBadges = (records: Overlay): void => {
+  if (!records.patches.alerts) return;
+  const open = records.all("alerts").filter(({ status }) => status === "open");
+  for (const alert of Object.values(records.patches.alerts)) {
+    const field = records.get("fields", alert?.fieldId);
+    if (!field) continue;
+    const healthStatus = healthOf(
+      open
+        .filter(({ fieldId }) => fieldId === field.id)
+        .map(({ severity }) => severity),
+    );
+    records.set("fields", field.id, { ...field, healthStatus });
+  }
 };
 
 /** A change that the copy already shows, or has overtaken, lays nothing. Nor does a refused or held one. */
@@ -67,5 +86,6 @@ export const layChanges = (
     else if (change.action === "status") layStatus(records, change);
     else if ("values" in change) layWrite(records, change, change, member);
   }
+  layHealthBadges(records);
   return records;
 };
