@@ -18,7 +18,7 @@ const LINE_WIDTH_M = 0.02;
 const JITTER_M = 5;
 const JITTER_SHARE_OF_SPAN = 0.05;
 
-const isOnEarth = ([lon, lat]: LonLat): boolean =>
+export const isOnEarth = ([lon, lat]: LonLat): boolean =>
   Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 
 const spanM = (ring: readonly LonLat[]): number => {

@@ -1,3 +1,31 @@
+import {
+  IMPORT_LIMITS,
+  importedShapesSchema,
+} from "@fencerow/core/api/boundaries";
 import type { Area } from "../area";
+import { readUpload } from "../http/upload";
+import { readBoundaries } from "./readBoundaries";
 
-export const boundariesArea: Area = {};
+export const boundariesArea: Area = {
+  routes: (api) => {
+    api.post(
+      "/boundaries",
+      {
+        config: { permission: "fields.edit" },
+        schema: {
+          summary:
+            "Read field boundaries from a zipped shapefile, KML, KMZ or GeoJSON; saves nothing",
+          consumes: ["multipart/form-data"],
+          response: { 200: importedShapesSchema },
+        },
+      },
+      async (request) => {
+        const { filename, bytes } = await readUpload(
+          request,
+          IMPORT_LIMITS.fileMb * 2 ** 20,
+        );
+        return { items: await readBoundaries(filename, bytes) };
+      },
+    );
+  },
+};

@@ -1,0 +1,80 @@
+import { IMPORT_LIMITS } from "@fencerow/core/api/boundaries";
+import { ringsSchema } from "@fencerow/core/geometry/boundary";
+import type { LonLat, Point } from "@fencerow/core/geometry/shapes";
+import { z } from "zod";
+import { tooLarge } from "./refusals";
+
+/** One feature of a file, unchecked. */
+export interface Feature {
+  id?: unknown;
+  properties?: Record<string, unknown> | null;
+  geometry?: unknown;
+}
+
+/** The features of one file, or of one file in a zip. */
+export interface Layer {
+  name: string;
+  features: Feature[];
+  /** Left out where the file is in longitude and latitude already. */
+  toLonLat?: (point: Point) => LonLat;
+  /** What the file says of its coordinate system, for a refusal. */
+  system?: string;
+}
+
+const geometrySchema = z.object({
+  type: z.string(),
+  coordinates: z.array(z.unknown()).default([]),
+  geometries: z.array(z.unknown()).default([]),
+});
+
+const MAX_NESTING = 8;
+
+const isClosed = (line: unknown): boolean =>
+  Array.isArray(line) &&
+  line.length > 3 &&
+  JSON.stringify(line[0]) === JSON.stringify(line.at(-1));
+
+/** The rings of each area in a geometry. A path that ends where it began counts, as people trace fields that way. */
+const areasIn = (geometry: unknown, depth = 0): unknown[] => {
+  const { data } = geometrySchema.safeParse(geometry);
+  if (!data || depth > MAX_NESTING) return [];
+  const { type, coordinates, geometries } = data;
+  if (type === "Polygon") return [coordinates];
+  if (type === "MultiPolygon") return coordinates;
+  if (type.endsWith("LineString")) {
+    const lines = type === "LineString" ? [coordinates] : coordinates;
+    return lines.filter(isClosed).map((line) => [line]);
+  }
+  return geometries.flatMap((part) => areasIn(part, depth + 1));
+};
+
+const pointsIn = (rings: unknown): number => [rings].flat(2).length;
+
+export const tooManyPoints = (): Error =>
+  tooLarge(`${IMPORT_LIMITS.points.toLocaleString("en")} points`);
+
+export const tooManyShapes = (): Error =>
+  tooLarge(`${IMPORT_LIMITS.shapes.toLocaleString("en")} shapes`);
+
+export const hasArea = ({ geometry }: Feature): boolean =>
+  areasIn(geometry).length > 0;
+
+/** Refuses a file that is past the limits before any of its points are looked at. */
+export const enforceLimits = (features: Feature[]): void => {
+  const areas = features.flatMap(({ geometry }) => areasIn(geometry));
+  if (areas.length > IMPORT_LIMITS.shapes) throw tooManyShapes();
+  const points = areas.reduce<number>((sum, rings) => sum + pointsIn(rings), 0);
+  if (points > IMPORT_LIMITS.points) throw tooManyPoints();
+};
+
+/** Each part's rings in longitude and latitude, or null for a part whose coordinates are broken. */
+export const partsOf = (
+  { geometry }: Feature,
+  { toLonLat = (point) => point }: Layer,
+): (LonLat[][] | null)[] =>
+  areasIn(geometry).map(
+    (rings) =>
+      ringsSchema
+        .safeParse(rings)
+        .data?.map((ring) => ring.map(([x, y]) => toLonLat([x, y]))) ?? null,
+  );
