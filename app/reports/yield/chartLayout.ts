@@ -8,18 +8,12 @@ import type { CropTable } from "@fencerow/core/yield/table";
 import { extent, sort } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { palette, tones } from "../../constants/theme";
+import { CHART_TYPE_SIZE, dotNames, type PlacedText } from "./dotNames";
 import { gradeTone } from "./headlines";
 
-export const CHART_TYPE_SIZE = 11;
-export const CHART_NOTE = `One dot a field. On the line, scale and combine agree; the bands are ${GOOD_UP_TO_PCT}% and ${CHECK_UP_TO_PCT}% to either side. A hollow dot is still being cut.`;
+export const CHART_NOTE = `One dot a field. On the line, scale and combine agree; the bands are ${GOOD_UP_TO_PCT}% and ${CHECK_UP_TO_PCT}% to either side. A hollow dot is still being cut, and shows the part cut so far.`;
 
-interface ChartText {
-  text: string;
-  x: number;
-  y: number;
-  anchor: "start" | "middle" | "end";
-  colour: string;
-}
+type ChartText = PlacedText & { colour: string };
 
 export interface ChartDot {
   row: FieldYield;
@@ -40,51 +34,6 @@ export interface ChartLayout {
 
 const MARGIN = { top: 22, right: 14, bottom: 34, left: 38 };
 const MOST_NAMED = 12;
-const NAME_LETTERS = 16;
-const LETTER_WIDTH = CHART_TYPE_SIZE * 0.56;
-
-/** Sets each name beside its dot where it covers nothing, and leaves it out where it would. */
-const dotNames = (dots: readonly ChartDot[], width: number): ChartText[] => {
-  const taken = dots.map(({ x, y, radius }) => ({
-    from: x - radius,
-    to: x + radius,
-    y,
-  }));
-  return dots.flatMap(({ row, x, y, radius }): ChartText[] => {
-    const letters = [...row.fieldName];
-    const text =
-      letters.length > NAME_LETTERS
-        ? `${letters.slice(0, NAME_LETTERS - 1).join("")}…`
-        : row.fieldName;
-    const length = text.length * LETTER_WIDTH;
-    const sides = [x + radius + 3, x - radius - 3 - length];
-    const place = (row.deviationPct! > 0 ? sides.reverse() : sides)
-      .map((from) => ({ from, to: from + length, y }))
-      .find(
-        ({ from, to }) =>
-          from > MARGIN.left &&
-          to < width &&
-          !taken.some(
-            (box) =>
-              from < box.to &&
-              box.from < to &&
-              Math.abs(box.y - y) < CHART_TYPE_SIZE,
-          ),
-      );
-    if (!place) return [];
-    taken.push(place);
-    const onRight = place.from > x;
-    return [
-      {
-        text,
-        x: onRight ? place.from : place.to,
-        y: y + 4,
-        anchor: onRight ? "start" : "end",
-        colour: palette.text,
-      },
-    ];
-  });
-};
 
 /** With `featured`, the other fields are grey and unnamed. Null when there is no dot to show. */
 export const chartLayout = (
@@ -95,14 +44,17 @@ export const chartLayout = (
   featured?: FieldYield,
 ): ChartLayout | null => {
   const { unit, toDisplay } = format.measures.yield(table.crop);
-  const points = table.lines.flatMap(({ row, figures }) =>
-    row.deviationPct === null || figures.weighedTPerHa === null
-      ? []
-      : {
-          row,
-          weighed: toDisplay(figures.weighedTPerHa),
-          machine: toDisplay(figures.machineTPerHa!),
-        },
+  const points = table.lines.flatMap(
+    ({ row, figures: { weighedT, machineT } }) => {
+      if (row.deviationPct === null || weighedT === null) return [];
+      // Over its whole area a half-cut field would sit far below the rest, and squash them into a corner.
+      const areaHa = (row.grade === null && row.cutHa) || row.season.areaHa;
+      return {
+        row,
+        weighed: toDisplay(weighedT / areaHa),
+        machine: toDisplay(machineT! / areaHa),
+      };
+    },
   );
   const inFront = ({ row }: { row: FieldYield }): boolean =>
     !featured || row === featured;
@@ -159,6 +111,10 @@ export const chartLayout = (
       };
     },
   );
+  const spots = dots.map((dot) => ({
+    ...dot,
+    name: named && inFront(dot) ? dot.row.fieldName : undefined,
+  }));
   const faint = (
     text: string,
     left: number,
@@ -216,7 +172,10 @@ export const chartLayout = (
       ]),
       faint(`Weighed, ${unit}`, 0, CHART_TYPE_SIZE, "start"),
       faint(`Machine, ${unit}`, x(high), height - 3, "end"),
-      ...(named ? dotNames(dots.filter(inFront), width) : []),
+      ...dotNames(spots, [MARGIN.left, width]).map((name) => ({
+        ...name,
+        colour: palette.text,
+      })),
     ],
   };
 };

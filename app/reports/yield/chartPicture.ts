@@ -2,9 +2,10 @@ import type { Format } from "@fencerow/core/units/format";
 import type { FieldYield } from "@fencerow/core/yield/fieldYield";
 import type { CropTable } from "@fencerow/core/yield/table";
 import { type Markup, xml } from "../markup";
-import { CHART_TYPE_SIZE, chartLayout } from "./chartLayout";
+import { chartLayout } from "./chartLayout";
+import { CHART_TYPE_SIZE } from "./dotNames";
 
-const WIDTH = 336;
+const WIDTH = 330;
 const HEIGHT = 220;
 
 /** Half a page wide. Null when there is no dot to draw. */

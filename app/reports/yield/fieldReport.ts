@@ -14,7 +14,6 @@ import {
 import { type Sum, workingsOf } from "@fencerow/core/yield/workings";
 import { html, type Markup } from "../markup";
 import { figures, type Report, reportPage } from "../page";
-import { bodySize } from "../paper";
 import { rampLegend } from "../picture/legend";
 import { mapPicture } from "../picture/mapPicture";
 import { CHART_NOTE } from "./chartLayout";
@@ -38,22 +37,26 @@ export interface FieldGround {
   shown: ShownMap | null;
 }
 
-const MAP_HEIGHT = 300;
+/** Half a page wide. */
+const MAP_SIZE = { width: 340, height: 300 };
 
 const mapFigure = (
+  { row }: FieldAccount,
   { boundary, backdrop, credit, shown }: FieldGround,
   format: Format,
 ): Markup =>
   html`<figure>
-    ${mapPicture({ width: bodySize(format.units).width, height: MAP_HEIGHT, format, boundary, backdrop, layer: shown })}
+    <h2>${shown ? "Yield map" : "The field"}<small>${shown?.unit}</small></h2>
+    ${mapPicture({ ...MAP_SIZE, format, boundary, backdrop, layer: shown })}
     ${shown && rampLegend({ scale: shown.scale, format, factor: shown.factor })}
     <p class="faint">
-      ${[shown && `Yield in ${shown.unit}. ${shown.caption}`, backdrop && credit].filter(Boolean).join(" ")}
+      ${shown?.caption ?? (hasYieldReadings(row) && "The yield map was not on the phone when this was made.")}
+      ${backdrop && credit}
     </p>
   </figure>`;
 
 const sumTable = ({ heading, lines }: Sum): Markup =>
-  html`<table class="close">
+  html`<table class="close sum">
     <tr>
       <th colspan="2">${heading}</th>
     </tr>
@@ -69,38 +72,31 @@ const sumTable = ({ heading, lines }: Sum): Markup =>
     )}
   </table>`;
 
-const comparison = (account: FieldAccount, format: Format): Markup | false => {
-  const bars = benchmarkBars(account, format);
-  const chart = chartPicture(account.table, format, account.row);
-  return (
-    (bars.length > 0 || chart !== null) &&
-    html`<div class="columns">
-      ${
-        bars.length > 0 &&
-        html`<div>
-          <h2>Benchmarks<small>${rankLabel(account)}</small></h2>
-          <table>
-            ${bars.map(
-              ({ label, value, share, own }) =>
-                html`<tr>
-                  <td>${label}</td>
-                  <td width="130">${bar(share, own)}</td>
-                  <td class="number">${value}</td>
-                </tr>`,
-            )}
-          </table>
-        </div>`
-      }
-      ${
-        chart &&
-        html`<div>
-          <h2>Weighed against machine</h2>
-          ${chart}
-          <p class="faint">${CHART_NOTE}</p>
-        </div>`
-      }
-    </div>`
+const comparison = (account: FieldAccount, format: Format): Markup => {
+  const bars = benchmarkBars(account, format).map(
+    ({ label, value, share, own }) =>
+      html`<tr>
+        <td>${label}</td>
+        <td width="130">${bar(share, own)}</td>
+        <td class="number">${value}</td>
+      </tr>`,
   );
+  const chart = chartPicture(account.table, format, account.row);
+  return html`<div>
+    ${
+      chart &&
+      html`<h2>Weighed against machine</h2>
+        ${chart}
+        <p class="faint">${CHART_NOTE}</p>`
+    }
+    ${
+      bars.length > 0 &&
+      html`<h2>Benchmarks<small>${rankLabel(account)}</small></h2>
+        <table class="close">
+          ${bars}
+        </table>`
+    }
+  </div>`;
 };
 
 const loadsTable = (
@@ -180,12 +176,9 @@ export const fieldReport = (
         const { heading, text } = causeInWords(cause, row, basis, sources);
         return html`<p class="panel"><b>${heading}.</b> ${text}</p>`;
       }),
-      mapFigure(ground, format),
-      !ground.shown &&
-        hasYieldReadings(row) &&
-        html`<p class="faint">
-          The yield map was not on the phone when this was made.
-        </p>`,
+      html`<div class="columns">
+        ${mapFigure(account, ground, format)}${comparison(account, format)}
+      </div>`,
       sums.length > 0 &&
         html`<div class="keep">
           <h2>How it adds up</h2>
@@ -194,7 +187,6 @@ export const fieldReport = (
           </div>
         </div>`,
       methodNote(loads, sources),
-      comparison(account, format),
       loads.length > 0 && loadsTable(account, sources),
     ],
   });

@@ -65,7 +65,7 @@ export const cropNote = (table: CropTable, format: Format): string => {
   const averaged =
     averagedCount > 0 &&
     averagedCount < lines.length &&
-    `The average is of the ${averagedCount} finished and weighed.`;
+    `Average of ${averagedCount} finished.`;
   const leftOut =
     leftOutCount > 0 &&
     `${format.count(leftOutCount, "field has", "fields have")} no moisture and can't be counted at standard.`;
@@ -89,6 +89,14 @@ export const fieldHeadlines = (
     caption: "deviation",
     tone: gradeTone(row.grade),
   },
+  ...(row.stage === "harvesting" && figures.cutTPerHa !== null
+    ? [
+        {
+          value: format.yield(figures.cutTPerHa, row.season.crop),
+          caption: "weighed on the cut area",
+        },
+      ]
+    : []),
 ];
 
 export const gradeLabel = (grade: Grade | null): string =>

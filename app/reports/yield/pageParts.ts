@@ -13,7 +13,8 @@ h2 small { margin-left: 8px; font-size: 12px; font-weight: 400; color: ${palette
 .chart { display: inline-block; width: 50%; margin-bottom: 6px; vertical-align: top }
 .note { margin-top: 6px }
 .method { margin-top: 14px }
-.panel { margin-bottom: 10px }`;
+.sum th { font-weight: 600 }
+.sum + .sum, .panel + .panel { margin-top: 10px }`;
 
 export const bar = (share: number, own = true): Markup =>
   html`<div

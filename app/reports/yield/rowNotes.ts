@@ -13,6 +13,9 @@ export const rowNotes = (
   const usesMoisture = basis === "standard" || row.cutting.readInBushels;
   return [
     row.grade === null && stateLabel(row, format),
+    row.stage === "harvesting" &&
+      figures.cutTPerHa !== null &&
+      `${format.yield(figures.cutTPerHa, row.season.crop)} on the cut area`,
     loadCount > 0 && figures.weighedT === null && "No moisture on any load",
     usesMoisture &&
       borrowedMoistureCount > 0 &&

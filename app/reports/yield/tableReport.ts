@@ -46,6 +46,14 @@ const summary = (tables: readonly CropTable[], format: Format): Markup =>
   </table>`;
 
 const cropSection = (table: CropTable, format: Format): Markup => {
+  if (table.lines.every(({ row }) => row.stage === "not_started")) {
+    return html`<section class="keep">
+      <h2>${table.crop}<small>Not started</small></h2>
+      <p>
+        ${table.lines.map(({ row }) => `${rowName(row)}, ${format.area(row.season.areaHa)}`).join(" · ")}
+      </p>
+    </section>`;
+  }
   const mass = format.measures.mass(table.crop);
   const perArea = format.measures.yield(table.crop);
   const figure = (value: number | null, measure = perArea): string =>
@@ -62,7 +70,7 @@ const cropSection = (table: CropTable, format: Format): Markup => {
       <td class="number">${figure(figures.weighedT, mass)}</td>
       <td class="number"><b>${figure(figures.weighedTPerHa)}</b></td>
       <td>
-        ${figures.weighedTPerHa !== null && bar(figures.weighedTPerHa / table.topTPerHa)}
+        ${figures.weighedTPerHa !== null && bar(figures.weighedTPerHa / table.topTPerHa, row.stage === "finished")}
       </td>
       <td class="number">${figure(figures.machineTPerHa)}</td>
       <td class="number ${gradeTone(row.grade)}">

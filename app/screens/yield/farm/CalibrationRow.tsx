@@ -35,7 +35,7 @@ export const CalibrationRow = ({
           <View style={shared.fill}>
             <Text style={shared.strong}>{machineName(machineId)}</Text>
             <Text style={shared.detail}>
-              Monitor {readsInWords(calibration, wording)} on{" "}
+              It {readsInWords(calibration, wording)} on{" "}
               {format.count(rows.length, "field")}
             </Text>
           </View>
@@ -74,6 +74,7 @@ export const CalibrationRow = ({
 const styles = StyleSheet.create({
   ruled: { paddingTop: 6, borderTopWidth: 1, borderColor: palette.track },
   summary: {
+    gap: 6,
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",

@@ -5,10 +5,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Polygon, Text as SvgText } from "react-native-svg";
 import { palette } from "../../../constants/theme";
-import {
-  CHART_TYPE_SIZE,
-  chartLayout,
-} from "../../../reports/yield/chartLayout";
+import { chartLayout } from "../../../reports/yield/chartLayout";
+import { CHART_TYPE_SIZE } from "../../../reports/yield/dotNames";
 import { FieldLink } from "../FieldLink";
 
 const HEIGHT = 260;

@@ -8,6 +8,8 @@ import { useStack } from "../../../navigation/useStack";
 import type { Sources } from "../../../reports/yield/sources";
 import { Finding } from "./Finding";
 
+const TYPE_TOTAL = "Type the monitor's total";
+
 /** Why a field has no deviation, with the way to give it one. */
 export const WithheldCard = ({
   row,
@@ -52,7 +54,7 @@ export const WithheldCard = ({
       return (
         <ActionButton
           look="outline"
-          label="Type the monitor's total"
+          label={TYPE_TOTAL}
           onPress={() => stack.navigate("PastHarvest", { seasonId })}
         />
       );
@@ -61,7 +63,11 @@ export const WithheldCard = ({
       <ActionButton
         key={job.id}
         look="outline"
-        label={`Type the total from ${machineName(job.machineId)}`}
+        label={
+          job.machineId
+            ? `Type the total from ${machineName(job.machineId)}`
+            : TYPE_TOTAL
+        }
         onPress={() => stack.navigate("MonitorTotal", { jobId: job.id })}
       />
     ));
