@@ -16,6 +16,8 @@ export interface Outline {
   boundary: Polygon;
   /** Written on the shape when there is room. */
   label?: string;
+  /** A sign before the label, on the outline's colour, and the word that a screen reader says for it. */
+  flag?: { sign: string; name: string };
   /** White by default. */
   colour?: string;
   /** Thin and dashed, for neighbours. */
@@ -59,6 +61,8 @@ export interface Scene {
   pins: readonly Pin[];
   /** The place whose values are being read. */
   spot: LonLat | null;
+  /** A few words in a bubble above a place. */
+  callout: { point: LonLat; text: string } | null;
   position: { point: LonLat; accuracyM: number | null } | null;
   machine: { point: LonLat; headingDeg: number | null; stale?: boolean } | null;
   guide: [from: LonLat, to: LonLat] | null;

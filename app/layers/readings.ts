@@ -42,13 +42,19 @@ export const spotText = (
   layer: FieldLayer,
   point: LonLat,
   format: Format,
+  { withUnit = false } = {},
 ): string => {
-  const { kind, grid, boundary, areas } = layer;
+  const { kind, grid, boundary, areas, measure } = layer;
   const value = grid ? valueInField(grid, boundary, point) : null;
-  return kind === "coverage" && areas
-    ? (coverageClasses(areas).find((ground) => ground.value === value)?.label ??
-        NO_VALUE)
-    : figureText(layer, value, format);
+  if (kind === "coverage" && areas)
+    return (
+      coverageClasses(areas).find((ground) => ground.value === value)?.label ??
+      NO_VALUE
+    );
+  const figure = figureText(layer, value, format);
+  return withUnit && measure && Number.isFinite(value)
+    ? `${figure} ${measure.unit}`
+    : figure;
 };
 
 /** The field's mean; for coverage, the share covered. */

@@ -7,8 +7,7 @@ const dates = (points) => points.map(({ date }) => date);
 test("last season lies over this one by the calendar, without cloudy images", () => {
   const { current, previous } = seasonCurve(
     [image("2025-06-01"), image("2026-05-20", true), image("2026-06-01")],
-    2026,
-    [],
+    { year: 2026 },
   );
   expect(dates(current)).toEqual(["2026-06-01"]);
   expect(previous).toEqual([{ ...current[0], date: "2025-06-01" }]);
@@ -17,18 +16,24 @@ test("last season lies over this one by the calendar, without cloudy images", ()
 test("winter wheat's season starts in the autumn before its year", () => {
   const { current, previous } = seasonCurve(
     [image("2025-06-01"), image("2025-11-01"), image("2026-06-01")],
-    2026,
-    ["2025-10-05"],
+    { year: 2026, planted: "2025-10-05" },
   );
   expect(dates(current)).toEqual(["2025-11-01", "2026-06-01"]);
   expect(dates(previous)).toEqual(["2025-06-01"]);
 });
 
 test("a southern summer crop with no planting job runs on past New Year", () => {
-  const { current } = seasonCurve(
-    [image("2026-11-01"), image("2027-02-10")],
-    2026,
-    [],
-  );
+  const { current } = seasonCurve([image("2026-11-01"), image("2027-02-10")], {
+    year: 2026,
+  });
   expect(dates(current)).toEqual(["2026-11-01", "2027-02-10"]);
+});
+
+test("last season's crop is shown whole when it was planted earlier in the year", () => {
+  const { current, previous } = seasonCurve(
+    [image("2025-06-01"), image("2026-12-01")],
+    { year: 2026, planted: "2026-10-20", plantedYearBefore: "2025-05-10" },
+  );
+  expect(dates(current)).toEqual(["2026-12-01"]);
+  expect(dates(previous)).toEqual(["2025-06-01"]);
 });

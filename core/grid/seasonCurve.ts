@@ -2,12 +2,12 @@ import { max, min } from "d3-array";
 import type { FieldImage } from "../api/layers";
 import { addCalendarDays, calendarDaysBetween } from "../units/dates";
 
-export const CURVE_DAYS = 365;
+const YEAR_DAYS = 365;
 const DAYS_BEFORE_PLANTING = 30;
 
 export interface CurvePoint {
   date: string;
-  /** Days from the start of its own season, so that two seasons lie over each other. */
+  /** Days from the start of its own season, so that two seasons lie over each other by the calendar. */
   day: number;
   index: number;
 }
@@ -18,24 +18,38 @@ export interface SeasonCurve {
   previous: CurvePoint[];
 }
 
-/**
- * A season's clear images beside those of a year earlier. The season runs for a year from a month before
- * planting, so a crop that stands over New Year is not cut in two. With no planting date it starts on
- * 1 January, or as much later as it takes to hold the latest image.
- */
-export const seasonCurve = (
-  images: readonly FieldImage[],
-  year: number,
-  plantingDates: readonly string[],
-): SeasonCurve => {
-  const planted = min(plantingDates);
-  const latest = images.at(-1)?.date;
-  const start = planted
+interface SeasonDates {
+  year: number;
+  planted?: string;
+  plantedYearBefore?: string;
+}
+
+// A season is not a calendar year: winter wheat and southern summer crops stand over New Year.
+const seasonStart = (
+  { year, planted, plantedYearBefore }: SeasonDates,
+  latest: string | undefined,
+): string => {
+  const own = planted
     ? addCalendarDays(planted, -DAYS_BEFORE_PLANTING)
     : max([
         `${year}-01-01`,
-        latest ? addCalendarDays(latest, -CURVE_DAYS) : "",
+        latest ? addCalendarDays(latest, -YEAR_DAYS) : "",
       ])!;
+  // Early enough to hold the whole of last season's crop too.
+  return plantedYearBefore
+    ? min([
+        own,
+        addCalendarDays(plantedYearBefore, YEAR_DAYS - DAYS_BEFORE_PLANTING),
+      ])!
+    : own;
+};
+
+/** A season's clear images beside those of the year before. */
+export const seasonCurve = (
+  images: readonly FieldImage[],
+  dates: SeasonDates,
+): SeasonCurve => {
+  const start = seasonStart(dates, images.at(-1)?.date);
   const points = images.flatMap(({ date, cloudy, meanIndex }) =>
     cloudy || meanIndex === null
       ? []
@@ -43,9 +57,9 @@ export const seasonCurve = (
   );
   return {
     start,
-    current: points.filter(({ day }) => day >= 0 && day <= CURVE_DAYS),
+    current: points.filter(({ day }) => day >= 0),
     previous: points
-      .filter(({ day }) => day < 0 && day >= -CURVE_DAYS)
-      .map((point) => ({ ...point, day: point.day + CURVE_DAYS })),
+      .filter(({ day }) => day < 0 && day >= -YEAR_DAYS)
+      .map((point) => ({ ...point, day: point.day + YEAR_DAYS })),
   };
 };

@@ -5,7 +5,14 @@ import { listenToApp } from "./bridge";
 import { addCredit, addScaleBar } from "./captions";
 import { forgetGrid, keepGrid } from "./grids";
 import { addLayers } from "./layers";
-import { addGuide, addMachine, addPins, addPosition, addSpot } from "./marks";
+import {
+  addCallout,
+  addGuide,
+  addMachine,
+  addPins,
+  addPosition,
+  addSpot,
+} from "./marks";
 import { addOutlines, addZones } from "./outlines";
 import type { Show } from "./parts";
 import { addPictureTiles, receiveTile } from "./pictureTiles";
@@ -40,6 +47,7 @@ const parts: { [Part in keyof Scene]: Show<Part> } = {
   ring: addRing(map),
   pins: addPins(map),
   spot: addSpot(map),
+  callout: addCallout(map),
   position: addPosition(map),
   machine: addMachine(map),
 };

@@ -61,6 +61,16 @@ export const addSpot = (map: L.Map): Show<"spot"> =>
     });
   });
 
+export const addCallout = (map: L.Map): Show<"callout"> =>
+  redrawn(map, (group, { point, text }) => {
+    addMark(group, toLatLng(point), {
+      look: "callout",
+      name: text,
+      text,
+      zIndexOffset: 2500,
+    });
+  });
+
 export const addPosition = (map: L.Map): Show<"position"> =>
   redrawn(map, (group, { point, accuracyM }) => {
     const place = toLatLng(point);

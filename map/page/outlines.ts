@@ -3,7 +3,15 @@ import type { Outline } from "../protocol";
 import { tellApp } from "./bridge";
 import { addMark, COLOURS, type Show, toRings } from "./parts";
 
-const LABEL = { letterPx: 7.5, heightPx: 22, widestPx: 130 };
+const LABEL = { letterPx: 6.2, linePx: 13, widestPx: 64 };
+
+const labelSize = (text: string): L.Point => {
+  const length = text.length * LABEL.letterPx;
+  return L.point(
+    Math.min(length, LABEL.widestPx),
+    Math.ceil(length / LABEL.widestPx) * LABEL.linePx,
+  );
+};
 
 const addOutline = (
   group: L.LayerGroup,
@@ -42,22 +50,25 @@ export const addOutlines = (map: L.Map): Show<"outlines"> => {
     labels.clearLayers();
     const view = map.getBounds().pad(0.2);
     const taken: L.Bounds[] = [];
-    for (const { id, label, centre, muted, pressable } of named) {
+    for (const { id, label, flag, colour, centre, muted, pressable } of named) {
       if (!view.contains(centre)) continue;
       const middle = map.latLngToContainerPoint(centre);
-      const half = L.point(
-        Math.min(LABEL.widestPx, label.length * LABEL.letterPx),
-        LABEL.heightPx,
-      ).divideBy(2);
+      const half = labelSize(label).divideBy(2);
       const box = L.bounds(middle.subtract(half), middle.add(half));
       if (taken.some((other) => other.intersects(box))) continue;
       taken.push(box);
-      addMark(labels, centre, {
+      const mark = addMark(labels, centre, {
         look: muted ? "name muted" : "name",
-        name: label,
+        name: flag ? `${label}, ${flag.name}` : label,
         text: label,
         interactive: pressable,
       }).on("click", () => tellApp({ type: "outlinePress", id }));
+      if (flag) {
+        const sign = L.DomUtil.create("span", "flag");
+        sign.textContent = flag.sign;
+        sign.style.background = colour ?? COLOURS.ink;
+        mark.getElement()!.firstElementChild!.prepend(sign);
+      }
     }
   };
   map.on("moveend", placeLabels);

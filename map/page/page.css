@@ -133,18 +133,48 @@ path.outline:focus {
 }
 
 .name {
-  max-width: 130px;
-  padding: 2px 6px;
+  width: max-content;
+  max-width: 72px;
+  max-height: 39px;
+  padding: 0 2px;
   overflow: hidden;
-  border-radius: 4px;
-  background: var(--shade);
   color: white;
-  font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 13px;
+  overflow-wrap: anywhere;
+  text-align: center;
+  text-shadow:
+    1px 1px 1px var(--ink),
+    -1px 1px 1px var(--ink),
+    1px -1px 1px var(--ink),
+    -1px -1px 1px var(--ink),
+    0 0 3px var(--ink);
 }
 .name.muted {
-  font-weight: 400;
+  font-weight: 500;
+}
+
+.flag {
+  display: inline-block;
+  min-width: 13px;
+  margin-right: 3px;
+  border-radius: 7px;
+  box-shadow: inset 0 0 0 1px white;
+  font-size: 9px;
+  text-shadow: none;
+}
+
+.callout {
+  padding: 4px 9px;
+  border-radius: 6px;
+  background: white;
+  box-shadow: var(--lift);
+  color: var(--ink);
+  font-size: 14px;
+  font-weight: 700;
+  transform: translateY(-32px);
+  white-space: pre;
 }
 
 .scale,

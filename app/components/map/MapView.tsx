@@ -68,6 +68,7 @@ const contentOf = (
   zones: props.zones ?? [],
   pins: props.pins ?? [],
   spot: props.spot ?? null,
+  callout: props.callout ?? null,
   position: props.position ?? null,
   machine: props.machine ?? null,
   guide: props.guide ?? null,

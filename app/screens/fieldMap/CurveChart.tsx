@@ -69,7 +69,7 @@ export const CurveChart = memo(
           {events.map(({ kind, day }, index) => (
             <Path
               key={index}
-              transform={`translate(${x(day)} ${PLOT.bottom - 4})`}
+              transform={`translate(${x(day)} ${PLOT.bottom - (kind === "alert" ? 12 : 0)})`}
               {...EVENT_MARKS[kind]}
             />
           ))}

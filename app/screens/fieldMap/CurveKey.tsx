@@ -23,18 +23,18 @@ const Entry = ({
 
 interface Props {
   current: string;
-  hasPrevious: boolean;
+  previous: string | false;
   events: CurveEvent[];
 }
 
 export const CurveKey = memo(
-  ({ current, hasPrevious, events }: Props): ReactElement => (
+  ({ current, previous, events }: Props): ReactElement => (
     <View style={shared.wrap}>
       <Entry label={current}>
         <Path d={STROKE} {...CURVE_LINES.current} />
       </Entry>
-      {hasPrevious && (
-        <Entry label="A year earlier">
+      {previous && (
+        <Entry label={previous}>
           <Path d={STROKE} {...CURVE_LINES.previous} />
         </Entry>
       )}

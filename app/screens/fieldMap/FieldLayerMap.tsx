@@ -1,12 +1,15 @@
+import { contains } from "@fencerow/core/geometry/measure";
 import {
   type Bounds,
   boundsOf,
+  type LonLat,
   polygonBounds,
 } from "@fencerow/core/geometry/shapes";
 import { coversBounds } from "@fencerow/core/grid/grid";
 import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
 import { severityText } from "@fencerow/core/scouting/wording";
-import type { Pin } from "@fencerow/map/protocol";
+import type { Format } from "@fencerow/core/units/format";
+import type { Pin, Scene } from "@fencerow/map/protocol";
 import { useIsFocused } from "@react-navigation/native";
 import {
   type ReactElement,
@@ -30,6 +33,7 @@ import { usePosition } from "../../device/usePosition";
 import { useFormat } from "../../hooks/useFormat";
 import type { ScaledLayer } from "../../layers/fieldLayer";
 import { alertsOnMap } from "../../layers/picks";
+import { spotText } from "../../layers/readings";
 import { useFieldBackdrop, useViewBackdrop } from "../../layers/useBackdrop";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
@@ -47,6 +51,20 @@ interface Props extends Pick<
 }
 
 const SIDES = ["left", "right"] as const;
+
+const calloutAt = (
+  point: LonLat,
+  shown: ScaledLayer[],
+  format: Format,
+): Scene["callout"] => {
+  const values = shown
+    .filter(
+      ({ kind, grid, boundary }) =>
+        grid && kind !== "satellite" && contains(boundary, point),
+    )
+    .map((layer) => spotText(layer, point, format, { withUnit: true }));
+  return values.length > 0 ? { point, text: values.join("  |  ") } : null;
+};
 
 /** A field's layers with all that is drawn on every one of them. */
 export const FieldLayerMap = ({
@@ -113,6 +131,7 @@ export const FieldLayerMap = ({
       ]}
       outlines={[{ id: field.id, boundary: shown.at(-1)!.boundary }]}
       zones={alertsOnMap(sources.alerts, shown).map(zoneMark)}
+      callout={passed.spot && calloutAt(passed.spot, shown, format)}
       pins={pins}
       position={positionMark(position.fix)}
       machine={machine}

@@ -1,7 +1,7 @@
 import type { Bounds, LonLat } from "@fencerow/core/geometry/shapes";
 import type { Field } from "@fencerow/core/records/field";
 import { type ReactElement, useRef, useState } from "react";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { IconAction } from "../../components/IconAction";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
@@ -14,6 +14,7 @@ import type { ScreenProps } from "../../types/navigation";
 import type { MapRoutes } from "../../types/routes/map";
 import { FieldLayerMap } from "./FieldLayerMap";
 import { LayerControls } from "./LayerControls";
+import { MapPanel } from "./MapPanel";
 import { RegionCard } from "./RegionCard";
 import { SeasonCurveCard } from "./SeasonCurveCard";
 import { SideTabs } from "./SideTabs";
@@ -91,36 +92,42 @@ const FieldMap = ({
           </>
         }
       />
-      <ScrollView style={styles.panel}>
-        <LayerControls {...choice} shown={shown}>
-          {comparing && (
-            <SideTabs shown={shown} side={side} onChoose={chooseSide} />
-          )}
-        </LayerControls>
-        <View style={shared.page}>
-          {drawing.ring && (
-            <RegionCard
-              sources={sources}
-              selections={selections}
-              drawing={drawing}
-            />
-          )}
-          {spot && (
-            <SpotCard
-              sources={sources}
-              selections={selections}
-              point={spot}
-              onClose={() => setTapped(null)}
-            />
-          )}
+      <View style={styles.panel}>
+        <MapPanel
+          controls={
+            <LayerControls {...choice} shown={shown}>
+              {comparing && (
+                <SideTabs shown={shown} side={side} onChoose={chooseSide} />
+              )}
+            </LayerControls>
+          }
+          reading={
+            drawing.ring ? (
+              <RegionCard
+                sources={sources}
+                selections={selections}
+                drawing={drawing}
+              />
+            ) : (
+              spot && (
+                <SpotCard
+                  sources={sources}
+                  selections={selections}
+                  point={spot}
+                  onClose={() => setTapped(null)}
+                />
+              )
+            )
+          }
+        >
           <SeasonCurveCard {...choice} />
           {!spot && !drawing.ring && (
             <Text style={[shared.caption, shared.centred]}>
               Tap the map to read every layer at that spot.
             </Text>
           )}
-        </View>
-      </ScrollView>
+        </MapPanel>
+      </View>
       {overlay}
     </Screen>
   );
@@ -140,5 +147,5 @@ export const FieldMapScreen = ({
 // Fixed shares, so that nothing below the map can move it.
 const styles = StyleSheet.create({
   map: { flex: 11 },
-  panel: { flex: 9, flexGrow: 9, flexBasis: 0 },
+  panel: { flex: 9 },
 });

@@ -4,7 +4,7 @@ import { Chip } from "../../components/Chip";
 import { palette, space } from "../../constants/theme";
 import type { ScaledLayer } from "../../layers/fieldLayer";
 import { BaselineChip } from "./BaselineChip";
-import { LayerChips } from "./LayerChips";
+import { LayerSwitcher } from "./LayerSwitcher";
 import { LayerKey } from "./LayerKey";
 import type { SelectionProps } from "./selectionProps";
 import { SubjectStrip } from "./SubjectStrip";
@@ -46,7 +46,7 @@ export const LayerControls = ({
         {!comparing && option}
       </View>
       {children}
-      <LayerChips {...choice} />
+      <LayerSwitcher {...choice} />
       <View style={styles.foot}>
         <View style={styles.strip}>
           <SubjectStrip {...choice} />

@@ -1,5 +1,7 @@
-import { CURVE_DAYS, seasonCurve } from "@fencerow/core/grid/seasonCurve";
+import { seasonCurve } from "@fencerow/core/grid/seasonCurve";
+import type { Job } from "@fencerow/core/records/job";
 import { calendarDaysBetween } from "@fencerow/core/units/dates";
+import { min } from "d3-array";
 import { type ReactElement, useCallback, useMemo } from "react";
 import { Text } from "react-native";
 import { Card } from "../../components/Card";
@@ -17,34 +19,40 @@ export const SeasonCurveCard = ({
   onChange,
 }: SelectionProps): ReactElement | null => {
   const format = useFormat();
-  const { field, images, jobs, alerts } = sources;
+  const { field, images, jobs, alerts, seasons } = sources;
+  const { seasonId, seasonYear } = field;
+  const seasonBefore = seasons.find(({ year }) => year === seasonYear - 1);
 
   const { curve, events } = useMemo(() => {
-    const worked = jobs.flatMap((job) =>
-      job.startedAt && job.seasonId === field.seasonId
-        ? { ...job, date: format.calendarDate(job.startedAt) }
-        : [],
-    );
-    const curve = seasonCurve(
-      images,
-      field.seasonYear,
-      worked.filter(({ type }) => type === "planting").map(({ date }) => date),
-    );
+    const startDates = (chosen: Job[]): string[] =>
+      chosen.flatMap(({ startedAt }) =>
+        startedAt ? format.calendarDate(startedAt) : [],
+      );
+    const plantedIn = (id: string | undefined) =>
+      min(
+        startDates(
+          jobs.filter((job) => job.seasonId === id && job.type === "planting"),
+        ),
+      );
+    const curve = seasonCurve(images, {
+      year: seasonYear,
+      planted: plantedIn(seasonId),
+      plantedYearBefore: plantedIn(seasonBefore?.id),
+    });
     const on = (kind: CurveEvent["kind"], date: string): CurveEvent => ({
       kind,
       day: calendarDaysBetween(curve.start, date),
     });
     const events = [
-      ...worked.map(({ date }) => on("job", date)),
+      ...startDates(jobs.filter((job) => job.seasonId === seasonId)).map(
+        (date) => on("job", date),
+      ),
       ...alerts
         .filter(({ dismissedReason }) => !dismissedReason)
         .map(({ imageDate }) => on("alert", imageDate)),
     ];
-    return {
-      curve,
-      events: events.filter(({ day }) => day >= 0 && day <= CURVE_DAYS),
-    };
-  }, [field.seasonId, field.seasonYear, images, jobs, alerts, format]);
+    return { curve, events: events.filter(({ day }) => day >= 0) };
+  }, [seasonId, seasonYear, seasonBefore?.id, images, jobs, alerts, format]);
 
   const showsImage = picksFor(selection, sources).image !== undefined;
   const pick = useCallback(
@@ -75,7 +83,12 @@ export const SeasonCurveCard = ({
       />
       <CurveKey
         current={`${field.crop} ${field.seasonYear}`}
-        hasPrevious={curve.previous.length > 0}
+        previous={
+          curve.previous.length > 0 &&
+          (seasonBefore
+            ? `${seasonBefore.crop} ${seasonBefore.year}`
+            : "A year earlier")
+        }
         events={events}
       />
     </Card>

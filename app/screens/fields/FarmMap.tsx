@@ -24,12 +24,14 @@ const outlineOf = ({ id, name, boundary, healthStatus }: Field): Outline => ({
   id,
   boundary,
   pressable: true,
-  ...(healthStatus === "ok"
-    ? { label: name }
-    : {
-        label: `${HEALTH_LABELS[healthStatus]}: ${name}`,
-        colour: tones[HEALTH_TONES[healthStatus]].solid,
-      }),
+  label: name,
+  ...(healthStatus !== "ok" && {
+    colour: tones[HEALTH_TONES[healthStatus]].solid,
+    flag: {
+      sign: healthStatus === "alert" ? "!!" : "!",
+      name: HEALTH_LABELS[healthStatus],
+    },
+  }),
 });
 
 interface Props {
