@@ -41,3 +41,6 @@ export const backdropPath = (view: Bounds, date: string): string | null => {
     ? `/backdrop?bounds=${bounds.join()}&date=${date}`
     : null;
 };
+
+/** The reply of `GET /backdrop/credit`. It is null on a server with no imagery feed. */
+export const backdropCreditSchema = z.object({ credit: z.string().nullable() });

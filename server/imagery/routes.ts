@@ -3,7 +3,10 @@ import {
   fieldImagerySchema,
 } from "@fencerow/core/api/layers";
 import { encodeGrid, GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
-import { backdropQuerySchema } from "@fencerow/core/imagery/backdrop";
+import {
+  backdropCreditSchema,
+  backdropQuerySchema,
+} from "@fencerow/core/imagery/backdrop";
 import { z } from "zod";
 import type { Context } from "../context";
 import { feedFailed, feedNotSetUp } from "../feeds/feedRefusals";
@@ -111,6 +114,18 @@ export const imageryRoutes = (api: Api): void => {
       if (!image?.grid) throw notFound("image");
       return reply.type(GRID_MEDIA_TYPE).send(image.grid);
     },
+  );
+
+  api.get(
+    "/backdrop/credit",
+    {
+      config,
+      schema: {
+        summary: "The credit to show with a backdrop",
+        response: { 200: backdropCreditSchema },
+      },
+    },
+    () => ({ credit: imagery?.credit ?? null }),
   );
 
   api.get(

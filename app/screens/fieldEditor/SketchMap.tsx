@@ -1,0 +1,129 @@
+import { padBounds } from "@fencerow/core/geometry/localPlane";
+import { boundsOf, type LonLat } from "@fencerow/core/geometry/shapes";
+import type { Field } from "@fencerow/core/records/field";
+import { type ReactElement, type RefObject, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { IconAction } from "../../components/IconAction";
+import { LocateButton } from "../../components/map/LocateButton";
+import { MapCorner } from "../../components/map/MapCorner";
+import { MapNote } from "../../components/map/MapNote";
+import { type MapHandle, MapView } from "../../components/map/MapView";
+import { positionMark } from "../../components/map/marks";
+import { useKeyboardHeight } from "../../components/useKeyboardHeight";
+import type { Position } from "../../device/usePosition";
+import { useFieldBackdrop } from "../../layers/useBackdrop";
+import { useGround } from "./useGround";
+import type { Sketch } from "./useSketch";
+
+/** What the header, the form and the Save button need. */
+const ROOM_FOR_FORM = 440;
+const SMALLEST_SHARE_OF_SCREEN = 0.42;
+/** In a taller view than this a finger covers whole fields, so a tap zooms in. */
+const TALLEST_DRAWING_VIEW_DEG = 0.3;
+const ZOOMED_MARGIN_M_PER_DEG = 2000;
+
+interface Props {
+  sketch: Sketch;
+  field: Field | undefined;
+  position: Position;
+  map: RefObject<MapHandle | null>;
+}
+
+export const SketchMap = ({
+  sketch,
+  field,
+  position,
+  map,
+}: Props): ReactElement => {
+  const { view, backdrop, neighbours, credit, onViewChange } = useGround(
+    field?.id,
+  );
+  const kept = useFieldBackdrop(field);
+  const { height } = useWindowDimensions();
+  const typing = useKeyboardHeight() > 0;
+  const here = positionMark(position.fix);
+
+  const [frame, setFrame] = useState(() => {
+    const { points } = sketch.ring;
+    const known = points[0]
+      ? points
+      : neighbours.flatMap(({ boundary }) => boundary.coordinates[0] ?? []);
+    return known[0] && boundsOf(known);
+  });
+  if (!frame && here && !sketch.ring.points[0])
+    setFrame(boundsOf([here.point]));
+
+  const viewDeg = view ? view[3] - view[1] : 0;
+  const farOut = viewDeg > TALLEST_DRAWING_VIEW_DEG;
+  const pictured = Boolean(backdrop.layer ?? kept.layer);
+
+  const tap = (point: LonLat): void => {
+    if (farOut) {
+      const marginM = viewDeg * ZOOMED_MARGIN_M_PER_DEG;
+      map.current?.fit(padBounds(boundsOf([point]), marginM));
+    } else if (!sketch.midWalk) sketch.place([point]);
+  };
+
+  return (
+    <MapView
+      ref={map}
+      title="Boundary map"
+      style={{
+        height: typing
+          ? 0
+          : Math.max(height * SMALLEST_SHARE_OF_SCREEN, height - ROOM_FOR_FORM),
+      }}
+      frame={frame}
+      layers={[kept.layer, backdrop.layer]}
+      credit={pictured ? (credit ?? kept.credit) : null}
+      outlines={neighbours}
+      ring={sketch.ring}
+      position={here}
+      onViewChange={onViewChange}
+      onTap={tap}
+      onRingEdit={sketch.edit}
+    >
+      <MapCorner at="topLeft">
+        {farOut ? (
+          <MapNote text="Zoom in to your field" />
+        ) : (
+          view &&
+          !pictured && (
+            <MapNote
+              busy={backdrop.loading}
+              text={
+                backdrop.loading
+                  ? "Loading picture"
+                  : "No satellite picture here"
+              }
+            />
+          )
+        )}
+      </MapCorner>
+      <MapCorner at="topRight">
+        <LocateButton
+          position={position}
+          onFound={(point) => map.current?.centre(point)}
+        />
+        {!sketch.midWalk && (
+          <>
+            <IconAction
+              floating
+              icon="undo"
+              label="Undo"
+              disabled={!sketch.canUndo}
+              onPress={sketch.undo}
+            />
+            <IconAction
+              floating
+              icon="eraser"
+              label="Clear all points"
+              disabled={!sketch.ring.points[0]}
+              onPress={sketch.clear}
+            />
+          </>
+        )}
+      </MapCorner>
+    </MapView>
+  );
+};

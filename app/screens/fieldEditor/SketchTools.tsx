@@ -1,0 +1,102 @@
+import { boundsOf } from "@fencerow/core/geometry/shapes";
+import { type ReactElement, type RefObject, useState } from "react";
+import { View } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import type { MapHandle } from "../../components/map/MapView";
+import { Notice } from "../../components/Notice";
+import { shared } from "../../constants/sharedStyles";
+import type { Position } from "../../device/usePosition";
+import { useFormat } from "../../hooks/useFormat";
+import { CoordinatesSheet } from "./CoordinatesSheet";
+import type { Sketch } from "./useSketch";
+import { WalkPanel } from "./WalkPanel";
+
+interface Props {
+  sketch: Sketch;
+  position: Position;
+  map: RefObject<MapHandle | null>;
+}
+
+/** The ways to make a boundary other than tapping. */
+export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
+  const format = useFormat();
+  const [sheet, setSheet] = useState<"coordinates" | "walk" | null>(null);
+  const [typed, setTyped] = useState("");
+  const [justBegun, setJustBegun] = useState(false);
+  const { points, holes } = sketch.ring;
+  const close = (): void => setSheet(null);
+
+  if (sketch.midWalk) {
+    return (
+      <WalkPanel
+        sketch={sketch}
+        position={position}
+        startPaused={!justBegun}
+        onStep={(point) => map.current?.centre(point)}
+        onFinish={() => {
+          setJustBegun(false);
+          sketch.endWalk();
+          if (points[0]) map.current?.fit(boundsOf(points));
+        }}
+      />
+    );
+  }
+
+  const beginWalk = (): void => {
+    void position.ask();
+    setJustBegun(true);
+    sketch.beginWalk();
+  };
+
+  return (
+    <>
+      <View style={shared.row}>
+        <ActionButton
+          look="outline"
+          icon="walk"
+          label="Walk it"
+          style={shared.fill}
+          onPress={points[0] ? () => setSheet("walk") : beginWalk}
+        />
+        <ActionButton
+          look="outline"
+          icon="keyboard-outline"
+          label="Coordinates"
+          style={shared.fill}
+          onPress={() => setSheet("coordinates")}
+        />
+      </View>
+      {holes[0] && (
+        <Notice
+          tone="neutral"
+          action={{ label: "Fill in", onPress: sketch.removeHoles }}
+        >
+          The area leaves out {format.count(holes.length, "hole")}.
+        </Notice>
+      )}
+      {sheet === "walk" && (
+        <ConfirmSheet
+          title="Walk a new boundary?"
+          message="Your track will replace the points on the map."
+          confirmLabel="Start walking"
+          onConfirm={beginWalk}
+          onClose={close}
+        />
+      )}
+      {sheet === "coordinates" && (
+        <CoordinatesSheet
+          text={typed}
+          onType={setTyped}
+          onClose={close}
+          onGo={(places) => map.current?.fit(boundsOf(places))}
+          onAdd={(added) => {
+            setTyped("");
+            sketch.place(added);
+            map.current?.fit(boundsOf([...points, ...added]));
+          }}
+        />
+      )}
+    </>
+  );
+};

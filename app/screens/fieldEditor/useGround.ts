@@ -1,0 +1,40 @@
+import type { Bounds } from "@fencerow/core/geometry/shapes";
+import { backdropCreditSchema } from "@fencerow/core/imagery/backdrop";
+import type { Scene } from "@fencerow/map/protocol";
+import { useMemo, useState } from "react";
+import type { MapViewProps } from "../../components/map/MapView";
+import { useRecords } from "../../hooks/useRecords";
+import { useReply } from "../../hooks/useReply";
+import { useViewBackdrop } from "../../layers/useBackdrop";
+
+interface Ground extends Pick<MapViewProps, "credit" | "onViewChange"> {
+  view: Bounds | undefined;
+  backdrop: ReturnType<typeof useViewBackdrop>;
+  neighbours: Scene["outlines"];
+}
+
+/** What a new boundary is drawn over: the satellite picture of the view, and the farm's other fields. */
+export const useGround = (fieldId?: string): Ground => {
+  const fields = useRecords("fields");
+  const [view, setView] = useState<Bounds>();
+  const credit = useReply("/backdrop/credit", backdropCreditSchema).data
+    ?.credit;
+  return {
+    view,
+    credit,
+    onViewChange: setView,
+    backdrop: useViewBackdrop(credit ? view : null),
+    neighbours: useMemo(
+      () =>
+        fields
+          .filter(({ id }) => id !== fieldId)
+          .map(({ id, name, boundary }) => ({
+            id,
+            boundary,
+            label: name,
+            muted: true,
+          })),
+      [fields, fieldId],
+    ),
+  };
+};
