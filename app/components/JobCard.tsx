@@ -17,13 +17,13 @@ export const JobCard = ({ job }: { job: Job }): ReactElement => {
   const stack = useStack();
   const format = useFormat();
   const { now } = useServices();
-  const { fieldName, crop, progress } = useJobPlace(job);
+  const { fieldName, grain, progress } = useJobPlace(job);
   const machine = useRecord("machines", job.machineId);
   const material = [
-    job.product ?? (job.type === "harvest" && crop),
+    job.product ?? grain,
     job.targetRate &&
       job.rateUnit &&
-      format.rate(job.targetRate, job.rateUnit, crop),
+      format.rate(job.targetRate, job.rateUnit, grain),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -5,6 +5,8 @@ import { useRecord } from "./useRecords";
 interface JobPlace {
   fieldName: string;
   crop: string;
+  /** The crop for converting the job's rates. Only grain is shown in bushels. */
+  grain: string | null;
   areaHa: number;
   progress: number;
 }
@@ -17,6 +19,7 @@ export const useJobPlace = (job: Job): JobPlace => {
   return {
     fieldName: field?.name ?? "Field",
     crop,
+    grain: job.type === "harvest" ? crop : null,
     areaHa,
     progress: progressPct(job.coveredHa, areaHa),
   };

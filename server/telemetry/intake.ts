@@ -100,6 +100,7 @@ export const serveIntake = (api: Api): void => {
     {
       config: { permission: "device" },
       logLevel: "warn",
+      compress: false,
       onRequest: identify,
       // Samples are checked one at a time, so that a bad one doesn't lose its batch.
       validatorCompiler: () => (value) => ({ value }),

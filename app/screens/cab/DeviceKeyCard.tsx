@@ -1,0 +1,80 @@
+import { deviceKeySchema } from "@fencerow/core/api/telemetry";
+import type { Machine } from "@fencerow/core/records/machine";
+import { type ReactElement, useState } from "react";
+import { Text } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { Card } from "../../components/Card";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { Notice } from "../../components/Notice";
+import { shared } from "../../constants/sharedStyles";
+import { useServices } from "../../hooks/useServices";
+import { refusalOf } from "../../services/failures";
+import { DeviceKeySheet } from "./DeviceKeySheet";
+
+interface Props {
+  machine: Machine;
+  /** Hides the card once the machine has a key. */
+  firstKeyOnly?: boolean;
+}
+
+export const DeviceKeyCard = ({
+  machine: { id, hasDeviceKey },
+  firstKeyOnly,
+}: Props): ReactElement => {
+  const { api } = useServices();
+  const [step, setStep] = useState<"asking" | "making" | null>(null);
+  const [deviceKey, setDeviceKey] = useState<string>();
+  const [problem, setProblem] = useState<string>();
+
+  const makeKey = async (): Promise<void> => {
+    setStep("making");
+    setProblem(undefined);
+    try {
+      const reply = await api.call(
+        { method: "POST", path: `/machines/${id}/device-key` },
+        deviceKeySchema,
+      );
+      setDeviceKey(reply.deviceKey);
+    } catch (error) {
+      setProblem(refusalOf(error).message);
+    }
+    setStep(null);
+  };
+
+  return (
+    <>
+      {!(firstKeyOnly && hasDeviceKey) && (
+        <Card title="Device key">
+          <Text style={shared.detail}>
+            {hasDeviceKey
+              ? "This machine has a key. Make a new one if the device is replaced or lost."
+              : "A telemetry device needs a key before it can report for this machine."}
+          </Text>
+          {problem !== undefined && <Notice tone="alert">{problem}</Notice>}
+          <ActionButton
+            look="outline"
+            icon="key-outline"
+            label={hasDeviceKey ? "Make a new key" : "Make a key"}
+            busy={step === "making"}
+            onPress={hasDeviceKey ? () => setStep("asking") : makeKey}
+          />
+        </Card>
+      )}
+      {step === "asking" && (
+        <ConfirmSheet
+          title="Replace the key?"
+          message="The device stops reporting until it is given the new one."
+          confirmLabel="Replace key"
+          onClose={() => setStep(null)}
+          onConfirm={makeKey}
+        />
+      )}
+      {deviceKey !== undefined && (
+        <DeviceKeySheet
+          deviceKey={deviceKey}
+          onClose={() => setDeviceKey(undefined)}
+        />
+      )}
+    </>
+  );
+};
