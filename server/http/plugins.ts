@@ -12,6 +12,14 @@ import {
 } from "fastify-type-provider-zod";
 import type { Api } from "./api";
 
+const SOCKET_OPTIONS = {
+  maxPayload: LIMITS.socketMessageBytes,
+  // A phone that has lost signal never answers a close, and a shutdown waits for it.
+  closeTimeout: 2000,
+  handleProtocols: (offered: Set<string>) =>
+    offered.has(LIVE_PROTOCOL) && LIVE_PROTOCOL,
+};
+
 export const registerPlugins = async (api: Api): Promise<void> => {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
@@ -47,9 +55,10 @@ export const registerPlugins = async (api: Api): Promise<void> => {
     limits: { files: 1, fields: 5, fieldSize: 1024 },
   });
   await api.register(websocket, {
-    options: {
-      maxPayload: LIMITS.socketMessageBytes,
-      handleProtocols: (offered) => offered.has(LIVE_PROTOCOL) && LIVE_PROTOCOL,
+    options: SOCKET_OPTIONS,
+    errorHandler: (error, socket, { log }) => {
+      log.warn(`A socket was closed: ${error.message}`);
+      socket.terminate();
     },
   });
 };

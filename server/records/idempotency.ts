@@ -1,15 +1,20 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { sha256 } from "../accounts/secrets";
 import type { Db } from "../database/tables";
-import { Refused } from "../http/refusals";
+import { invalid, Refused } from "../http/refusals";
 
 // `editedAt` is left out because a phone may correct its clock between two tries.
-const hashOf = ({ method, url, body, member }: FastifyRequest): string =>
-  sha256(
-    JSON.stringify([member?.farmId, method, url, body], (name, value) =>
-      name === "editedAt" ? undefined : value,
-    ),
-  );
+const hashOf = ({ method, url, body, member }: FastifyRequest): string => {
+  try {
+    return sha256(
+      JSON.stringify([member?.farmId, method, url, body], (name, value) =>
+        name === "editedAt" ? undefined : value,
+      ),
+    );
+  } catch {
+    throw invalid([{ field: "", message: "The body is nested too deeply." }]);
+  }
+};
 
 /** Answers a repeated `Idempotency-Key` as the first time. A refusal is not remembered. */
 export const onceOnly = async <Result>(

@@ -14,11 +14,16 @@ import {
   type RecordSource,
 } from "./source";
 
+const pageQuery = z.object({
+  since: z.string().optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.listPageSize).optional(),
+});
+
 const listPage = async <Kind extends RecordKind>(
   reader: Reader,
   source: RecordSource<Kind>,
   cursors: Cursors,
-  { since, ...filters }: Record<string, string | undefined>,
+  { since, limit = LIMITS.listPageSize, ...filters }: z.infer<typeof pageQuery>,
 ): Promise<ListPage<RecordOf[Kind]>> => {
   const start = since ? cursors.positionOf(since) : 0;
   let query = reader.db
@@ -28,14 +33,14 @@ const listPage = async <Kind extends RecordKind>(
     .where("kind", "=", source.kind as RecordKind)
     .where("position", ">", start)
     .orderBy("position")
-    .limit(LIMITS.listPageSize + 1);
+    .limit(limit + 1);
   for (const [column, value] of Object.entries(filters)) {
     query = query.where(
       sql<boolean>`record_id in (select id from ${sql.table(source.kind)} where ${sql.ref(column)} = ${value})`,
     );
   }
   const changes = await query.execute();
-  const page = changes.slice(0, LIMITS.listPageSize);
+  const page = changes.slice(0, limit);
   const ids = page.map(({ recordId }) => recordId);
 
   // A record that changes between the two reads has moved past this cursor, and comes again.
@@ -68,7 +73,7 @@ export const serveReads = <Kind extends RecordKind>(
       schema: {
         summary: `List ${kind}, or what changed since a cursor`,
         querystring: z
-          .object({ ...source.filters, since: z.string() })
+          .object({ ...source.filters, ...pageQuery.shape })
           .partial(),
         response: { 200: listPageSchema(schema) },
       },

@@ -77,6 +77,12 @@ describe("a list", () => {
     expect(second.items.at(-1)).toMatchObject({ id: bin.id, crop: "Oats" });
   });
 
+  test("gives a shorter page when asked", async () => {
+    await Promise.all([newLoad(), newLoad()]);
+    const { items, more } = await manager.ok("GET", "/loads?limit=1");
+    expect([items.length, more]).toEqual([1, true]);
+  });
+
   test("refuses a cursor that it did not give", async () => {
     expect((await manager.get("/loads?since=yesterday")).body.code).toBe(
       "bad_cursor",

@@ -5,6 +5,7 @@ import { LRUCache } from "lru-cache";
 import pLimit, { type LimitFunction } from "p-limit";
 import type { Context } from "../context";
 import type { Db } from "../database/tables";
+import { forbidden } from "../http/refusals";
 import { onceOnly } from "./idempotency";
 
 /** One member's change. `db` is its transaction: use no other while it is open. */
@@ -42,6 +43,16 @@ const transact = <Result>(
     }),
   );
 
+/** Access was checked when the request began, and its body may have taken minutes to arrive. */
+const requireSameRole = (db: Db, { id, role }: Member) =>
+  db
+    .selectFrom("members")
+    .select("id")
+    .where("id", "=", id)
+    .where("role", "=", role)
+    .where("deletedAt", "is", null)
+    .executeTakeFirstOrThrow(() => forbidden());
+
 /** Runs a member's write in one transaction, under the farm's lock, once per `Idempotency-Key`. */
 export const runWrite = <Result>(
   request: FastifyRequest,
@@ -50,9 +61,15 @@ export const runWrite = <Result>(
 ): Promise<Result> => {
   const { member } = request;
   const { context } = request.server;
-  return transact(request, reply, member.farmId, (db) =>
-    work({ ...context, db, member, now: context.clock.now().toISOString() }),
-  );
+  return transact(request, reply, member.farmId, async (db) => {
+    await requireSameRole(db, member);
+    return work({
+      ...context,
+      db,
+      member,
+      now: context.clock.now().toISOString(),
+    });
+  });
 };
 
 /** The same for a user who has no farm yet. */

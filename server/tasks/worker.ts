@@ -50,6 +50,8 @@ const startRunner = (context: Context, tasks: Task[]): Promise<Runner> => {
     ...workerOptions(context, tasks),
     concurrency: CONCURRENCY,
     events,
+    // Unbatched, failing to record a task's end crashes the process. Batched, it only stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       tasks.flatMap(({ name, cron }) =>
         cron ? { task: name, match: cron } : [],
@@ -77,7 +79,7 @@ export const startWorker = async (
 
   const start = async () => {
     runner = await startRunner(context, tasks);
-    runner.events.once("stop", () => (runner = undefined));
+    void Promise.allSettled([runner.promise]).then(() => (runner = undefined));
   };
 
   const supervise = async () => {

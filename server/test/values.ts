@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { squareField } from "@fencerow/core/test/shapes";
 import sharp from "sharp";
 
-const uniqueName = (noun: string) => `${noun} ${randomUUID().slice(0, 8)}`;
+export const uniqueName = (noun: string) =>
+  `${noun} ${randomUUID().slice(0, 8)}`;
 
 export const fieldValues = (values: object = {}) => ({
   name: uniqueName("Field"),

@@ -133,6 +133,7 @@ test("cut off from the database, it loses no load, and events and tasks resume",
   const manager = await server.newManager();
   const field = await manager.create("fields", fieldValues());
   const machine = await newMachine(server.url, manager);
+  await detectionEnds(manager, field);
   const live = await openLive(server.url, manager.token);
   const ids = Array.from({ length: 100 }, () => randomUUID());
   const post = (id) =>
@@ -142,9 +143,25 @@ test("cut off from the database, it loses no load, and events and tasks resume",
   const storedIds = async () =>
     (await manager.list("loads")).map(({ id }) => id);
 
+  // Holds a detection run in the middle of a query until the cut.
+  const blocker = deployment
+    .query("lock table field_images; select pg_sleep(50)")
+    .catch(() => "cut");
+  const waitsFor = (event) =>
+    eventually(async () => {
+      const waiting =
+        "select from pg_stat_activity where datname = current_database() and wait_event = $1";
+      expect(await deployment.query(waiting, [event])).not.toEqual([]);
+    });
+  const neighbour = await server.newManager();
+  await waitsFor("PgSleep");
+  const watched = await newWatchedField(neighbour);
+  await waitsFor("relation");
+
   const acknowledged = await sendThroughFault(ids, post, () =>
     deployment.allowConnections(false),
   );
+  expect(await blocker).toBe("cut");
   expect((await manager.get("/health")).status).toBe(503);
   await eventually(() =>
     expect(server.output()).toContain("tasks are waiting for the database"),
@@ -158,7 +175,5 @@ test("cut off from the database, it loses no load, and events and tasks resume",
   await eventually(() => expect(live.ofType("subscribed")).toHaveLength(2));
   await machine.device.ok("POST", "/telemetry", sampleValues());
   await eventually(() => expect(live.ofType("sample")).toHaveLength(1));
-  expect(
-    (await detectionEnds(manager, await newWatchedField(manager))).images,
-  ).toHaveLength(2);
+  expect((await detectionEnds(neighbour, watched)).images).toHaveLength(2);
 });

@@ -88,6 +88,7 @@ export const stockFarm = async (server) => {
   );
   return {
     ...team,
+    server,
     field,
     images,
     alert,
