@@ -45,10 +45,11 @@ export const applicationText = (
   `${product || JOB_TYPE_LABELS[type]}${rate ? ` ${format.rate(rate.value, rate.unit)}` : ""}, ${format.date(at)}`;
 
 /** Index down 0.18 on 0.5 ha */
-export const dropText = (alert: HealthAlert, format: Format): string =>
-  alert.wholeField
-    ? `Whole field: index down ${format.number(alert.indexDrop, 2)} on ${format.area(alert.areaHa)}`
-    : `Index down ${format.number(alert.indexDrop, 2)} on ${format.area(alert.areaHa)}`;
+export const dropText = (alert: HealthAlert, format: Format): string => {
+  // Cut off, not rounded: a low alert's 0.147 must not read as 0.15, which is medium.
+  const drop = Math.floor(Math.round(alert.indexDrop * 1000) / 10) / 100;
+  return `${alert.wholeField ? "Whole field: index" : "Index"} down ${format.number(drop, 2)} on ${format.area(alert.areaHa)}`;
+};
 
 /** From a medium alert · Index down 0.18 on 0.5 ha */
 export const originText = (alert: HealthAlert, format: Format): string =>
@@ -76,6 +77,8 @@ export const entryFacts = (entry: Entry, format: Format): Fact[] => [
   ],
 ];
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Yesterday, 09:14 · 4 photos · waiting to send */
 export const listLine = (
   { createdAt, photoKeys }: Observation,
@@ -87,7 +90,7 @@ export const listLine = (
     photoKeys.length > 0 && format.count(photoKeys.length, "photo"),
     waiting && "waiting to send",
   ]
-    .filter(Boolean)
+    .flatMap((part) => (part ? part.replace(/ /g, NO_BREAK_SPACE) : []))
     .join(" · ");
 
 const DISMISSED_FOR = {

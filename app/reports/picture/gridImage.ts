@@ -10,6 +10,7 @@ import {
   lonLatToCell,
 } from "@fencerow/core/grid/grid";
 import type { ColourScale } from "@fencerow/core/grid/scales";
+import { sort } from "d3-array";
 import { gridPicture } from "../../layers/gridPicture";
 import { type Markup, trusted, xml } from "../markup";
 import type { Frame } from "./frame";
@@ -53,6 +54,21 @@ const partInFrame = (
       latPerRow * down,
     ],
   });
+};
+
+/** The upright rectangle inside a slightly turned grid, so that a backdrop ends in straight edges. */
+export const uprightRectangle = (
+  { width, height, placing }: Grid,
+  frame: Frame,
+): Markup => {
+  const corners = [0, width].flatMap((column) =>
+    [0, height].map((row) =>
+      frame.toPixel(cellToLonLat(placing, [column, row])),
+    ),
+  );
+  const [, left = 0, right = 0] = sort(corners.map(([x]) => Math.round(x)));
+  const [, top = 0, bottom = 0] = sort(corners.map(([, y]) => Math.round(y)));
+  return xml`<rect x="${left}" y="${top}" width="${right - left}" height="${bottom - top}"/>`;
 };
 
 /** A painted grid, placed by its whole affine: a satellite's rows don't run due east. */

@@ -9,7 +9,7 @@ import type { Format } from "@fencerow/core/units/format";
 import { palette } from "../../constants/theme";
 import { type Markup, xml } from "../markup";
 import { frameAround, outlinePath } from "./frame";
-import { gridImage, type PaintedLayer } from "./gridImage";
+import { gridImage, type PaintedLayer, uprightRectangle } from "./gridImage";
 import { northArrow, type PicturePin, pinMarks, scaleMark } from "./mapMarks";
 
 interface MapPictureParts {
@@ -68,7 +68,8 @@ export const mapPicture = ({
     <rect width="${width}" height="${height}" fill="${palette.track}"/>
     ${
       backdrop
-        ? gridImage({ grid: backdrop, scale: TRUE_COLOUR }, frame, maxCells)
+        ? xml`<clipPath id="${clip}-ground">${uprightRectangle(backdrop, frame)}</clipPath>
+          <g clip-path="url(#${clip}-ground)">${gridImage({ grid: backdrop, scale: TRUE_COLOUR }, frame, maxCells)}</g>`
         : xml`<path d="${outline}" fill="${palette.surface}" fill-rule="evenodd"/>`
     }
     ${

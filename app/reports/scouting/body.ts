@@ -6,62 +6,95 @@ import {
 } from "@fencerow/core/scouting/wording";
 import type { Format } from "@fencerow/core/units/format";
 import { type Content, html, type Markup } from "../markup";
+import { bodySize } from "../paper";
 import {
   entryHeading,
   factList,
   isLongNote,
   noteParagraph,
 } from "./entryParts";
+import type { FieldMap } from "./fieldMap";
 import { entriesTable, overview } from "./overview";
+import { missingPhotosLine, photoRows, type ReportPhoto } from "./photos";
 
-interface Pictures {
-  maps: ReadonlyMap<Section, Markup>;
+export interface Pictures {
+  maps: Map<Section, FieldMap>;
   /** By alert. */
-  evidence: ReadonlyMap<string, Markup>;
-  photos: ReadonlyMap<Entry, Content>;
+  evidence: Map<string, Markup>;
+  photos: Map<Entry, ReportPhoto[]>;
+  photoHeight: number;
 }
+
+const LONE_PHOTO = { width: 330, maxHeight: 250 };
 
 export const reportBody = (
   summary: Summary,
   format: Format,
-  { maps, evidence, photos }: Pictures,
+  { maps, evidence, photos, photoHeight }: Pictures,
 ): Markup => {
   const caveat =
     summary.ownJobsOnly && html`<p class="faint caveat">${OWN_JOBS_NOTE}</p>`;
+  const rowSize = {
+    width: bodySize(format.units).width,
+    maxHeight: photoHeight,
+  };
   const facts = (entry: Entry): Markup => factList(entryFacts(entry, format));
-  const pictures = (entry: Entry): Content => [
+  const photosOf = (entry: Entry): ReportPhoto[] => photos.get(entry) ?? [];
+  const findings = (entry: Entry): Content => [
     entry.alert && evidence.get(entry.alert.id),
-    photos.get(entry),
+    missingPhotosLine(entry.photoKeys.length, photosOf(entry).length),
   ];
 
   if (summary.entries.length === 1) {
     const entry = summary.entries[0]!;
-    return html`${entryHeading(entry)} ${noteParagraph(entry)}
-      <div class="beside">${maps.get(summary.sections[0]!)}${facts(entry)}</div>
-      ${caveat} ${pictures(entry)}`;
+    const { picture, legend } = maps.get(summary.sections[0]!)!;
+    const note = noteParagraph(entry);
+    const place = html`<div class="beside">
+      <figure>${picture}${legend}</figure>
+      ${facts(entry)}
+    </div>`;
+    return html`${[
+      entryHeading(entry),
+      isLongNote(entry.note) ? [place, caveat, note] : [note, place, caveat],
+      findings(entry),
+      photoRows(photosOf(entry), rowSize),
+    ]}`;
   }
 
   const entryBlock = (entry: Entry): Markup => {
-    const runsOn = isLongNote(entry.note);
-    return html`<article class="entry ${!runsOn && "keep"}">
-      <div class="keep">
-        ${entryHeading(entry)} ${facts(entry)}
-        ${!runsOn && noteParagraph(entry)}
-      </div>
-      ${runsOn && noteParagraph(entry)} ${pictures(entry)}
-    </article>`;
+    const heading = entryHeading(entry);
+    const note = noteParagraph(entry);
+    const found = photosOf(entry);
+    if (isLongNote(entry.note)) {
+      return html`<article>
+        <div class="keep">${heading}${facts(entry)}</div>
+        ${note}${findings(entry)}${photoRows(found, rowSize)}
+      </article>`;
+    }
+    const details =
+      found.length === 1
+        ? html`<div class="lone">
+              <div>${facts(entry)}${note}</div>
+              ${photoRows(found, LONE_PHOTO)}
+            </div>
+            ${findings(entry)}`
+        : [facts(entry), note, findings(entry), photoRows(found, rowSize)];
+    return html`<article class="keep">${heading}${details}</article>`;
   };
 
-  return html`${overview(summary, format)} ${caveat}
-  ${summary.sections.map(
-    (section, index) =>
-      html`<section class="${index > 0 && "new-page"}">
-        <div class="keep">
-          <h2>${groundText(section.ground, format)}</h2>
-          ${maps.get(section)}
+  const fieldBlock = (section: Section): Markup => {
+    const { picture, legend } = maps.get(section)!;
+    return html`<section>
+      <div class="keep">
+        <h2>${groundText(section.ground, format)}</h2>
+        <div class="beside">
+          <figure>${picture}</figure>
+          <aside>${legend}</aside>
         </div>
-        ${entriesTable(section.entries, format)}
-        ${section.entries.map(entryBlock)}
-      </section>`,
-  )}`;
+      </div>
+      ${entriesTable(section.entries, format)}${section.entries.map(entryBlock)}
+    </section>`;
+  };
+
+  return html`${[overview(summary, format), caveat, summary.sections.map(fieldBlock)]}`;
 };

@@ -53,7 +53,7 @@ export const entryColumns = (format: Format): Column[] => {
     ["Alert", ({ alert }) => alert && ALERT_SEVERITY_LABELS[alert.severity]],
     ["Alert image before", ({ alert }) => alert && alert.baselineDate],
     ["Alert image after", ({ alert }) => alert && alert.imageDate],
-    ["Alert index drop", ({ alert }) => alert && roundTo(alert.indexDrop, 2)],
+    ["Alert index drop", ({ alert }) => alert && roundTo(alert.indexDrop, 3)],
     [
       `Alert area (${area.unit})`,
       ({ alert }) => alert && roundTo(area.toDisplay(alert.areaHa), 2),

@@ -1,11 +1,11 @@
 import { padBounds } from "@fencerow/core/geometry/localPlane";
-import { polygonBounds } from "@fencerow/core/geometry/shapes";
+import { type LonLat, polygonBounds } from "@fencerow/core/geometry/shapes";
 import { INDEX_SCALE } from "@fencerow/core/grid/scales";
 import type { Entry, Section } from "@fencerow/core/scouting/summary";
 import type { Format } from "@fencerow/core/units/format";
 import { severityColour } from "../../constants/severityTones";
 import { palette } from "../../constants/theme";
-import { html, type Markup } from "../markup";
+import { type Content, html, type Markup } from "../markup";
 import { keyLegend, type LegendKey, rampLegend } from "../picture/legend";
 import { mapPicture } from "../picture/mapPicture";
 import type { DatedImage } from "./pictureSource";
@@ -24,12 +24,17 @@ const ZONE_KEY: LegendKey = {
   shape: "outline",
 };
 
+export interface FieldMap {
+  picture: Markup;
+  legend: Content;
+}
+
 export const fieldMap = (
   { ground, entries, alerts }: Section,
   image: DatedImage | null,
   format: Format,
   size: { width: number; height: number; maxCells: number },
-): Markup => {
+): FieldMap => {
   const [west, south, east, north] = padBounds(
     polygonBounds(ground.boundary),
     MAP_REACH_M,
@@ -37,7 +42,7 @@ export const fieldMap = (
   const isNear = ({ lon, lat }: Entry): boolean =>
     lon >= west && lon <= east && lat >= south && lat <= north;
   const pins = entries.filter(isNear).map((entry) => ({
-    point: [entry.lon, entry.lat] as [number, number],
+    point: [entry.lon, entry.lat] as LonLat,
     label: String(entry.number),
     colour: severityColour(entry.severity),
   }));
@@ -47,34 +52,30 @@ export const fieldMap = (
     ...(alerts.length > 0 ? [ZONE_KEY] : []),
   ]);
 
-  return html`<figure>
-    ${mapPicture({
-      ...size,
-      format,
-      boundary: ground.boundary,
-      backdrop: image?.colour,
-      layer: image && { grid: image.index, scale: INDEX_SCALE },
-      zones: alerts.map((alert) => alert.zone),
-      pins,
-    })}
-    ${image && rampLegend({ scale: INDEX_SCALE, format })}
-    <div class="under-map">
-      <p class="legend">
-        ${
-          image
-            ? `Vegetation index, ${format.date(image.date)}`
-            : "Field boundary. No clear satellite image was at hand."
-        }
-      </p>
+  const picture = mapPicture({
+    ...size,
+    format,
+    boundary: ground.boundary,
+    backdrop: image?.colour,
+    layer: image && { grid: image.index, scale: INDEX_SCALE },
+    zones: alerts.map((alert) => alert.zone),
+    pins,
+  });
+  const caption = image
+    ? `Vegetation index, ${format.date(image.date)}`
+    : "Field boundary. No clear satellite image was at hand.";
+  const offMap = far.map((entry) => `no. ${entry.number}`).join(", ");
+  const legend = [
+    image && rampLegend({ scale: INDEX_SCALE, format }),
+    html`<div class="under-map">
+      <p class="legend">${caption}</p>
       ${keys}
-    </div>
-    ${
-      far.length > 0 &&
+    </div>`,
+    offMap &&
       html`<p class="legend watch">
-        Too far from the field to show:
-        ${far.map((entry) => `no. ${entry.number}`).join(", ")}.
-      </p>`
-    }
-    ${image?.credit && html`<p class="credit">${image.credit}</p>`}
-  </figure>`;
+        Too far from the field to show: ${offMap}.
+      </p>`,
+    image?.credit && html`<p class="credit">${image.credit}</p>`,
+  ];
+  return { picture, legend };
 };

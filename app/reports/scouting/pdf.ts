@@ -2,21 +2,21 @@ import {
   photoAllowance,
   type PhotoSize,
 } from "@fencerow/core/scouting/photoBudget";
-import type { Entry, Section, Summary } from "@fencerow/core/scouting/summary";
+import type { Summary } from "@fencerow/core/scouting/summary";
 import { entryFacts } from "@fencerow/core/scouting/wording";
 import type { Instant } from "@fencerow/core/units/dates";
 import type { Format } from "@fencerow/core/units/format";
 import type { Step } from "../exportFile";
-import type { Content, Markup } from "../markup";
+import type { Markup } from "../markup";
 import { type Report, reportPage } from "../page";
 import { bodySize } from "../paper";
-import { reportBody } from "./body";
+import { type Pictures, reportBody } from "./body";
 import { alertEvidence } from "./evidence";
 import { fieldMap } from "./fieldMap";
 import { FACTS_WIDTH, onePageHeights } from "./onePage";
-import { loadPhoto, missingPhotosLine, photoRows } from "./photos";
+import { loadPhoto } from "./photos";
 import { nearestClearImage, type PictureSource } from "./pictureSource";
-import { SCOUTING_STYLES } from "./styles";
+import { LEGEND_WIDTH, SCOUTING_STYLES, SIDE_GAP } from "./styles";
 
 export interface PdfRequest {
   summary: Summary;
@@ -26,7 +26,7 @@ export interface PdfRequest {
   madeAt: Instant;
 }
 
-const USUAL_HEIGHTS = { map: 390, evidence: 130, photos: 310 };
+const USUAL_HEIGHTS = { map: 350, evidence: 130, photos: 268 };
 
 /** All the satellite pictures of a report share this many cells, about 4 MB of HTML at worst. */
 const GRID_CELLS = 900_000;
@@ -61,18 +61,21 @@ export const scoutingPdf = async (
   const advance = (label: string): Promise<void> =>
     step(label, (0.85 * done++) / (sections.length + fromAlerts + photoCount));
 
-  const maps = new Map<Section, Markup>();
-  const evidence = new Map<string, Markup>();
-  const photos = new Map<Entry, Content>();
-  const body = (): Markup =>
-    reportBody(summary, format, { maps, evidence, photos });
+  const pictures: Pictures = {
+    maps: new Map(),
+    evidence: new Map(),
+    photos: new Map(),
+    photoHeight: (photoCount <= 2 ? heights : USUAL_HEIGHTS).photos,
+  };
+  const { maps, evidence } = pictures;
+  const body = (): Markup => reportBody(summary, format, pictures);
 
   for (const section of sections) {
     const { ground, lastSeenAt } = section;
     await advance(`Drawing ${ground.name}`);
     const date = format.calendarDate(lastSeenAt);
     const image = await nearestClearImage(source, ground.fieldId, date);
-    const width = only ? page.width - FACTS_WIDTH - 20 : page.width;
+    const width = page.width - SIDE_GAP - (only ? FACTS_WIDTH : LEGEND_WIDTH);
     maps.set(
       section,
       fieldMap(section, image, format, {
@@ -102,7 +105,6 @@ export const scoutingPdf = async (
     photoCount,
     utf8Length(body().toString()),
   );
-  const maxHeight = (photoCount <= 2 ? heights : USUAL_HEIGHTS).photos;
   let photosBegun = 0;
   for (const entry of entries) {
     const { number, photoKeys } = entry;
@@ -113,10 +115,7 @@ export const scoutingPdf = async (
       const caption = `Photo ${only ? "" : `${number}.`}${index + 1}`;
       if (photo) found.push({ ...photo, caption });
     }
-    photos.set(entry, [
-      missingPhotosLine(photoKeys.length - found.length, photoKeys.length),
-      photoRows(found, { width: page.width, maxHeight }),
-    ]);
+    pictures.photos.set(entry, found);
   }
 
   return reportPage({

@@ -4,7 +4,8 @@ import type { PictureSize } from "../../device/pictures";
 import { html, type Markup, trusted } from "../markup";
 import type { PictureSource } from "./pictureSource";
 
-export type ReportPhoto = PictureSize & { base64: string };
+type Shrunk = PictureSize & { base64: string };
+export type ReportPhoto = Shrunk & { caption: string };
 
 export const PHOTO_GAP = 8;
 const QUALITY = 0.7;
@@ -14,7 +15,7 @@ export const loadPhoto = async (
   source: PictureSource,
   key: string,
   allowance: number,
-): Promise<ReportPhoto | null> => {
+): Promise<Shrunk | null> => {
   const uri = await source.photoUri(key);
   if (!uri) return null;
   return fitPhoto(allowance, (longEdge) =>
@@ -22,18 +23,16 @@ export const loadPhoto = async (
   ).catch(() => null);
 };
 
-type Captioned = ReportPhoto & { caption: string };
-
 const aspect = (photo: PictureSize): number => photo.width / photo.height;
 
 /** Whole photos in rows of one height each. A row moves to the next page rather than split. */
 export const photoRows = (
-  photos: readonly Captioned[],
+  photos: readonly ReportPhoto[],
   { width, maxHeight }: { width: number; maxHeight: number },
 ): Markup[] => {
-  const heightToFill = (row: Captioned[]): number =>
+  const heightToFill = (row: ReportPhoto[]): number =>
     (width - PHOTO_GAP * (row.length - 1)) / sum(row, aspect);
-  const rows: Captioned[][] = [];
+  const rows: ReportPhoto[][] = [];
   for (const photo of photos) {
     const row = rows.at(-1);
     if (row && (photos.length <= 2 || heightToFill(row) > maxHeight)) {
@@ -62,13 +61,13 @@ export const photoRows = (
 };
 
 export const missingPhotosLine = (
-  missing: number,
-  all: number,
-): Markup | null =>
-  missing === 0
-    ? null
-    : html`<p class="missing watch">
-        ${all === 1 ? "The photo" : `${missing} of ${all} photos`}
-        ${missing === 1 ? "was" : "were"} not available when this report was
-        made.
-      </p>`;
+  taken: number,
+  found: number,
+): Markup | null => {
+  const missing = taken - found;
+  if (missing === 0) return null;
+  return html`<p class="missing watch">
+    ${taken === 1 ? "The photo" : `${missing} of ${taken} photos`}
+    ${missing === 1 ? "was" : "were"} not available when this report was made.
+  </p>`;
+};

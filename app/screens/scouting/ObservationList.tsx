@@ -4,6 +4,7 @@ import { RecordList } from "../../components/RecordList";
 import { useRecords } from "../../hooks/useRecords";
 import { FilterChips } from "./FilterChips";
 import { ObservationCard } from "./ObservationCard";
+import { PartialSeasonsNotice } from "./PartialSeasonsNotice";
 import { useObservations } from "./useObservations";
 
 interface Props {
@@ -21,6 +22,7 @@ export const ObservationList = ({ filter, onChange }: Props): ReactElement => {
         <ObservationCard observation={observation} />
       )}
       header={farmHasAny && <FilterChips filter={filter} onChange={onChange} />}
+      footer={<PartialSeasonsNotice />}
       empty={
         farmHasAny
           ? {

@@ -103,7 +103,10 @@ export const ObservationEditorScreen = ({
       refusal={refusal}
       unsaved={restored}
       onSubmit={save}
-      onDiscard={() => form.getValues("photoKeys")?.forEach(discardIfUnsaved)}
+      onDiscard={() => {
+        form.getValues("photoKeys")?.forEach(discardIfUnsaved);
+        void forgetDraft();
+      }}
       secondary={
         <ActionButton
           look="outline"

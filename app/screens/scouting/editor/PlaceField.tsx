@@ -135,7 +135,7 @@ export const PlaceField = ({
               label: field ? undefined : name,
             }),
           )}
-          position={positionMark(fix)}
+          position={following ? null : positionMark(fix)}
           pins={
             point && [
               {

@@ -18,5 +18,8 @@ export const keepDraft = (
   draft: ObservationDraft | null,
 ): Promise<void> => {
   const { [id]: _earlier, ...others } = unsavedObservations(kept);
-  return kept.set(NAME, draft ? { ...others, [id]: draft } : others);
+  // A full phone must not stop the typing or the camera. Save reports it.
+  return kept
+    .set(NAME, draft ? { ...others, [id]: draft } : others)
+    .catch(() => undefined);
 };

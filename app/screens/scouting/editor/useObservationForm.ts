@@ -7,6 +7,7 @@ import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { useServices } from "../../../hooks/useServices";
+import { useStack } from "../../../navigation/useStack";
 import {
   keepDraft,
   type ObservationDraft,
@@ -33,6 +34,7 @@ export const useObservationForm = (
   start: ObservationDraft,
 ): DraftedForm => {
   const { kept } = useServices();
+  const stack = useStack();
   const [draft, setDraft] = useState(() => unsavedObservations(kept)[id]);
   const form: ObservationForm = useForm({
     resolver: zodResolver(observationInputSchema),
@@ -59,6 +61,17 @@ export const useObservationForm = (
         },
       }),
     [form, kept, id],
+  );
+
+  // Whether the guard stopped the leaving is known only after every listener has run.
+  useEffect(
+    () =>
+      stack.addListener("beforeRemove", (leaving) =>
+        queueMicrotask(() => {
+          if (!leaving.defaultPrevented) void keepDraft(kept, id, null);
+        }),
+      ),
+    [stack, kept, id],
   );
 
   return {

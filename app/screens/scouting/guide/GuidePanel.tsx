@@ -24,6 +24,7 @@ import type { MapHandle } from "../../../components/map/MapView";
 import { positionMark } from "../../../components/map/marks";
 import { shared } from "../../../constants/sharedStyles";
 import { palette, space } from "../../../constants/theme";
+import { useKeepAwake } from "../../../device/useKeepAwake";
 import { usePosition } from "../../../device/usePosition";
 import { useFormat } from "../../../hooks/useFormat";
 import { NoPositionNotice } from "../NoPositionNotice";
@@ -50,11 +51,15 @@ export const GuidePanel = ({
 }: Props): ReactElement => {
   const format = useFormat();
   const map = useRef<MapHandle>(null);
-  const position = usePosition({ prompt: true, enabled: useIsFocused() });
+  const focused = useIsFocused();
+  const position = usePosition({ prompt: true, enabled: focused });
   const here = positionMark(position.fix);
   const guidance = position.fix && guidanceTo(destination, position.fix);
   const outline = destination.zone?.coordinates[0] ?? [destination.point];
   const arrival = destination.zone ? "You are in the zone" : "You have arrived";
+
+  // GPS stops with the screen, and the scout would walk straight through the zone.
+  useKeepAwake(focused && guidance?.arrived === false);
 
   const toldAt = useRef(-Infinity);
   useEffect(() => {
@@ -84,7 +89,7 @@ export const GuidePanel = ({
           <MapCorner at="topRight">
             <IconAction
               floating
-              icon="map-marker-distance"
+              icon="arrow-expand-all"
               label="Show the whole way"
               onPress={() =>
                 map.current?.fit(

@@ -1,5 +1,6 @@
 import { newestFirst } from "@fencerow/core/scouting/filter";
 import { DAY_MS } from "@fencerow/core/units/dates";
+import { RequestError } from "../../../services/failures";
 import type { SyncFollower } from "../../../services/followers";
 
 const RECENT_DAYS = 14;
@@ -16,6 +17,12 @@ export const keepRecentPhotos: SyncFollower = {
       .sort(newestFirst)
       .flatMap((observation) => observation.photoKeys)
       .slice(0, MOST_PHOTOS);
-    for (const key of keys) await services.photos.prefetch(key);
+    for (const key of keys) {
+      await services.photos.prefetch(key).catch((error: unknown) => {
+        // A photo is listed before it is uploaded, and must not hold up the rest.
+        if (!(error instanceof RequestError && error.kind === "refused"))
+          throw error;
+      });
+    }
   },
 };

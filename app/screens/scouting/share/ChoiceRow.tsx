@@ -33,8 +33,8 @@ export const ChoiceRow = ({
   return (
     <View style={[styles.line, last && styles.lastLine]}>
       <TickRow
-        title={`${CATEGORY_LABELS[category]} · ${severity} of 5`}
-        detail={`${field?.name} · ${listLine(observation, { waiting, now }, format)}`}
+        title={`${CATEGORY_LABELS[category]} in ${field?.name}`}
+        detail={`${severity} of 5 · ${listLine(observation, { waiting, now }, format)}`}
         ticked={number !== undefined}
         onPress={onToggle}
         leading={
@@ -50,6 +50,7 @@ export const ChoiceRow = ({
 const styles = StyleSheet.create({
   line: {
     paddingHorizontal: space.inCard,
+    paddingVertical: space.tight,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: palette.border,

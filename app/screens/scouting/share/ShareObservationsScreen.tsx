@@ -10,6 +10,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useListsReady, useRecordsById } from "../../../hooks/useRecords";
 import type { ScreenProps } from "../../../types/navigation";
 import { FilterChips } from "../FilterChips";
+import { PartialSeasonsNotice } from "../PartialSeasonsNotice";
 import { useObservations } from "../useObservations";
 import { ChoiceRow } from "./ChoiceRow";
 import { ChosenMap } from "./ChosenMap";
@@ -72,6 +73,7 @@ export const ShareObservationsScreen = ({
         header={
           <>
             <FilterChips filter={filter} onChange={setFilter} />
+            <PartialSeasonsNotice />
             {anyShown && <ChosenMap matching={matching} chosen={chosen} />}
             {anyShown && (
               <View style={[shared.spread, styles.tally]}>

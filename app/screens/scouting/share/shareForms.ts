@@ -31,7 +31,7 @@ export const SHARE_FORMS: readonly FormChoice[] = [
     value: "geojson",
     label: "GeoJSON",
     purpose: "Points for GIS software",
-    symbol: "vector-point",
+    symbol: "map-marker-multiple-outline",
   },
   {
     value: "kml",

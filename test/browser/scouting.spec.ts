@@ -1,0 +1,273 @@
+import { polygon, ring } from "@fencerow/core/test/shapes";
+import {
+  fieldValues,
+  observationValues,
+  photoBytes,
+} from "@fencerow/server/test/values";
+import sharp from "sharp";
+import { cropPhoto, isUpright } from "../support/photos";
+import { readPdf } from "../support/readPdf";
+import { expect } from "./support/fixtures";
+import {
+  asJpegFile,
+  button,
+  choose,
+  describeFinding,
+  IN_THE_ZONE,
+  openScouting,
+  standingAt,
+  takePhotos,
+  test,
+  words,
+} from "./support/scouting";
+
+const startObservation = async (page) => {
+  await openScouting(page);
+  await button(page, "New observation").click();
+  await describeFinding(page);
+};
+
+test("a drop of 0.18 over 0.5 ha makes a medium alert, and one notification that opens it", async ({
+  farm,
+  openApp,
+}) => {
+  const scout = await openApp(farm.scout);
+  const operator = await openApp(farm.operator);
+  await openScouting(scout.page);
+  await expect(words(scout.page, "No open alerts")).toBeVisible();
+
+  await farm.raiseAlert();
+  const notice = {
+    title: "Medium alert in Mill Pond",
+    body: "Index down 0.18 on 0.50 ha",
+  };
+  await expect.poll(scout.notifications).toMatchObject([notice]);
+  const manager = await openApp(farm.manager);
+  await expect.poll(manager.notifications).toMatchObject([notice]);
+
+  await scout.tapNotification();
+  await expect(
+    scout.page.getByRole("heading", { name: "Alert in Mill Pond" }),
+  ).toBeVisible();
+
+  await scout.restart();
+  await openScouting(scout.page);
+  await button(scout.page, /Mill Pond.*Medium/).click();
+  await button(scout.page, "Dismiss").click();
+  await expect
+    .poll(() => farm.manager.list("alerts"))
+    .toMatchObject([{ severity: "medium", status: "dismissed" }]);
+  expect(await scout.notifications()).toEqual([]);
+  expect(await operator.notifications()).toEqual([]);
+});
+
+test("a scout is guided into the zone, and an observation with 2 photos makes the alert scouted and shows on the timeline", async ({
+  farm,
+  openApp,
+}) => {
+  await farm.raiseAlert();
+  const phone = await openApp(farm.scout, { position: standingAt(54, 78) });
+  const { page } = phone;
+  await phone.tapNotification();
+  await expect(words(page, /^26\d m$/)).toBeVisible();
+  await expect(words(page, /^Head N · \d+°$/)).toBeVisible();
+  await phone.setPosition(IN_THE_ZONE);
+  await expect(words(page, "You are in the zone")).toBeVisible();
+
+  await button(page, "Record here").click();
+  await describeFinding(page);
+  await takePhotos(page, 2);
+  await button(page, "Done").click();
+  await button(page, "Save").click();
+
+  await expect(words(page, /· scouted$/)).toBeVisible();
+  await expect
+    .poll(() => farm.manager.list("alerts"))
+    .toMatchObject([{ status: "scouted" }]);
+  const [saved] = await farm.manager.list("observations");
+  expect(saved).toMatchObject({ ...IN_THE_ZONE, accuracyM: 4, severity: 4 });
+  expect(saved.photoKeys).toHaveLength(2);
+  for (const key of saved.photoKeys) {
+    await expect(() => farm.manager.ok("GET", `/media/${key}`)).toPass();
+  }
+
+  await button(page, "Back").click();
+  await button(page, /Mill Pond/).click();
+  await button(page, "Timeline").click();
+  await button(page, /Disease/).click();
+  await expect(words(page, "Lesions on the lower leaves")).toBeVisible();
+  await button(page, "Guide me here").click();
+  await expect(words(page, "You have arrived")).toBeVisible();
+});
+
+test("without location or camera permission the zone shows alone, a pin is asked for and the gallery works", async ({
+  farm,
+  openApp,
+}) => {
+  await farm.raiseAlert();
+  const phone = await openApp(farm.scout, {
+    position: IN_THE_ZONE,
+    deny: ["location", "camera"],
+  });
+  const { page } = phone;
+  await phone.tapNotification();
+  await expect(
+    words(page, "Location isn't allowed. The map shows the zone only."),
+  ).toBeVisible();
+
+  await button(page, "Record here").click();
+  await expect(
+    words(page, "Location isn't allowed. Press and hold the map"),
+  ).toBeVisible();
+  await page
+    .getByTitle("Location of the observation")
+    .click({ button: "right" });
+  await describeFinding(page);
+  await button(page, "Camera").click();
+  await expect(words(page, "The camera isn't allowed")).toBeVisible();
+
+  const pick = (buffers) =>
+    phone.pickFiles(buffers.map(asJpegFile), () =>
+      button(page, "Gallery").click(),
+    );
+  await pick([Buffer.from("not a picture"), await photoBytes()]);
+  await expect(words(page, "A photo couldn't be added")).toBeVisible();
+  await pick(Array(12).fill(await photoBytes()));
+  await expect(words(page, "Photos (10 of 10)")).toBeVisible();
+  await expect(button(page, "Gallery")).toBeDisabled();
+  await button(page, "Photo 3").click();
+  await button(page, "Remove photo").click();
+  await button(page, "Save").click();
+
+  await expect
+    .poll(() => farm.manager.list("observations"))
+    .toMatchObject([
+      { accuracyM: null, photoKeys: Array(9).fill(expect.any(String)) },
+    ]);
+});
+
+test("saving with no GPS fix asks for a pin, and a real fix on the prime meridian is accepted", async ({
+  farm,
+  openApp,
+}) => {
+  const boundary = polygon(ring(-0.002, 51.498, 0.002, 51.502));
+  const field = await farm.manager.create("fields", fieldValues({ boundary }));
+  const phone = await openApp(farm.scout);
+  const { page } = phone;
+  await startObservation(page);
+  await button(page, "Save").click();
+  await expect(
+    words(page, "Place a pin: press and hold the map."),
+  ).toBeVisible();
+  expect(await farm.manager.list("observations")).toEqual([]);
+
+  await phone.setPosition({ lat: 51.5, lon: 0 });
+  await expect(words(page, "51.50000, 0.00000")).toBeVisible();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => farm.manager.list("observations"))
+    .toMatchObject([{ lat: 51.5, lon: 0, fieldId: field.id }]);
+});
+
+test("the draft returns after the app is killed with the camera open, and not after it is saved or discarded", async ({
+  farm,
+  openApp,
+}) => {
+  const phone = await openApp(farm.scout, { position: IN_THE_ZONE });
+  const { page } = phone;
+  await startObservation(page);
+  await takePhotos(page, 1);
+  await phone.setPosition(standingAt(70, 70));
+  await phone.restart();
+
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue(
+    "Lesions on the lower leaves",
+  );
+  await expect(button(page, "Photo 1").locator("img")).toBeAttached();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => farm.manager.list("observations"))
+    .toMatchObject([
+      { ...IN_THE_ZONE, category: "disease", photoKeys: [expect.any(String)] },
+    ]);
+
+  await startObservation(page);
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+  await button(page, "New observation").click();
+  await expect(words(page, "GPS, within 4 m")).toBeVisible();
+  await button(page, "Camera").click();
+  await button(page, "Done").click();
+  await button(page, "Back").click();
+  await expect(button(page, "New observation")).toBeVisible();
+  await phone.restart();
+  await openScouting(page);
+  await expect(button(page, "New observation")).toBeVisible();
+});
+
+test("a 4000 × 3000 photo stored on its side is upright at 1536 × 2048, on screen and in the report, with no EXIF", async ({
+  farm,
+  openApp,
+}) => {
+  const sideways = await cropPhoto(3000, 4000, { sideways: true });
+  expect(await sharp(sideways).metadata()).toMatchObject({
+    width: 4000,
+    height: 3000,
+    orientation: 6,
+  });
+  expect(sideways.includes("Pocket camera")).toBe(true);
+  const phone = await openApp(farm.scout, { position: IN_THE_ZONE });
+  const { page } = phone;
+  await startObservation(page);
+  await phone.pickFiles([asJpegFile(sideways)], () =>
+    button(page, "Gallery").click(),
+  );
+  const thumbnail = button(page, "Photo 1").locator("img");
+  await expect(thumbnail).toHaveJSProperty("naturalWidth", 1536);
+  await expect(thumbnail).toHaveJSProperty("naturalHeight", 2048);
+
+  await button(page, "Share").click();
+  const file = await phone.catchShare(() => button(page, /^PDF/).click());
+  const { pictures } = await readPdf(file.bytes);
+  expect(pictures.map(isUpright)).toEqual([true]);
+  expect(pictures[0].width / pictures[0].height).toBeCloseTo(0.75, 2);
+  expect(file.bytes.includes("Pocket camera")).toBe(false);
+});
+
+test("a scout edits and deletes their own observation, and can only read a teammate's", async ({
+  farm,
+  openApp,
+}) => {
+  const { manager, scout, field } = farm;
+  await manager.create(
+    "observations",
+    observationValues(field.id, { category: "water" }),
+  );
+  const own = await scout.create(
+    "observations",
+    observationValues(field.id, IN_THE_ZONE),
+  );
+  const { page } = await openApp(scout, { position: standingAt(70, 70) });
+  await openScouting(page);
+  await choose(page, "Observations");
+  await button(page, /^Water in Mill Pond/).click();
+  await expect(button(page, "Guide me here")).toBeVisible();
+  await expect(button(page, "Edit observation")).toBeHidden();
+  await button(page, "Back").click();
+
+  await button(page, /^Weeds in Mill Pond/).click();
+  await button(page, "Edit observation").click();
+  await choose(page, "5");
+  await button(page, "Save").click();
+  await expect
+    .poll(() => manager.ok("GET", `/observations/${own.id}`))
+    .toEqual({ ...own, severity: 5, editedAt: expect.any(String) });
+
+  await button(page, "Edit observation").click();
+  await button(page, "Delete").click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Delete" })
+    .click();
+  await expect(button(page, / in Mill Pond/)).toHaveText([/Water/]);
+});
