@@ -54,6 +54,15 @@ test("a browser may send an edit with a token and an Idempotency-Key", async () 
   );
 });
 
+test("a request may name JSON and have no body", async () => {
+  const user = await server.signUp();
+  const json = { "content-type": "application/json" };
+  expect((await user.post("/farms", undefined, json)).body.code).toBe(
+    "invalid",
+  );
+  expect((await user.post("/auth/sign-out", undefined, json)).status).toBe(204);
+});
+
 test("a user past the request limit is told when to come back, and others go on", async () => {
   const [busy, other] = [await server.signUp(), await server.signUp()];
   for (let i = 0; i < 20; i++) await busy.ok("GET", "/me");

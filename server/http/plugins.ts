@@ -24,6 +24,15 @@ export const registerPlugins = async (api: Api): Promise<void> => {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
 
+  // Many clients name JSON on every request, even one with no body.
+  const parseJson = api.getDefaultJsonParser("error", "error");
+  api.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null, undefined),
+  );
+
   let closing = false;
   api.addHook("preClose", async () => {
     closing = true;
