@@ -19,6 +19,14 @@ export type ListUpdates = {
 /** From the server or from storage. Lists that arrive together are shown together. */
 export const listsArrived = createAction<ListUpdates>("copy/listsArrived");
 
+const indexed = <Item extends { id: string }>(
+  items: readonly Item[],
+): EntityState<Item, string> => {
+  const entities: Record<string, Item> = {};
+  for (const item of items) entities[item.id] = item;
+  return Object.freeze({ ids: items.map(({ id }) => id), entities });
+};
+
 const recordSlice = <Kind extends RecordKind>(
   kind: Kind,
 ): Reducer<EntityState<RecordOf[Kind], string>> => {
@@ -28,6 +36,10 @@ const recordSlice = <Kind extends RecordKind>(
       .addCase(farmClosed, () => adapter.getInitialState())
       .addCase(listsArrived, (state, { payload }) => {
         const { items = [], removed = [] } = payload[kind] ?? {};
+        // Immer walks whatever isn't frozen, and adding through its draft would triple the time to start.
+        for (const item of items) Object.freeze(item);
+        if (state.ids.length === 0 && items.length > 0)
+          return indexed<RecordOf[RecordKind]>(items);
         adapter.setMany(state, items);
         adapter.removeMany(state, removed);
       }),

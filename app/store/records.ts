@@ -5,7 +5,7 @@ import { isWaiting } from "../services/outbox/change";
 import { RECORD_KINDS } from "./membership";
 import { selectChanges } from "./outboxSlice";
 import { layChanges } from "./overlay/layChanges";
-import { withPatch } from "./overlay/overlay";
+import { listWithPatch, withPatch } from "./overlay/overlay";
 import type { PhoneState } from "./phoneStore";
 
 const derived = createSelectorCreator({
@@ -46,7 +46,10 @@ const listSelectors = <Kind extends RecordKind>(
     [(state) => state.copy[kind].entities, patch],
     withPatch<Kind>,
   );
-  const all = derived([byId], (records) => Object.values(records));
+  const all = derived(
+    [(state) => state.copy[kind], patch],
+    listWithPatch<Kind>,
+  );
   const present = derived([all], (records) =>
     records.filter((record) => !("deletedAt" in record && record.deletedAt)),
   );

@@ -78,7 +78,10 @@ export const createSender = (
         refusedAtOrder: queue.nextOrder(),
       });
     } else {
-      await queue.store({ ...change, sent: true });
+      // With storage too full even for this mark, the queue must still drain.
+      await queue
+        .store({ ...change, sent: true })
+        .catch(() => queue.drop([change]));
     }
     listeners.get(change.idempotencyKey)?.(refusal);
   };

@@ -21,6 +21,17 @@ export const withPatch = <Kind extends RecordKind>(
   return records;
 };
 
+export const listWithPatch = <Kind extends RecordKind>(
+  { ids, entities }: Copy[Kind],
+  patch: Patch<Kind> | undefined,
+): RecordOf[Kind][] => {
+  const addedIds = Object.keys(patch ?? {}).filter((id) => !entities[id]);
+  return ids
+    .concat(addedIds)
+    .map((id) => (patch && id in patch ? patch[id] : entities[id]))
+    .filter((record) => record != null);
+};
+
 /** Reads like the copy, but collects writes beside it. */
 export class Overlay {
   readonly patches: Patches = {};
@@ -38,9 +49,7 @@ export class Overlay {
   }
 
   all<Kind extends RecordKind>(kind: Kind): RecordOf[Kind][] {
-    return Object.values(
-      withPatch(this.copy[kind].entities, this.patches[kind]),
-    );
+    return listWithPatch<Kind>(this.copy[kind], this.patches[kind]);
   }
 
   set<Kind extends RecordKind>(
