@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { toast } from "../../components/toast";
 import { usePosition } from "../../device/usePosition";
 import { useEditTarget } from "../../hooks/useEditTarget";
+import { useFormat } from "../../hooks/useFormat";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useRecords } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../types/navigation";
@@ -24,6 +25,7 @@ export const FieldEditorScreen = ({
 }: ScreenProps<"FieldEditor">): ReactElement => {
   const { fieldId } = route.params;
   const { id, record, values, refusal } = useEditTarget("fields", fieldId);
+  const format = useFormat();
   const { save, remove } = useOutbox();
   const { form, restored, clearDraft } = useFieldForm(fieldId, values);
   const sketch = useSketch(form);
@@ -103,6 +105,14 @@ export const FieldEditorScreen = ({
         autoCapitalize="words"
       />
       <SeasonFields control={form.control} />
+      {sketch.ring.holes[0] && (
+        <Notice
+          tone="neutral"
+          action={{ label: "Fill in", onPress: sketch.removeHoles }}
+        >
+          The area leaves out {format.count(sketch.ring.holes.length, "hole")}.
+        </Notice>
+      )}
       {question && <CropChangeSheet {...question} />}
     </FormScreen>
   );

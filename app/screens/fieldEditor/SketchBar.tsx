@@ -6,9 +6,13 @@ import { palette, space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import type { Sketch } from "./useSketch";
 
+const CROWDED_POINTS = 60;
+
 const hintFor = ({ ring: { points, selected }, midWalk }: Sketch): string => {
   if (midWalk) return "Follow the edge back to where you began.";
   if (selected !== null) return `Tap where point ${selected + 1} should go.`;
+  if (points.length > CROWDED_POINTS)
+    return "Zoom in to move or remove a point.";
   return points.length < 3
     ? "Tap each corner of the field in turn."
     : "Drag a point to move it, or tap it to remove.";

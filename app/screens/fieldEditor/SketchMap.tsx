@@ -1,4 +1,5 @@
 import { padBounds } from "@fencerow/core/geometry/localPlane";
+import { polygonOf } from "@fencerow/core/geometry/rings";
 import { boundsOf, type LonLat } from "@fencerow/core/geometry/shapes";
 import type { Field } from "@fencerow/core/records/field";
 import { type ReactElement, type RefObject, useState } from "react";
@@ -12,6 +13,7 @@ import { positionMark } from "../../components/map/marks";
 import { useKeyboardHeight } from "../../components/useKeyboardHeight";
 import type { Position } from "../../device/usePosition";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
+import { frameFor } from "./frameFor";
 import { useGround } from "./useGround";
 import type { Sketch } from "./useSketch";
 
@@ -20,6 +22,7 @@ const ROOM_FOR_FORM = 440;
 const SMALLEST_SHARE_OF_SCREEN = 0.42;
 /** In a taller view than this a finger covers whole fields, so a tap zooms in. */
 const TALLEST_DRAWING_VIEW_DEG = 0.3;
+const WORLD_VIEW_DEG = 140;
 const ZOOMED_MARGIN_M_PER_DEG = 2000;
 
 interface Props {
@@ -48,12 +51,13 @@ export const SketchMap = ({
     const known = points[0]
       ? points
       : neighbours.flatMap(({ boundary }) => boundary.coordinates[0] ?? []);
-    return known[0] && boundsOf(known);
+    return known[0] && frameFor(known);
   });
   if (!frame && here && !sketch.ring.points[0])
     setFrame(boundsOf([here.point]));
 
-  const viewDeg = view ? view[3] - view[1] : 0;
+  const shown = view ?? frame;
+  const viewDeg = shown ? shown[3] - shown[1] : WORLD_VIEW_DEG;
   const farOut = viewDeg > TALLEST_DRAWING_VIEW_DEG;
   const pictured = Boolean(backdrop.layer ?? kept.layer);
 
@@ -76,8 +80,15 @@ export const SketchMap = ({
       frame={frame}
       layers={[kept.layer, backdrop.layer]}
       credit={pictured ? (credit ?? kept.credit) : null}
-      outlines={neighbours}
-      ring={sketch.ring}
+      outlines={
+        sketch.midWalk
+          ? [
+              ...neighbours,
+              { id: "track", boundary: polygonOf([sketch.ring.points]) },
+            ]
+          : neighbours
+      }
+      ring={sketch.midWalk ? null : sketch.ring}
       position={here}
       onViewChange={onViewChange}
       onTap={tap}

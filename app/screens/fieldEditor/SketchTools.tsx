@@ -1,14 +1,12 @@
-import { boundsOf } from "@fencerow/core/geometry/shapes";
 import { type ReactElement, type RefObject, useState } from "react";
 import { View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import type { MapHandle } from "../../components/map/MapView";
-import { Notice } from "../../components/Notice";
 import { shared } from "../../constants/sharedStyles";
 import type { Position } from "../../device/usePosition";
-import { useFormat } from "../../hooks/useFormat";
 import { CoordinatesSheet } from "./CoordinatesSheet";
+import { frameFor } from "./frameFor";
 import type { Sketch } from "./useSketch";
 import { WalkPanel } from "./WalkPanel";
 
@@ -20,11 +18,10 @@ interface Props {
 
 /** The ways to make a boundary other than tapping. */
 export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
-  const format = useFormat();
   const [sheet, setSheet] = useState<"coordinates" | "walk" | null>(null);
   const [typed, setTyped] = useState("");
   const [justBegun, setJustBegun] = useState(false);
-  const { points, holes } = sketch.ring;
+  const { points } = sketch.ring;
   const close = (): void => setSheet(null);
 
   if (sketch.midWalk) {
@@ -37,7 +34,7 @@ export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
         onFinish={() => {
           setJustBegun(false);
           sketch.endWalk();
-          if (points[0]) map.current?.fit(boundsOf(points));
+          if (points[0]) map.current?.fit(frameFor(points));
         }}
       />
     );
@@ -67,14 +64,6 @@ export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
           onPress={() => setSheet("coordinates")}
         />
       </View>
-      {holes[0] && (
-        <Notice
-          tone="neutral"
-          action={{ label: "Fill in", onPress: sketch.removeHoles }}
-        >
-          The area leaves out {format.count(holes.length, "hole")}.
-        </Notice>
-      )}
       {sheet === "walk" && (
         <ConfirmSheet
           title="Walk a new boundary?"
@@ -89,11 +78,11 @@ export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
           text={typed}
           onType={setTyped}
           onClose={close}
-          onGo={(places) => map.current?.fit(boundsOf(places))}
+          onGo={(places) => map.current?.fit(frameFor(places))}
           onAdd={(added) => {
             setTyped("");
             sketch.place(added);
-            map.current?.fit(boundsOf([...points, ...added]));
+            map.current?.fit(frameFor([...points, ...added]));
           }}
         />
       )}

@@ -3,6 +3,7 @@ import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { TickRow } from "../../../components/TickRow";
 import { useFormat } from "../../../hooks/useFormat";
+import { ShapeOutline } from "./ShapeOutline";
 import type { Candidate } from "./useCandidates";
 
 interface Props {
@@ -12,12 +13,12 @@ interface Props {
 
 export const CandidateRow = ({ candidate, onPress }: Props): ReactElement => {
   const format = useFormat();
-  const { name, boundary, areaHa, problem, renamed, ticked } = candidate;
+  const { name, boundary, areaHa, problem, doubt, ticked } = candidate;
   const holes = (boundary?.coordinates.length ?? 0) - 1;
   const detail = [
     areaHa && format.area(areaHa),
     holes > 0 && format.count(holes, "hole"),
-    problem ?? (renamed && "You have a field of this name"),
+    problem ?? doubt,
   ]
     .filter(Boolean)
     .join(" · ");
@@ -27,6 +28,7 @@ export const CandidateRow = ({ candidate, onPress }: Props): ReactElement => {
         <TickRow
           title={name}
           detail={detail}
+          leading={<ShapeOutline boundary={boundary} />}
           ticked={ticked}
           onPress={onPress}
         />

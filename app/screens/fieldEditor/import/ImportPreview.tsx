@@ -18,7 +18,6 @@ import { Notice } from "../../../components/Notice";
 import { RecordList } from "../../../components/RecordList";
 import { toast } from "../../../components/toast";
 import { shared } from "../../../constants/sharedStyles";
-import { palette } from "../../../constants/theme";
 import { useFormat } from "../../../hooks/useFormat";
 import { SeasonFields } from "../SeasonFields";
 import { useGround } from "../useGround";
@@ -99,7 +98,6 @@ export const ImportPreview = ({
                     label: name,
                     pressable: true,
                     muted: !ticked,
-                    colour: ticked ? palette.primary : undefined,
                   }
                 : [],
             ),

@@ -7,12 +7,18 @@ import { useServices } from "../../../hooks/useServices";
 import { newId } from "../../../services/ids";
 
 const SAVED_AT_ONCE = 20;
+const SLIVER_HA = 0.01;
+
+const doubtAbout = ({ name, areaHa }: ImportedShape, freeName: string) => {
+  if (freeName !== name) return "You have a field of this name";
+  return areaHa !== null && areaHa < SLIVER_HA ? "Only a sliver" : null;
+};
 
 export interface Candidate extends ImportedShape {
   id: string;
   ticked: boolean;
-  /** The farm has a field of its name, so it may have been imported before. */
-  renamed: boolean;
+  /** Why it starts unticked although it could be a field. */
+  doubt: string | null;
 }
 
 interface Candidates {
@@ -34,13 +40,13 @@ export const useCandidates = (shapes: ImportedShape[]): Candidates => {
     );
     return shapes.map((shape): Candidate => {
       const name = freeName(shape.name);
-      const renamed = name !== shape.name;
+      const doubt = doubtAbout(shape, name);
       return {
         ...shape,
         id: newId(),
         name,
-        renamed,
-        ticked: !shape.problem && !renamed,
+        doubt,
+        ticked: !shape.problem && !doubt,
       };
     });
   });
