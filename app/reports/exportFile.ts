@@ -2,6 +2,7 @@ import { DAY_MS } from "@fencerow/core/units/dates";
 import { v4 as uuid } from "uuid";
 import type { Device } from "../device/device";
 import type { Files } from "../device/files";
+import { CACHE_FOLDER } from "../services/storageKeys";
 import type { Report } from "./page";
 import { numberPages } from "./pageNumbers";
 
@@ -28,7 +29,7 @@ export type Previewable = Exclude<Export, { type: "xlsx" }>;
  */
 export type Step = (label: string, share: number) => Promise<void>;
 
-export const EXPORTS_FOLDER = "cache/exports";
+const EXPORTS_FOLDER = `${CACHE_FOLDER}/exports`;
 
 // The receiving app may read a file long after the share sheet closes, such as mail waiting for signal.
 const KEEP_MS = DAY_MS;

@@ -1,9 +1,3 @@
-import {
-  grayscale,
-  ParseSpeeds,
-  PDFDocument,
-  StandardFonts,
-} from "@cantoo/pdf-lib";
 import type { Report } from "./page";
 
 const FOOTER_SIZE = 8;
@@ -17,6 +11,9 @@ export const numberPages = async (
   printed: Uint8Array,
   { title, footer, paper }: Report,
 ): Promise<Uint8Array> => {
+  // Its hundreds of modules would slow every launch.
+  const { grayscale, ParseSpeeds, PDFDocument, StandardFonts } =
+    await import("@cantoo/pdf-lib");
   const pdf = await PDFDocument.load(printed, {
     updateMetadata: false,
     parseSpeed: ParseSpeeds.Medium,

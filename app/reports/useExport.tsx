@@ -99,7 +99,7 @@ export const useExport = (): Exporter => {
       {failure && (
         <ConfirmSheet
           title="This couldn't be shared"
-          message={`${failure.why}\n\nYour records are unchanged.`}
+          message={`${failure.why}\n\nYour records are unchanged. Check that the phone has free space.`}
           confirmLabel="Try again"
           cancelLabel="Close"
           onConfirm={failure.retry}

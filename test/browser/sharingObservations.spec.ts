@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { cp } from "node:fs/promises";
+import { cp, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { innerPoint } from "@fencerow/core/geometry/innerPoint";
+import { scenesInFolder } from "@fencerow/server/test/stacServer";
 import { observationValues } from "@fencerow/server/test/values";
 import { kml } from "@tmcw/togeojson";
 import { DOMParser } from "@xmldom/xmldom";
@@ -199,4 +202,100 @@ test("filters and ticks choose what is shared, and nothing is shared when nothin
   await filter("Category", "Insects");
   await expect(words(page, "Nothing to share")).toBeVisible();
   await expect(button(page, "Share")).toBeHidden();
+});
+
+test("a report shows progress and can be cancelled, and a failure says why and can be tried again", async ({
+  farm,
+  openApp,
+}) => {
+  await farm.scout.create("observations", observationValues(farm.field.id));
+  const phone = await openApp(farm.scout);
+  const { page } = phone;
+  const printJobs = [];
+  await page.route("**/print", (job) => void printJobs.push(job));
+  let filesShared = 0;
+  page.on("download", () => filesShared++);
+  await openScouting(page);
+  await button(page, "Share").click();
+  await expect(words(page, "1 observation ·")).toBeVisible();
+
+  await button(page, "Share").click();
+  await expect(words(page, "Laying out the pages")).toBeVisible();
+  await expect.poll(() => printJobs).toHaveLength(1);
+  await button(page, "Cancel").click();
+  await printJobs[0].fulfill({ response: await printJobs[0].fetch() });
+
+  await button(page, "Share").click();
+  await expect.poll(() => printJobs).toHaveLength(2);
+  await printJobs[1].abort();
+  await expect(page.getByRole("dialog")).toContainText(
+    /couldn't be shared.+Your records are unchanged/s,
+  );
+
+  await page.unroute("**/print");
+  const file = await phone.catchShare(() => button(page, "Try again").click());
+  expect((await readPdf(file.bytes)).text).toContain("Weeds in Mill Pond");
+  expect(filesShared).toBe(1);
+});
+
+test.describe("on real imagery", () => {
+  const data = process.env.SAMPLE_DATA_DIR;
+  test.skip(!data, "SAMPLE_DATA_DIR is not set.");
+
+  test("an observation from a Witzwil alert is one page with its satellite evidence", async ({
+    server,
+    catalogue,
+    openApp,
+  }) => {
+    const folder = join(data, "imagery/witzwil");
+    catalogue.scenes.push(...scenesInFolder(folder));
+    const { manager, scout } = await server.newTeam({
+      units: "metric",
+      timeZone: "Europe/Zurich",
+    });
+    const boundary = JSON.parse(
+      await readFile(join(folder, "boundary.geojson"), "utf8"),
+    );
+    const field = await manager.create("fields", {
+      name: "Witzwil",
+      crop: "Wheat",
+      seasonYear: 2022,
+      boundary,
+    });
+    await expect
+      .poll(() => manager.ok("GET", `/fields/${field.id}/imagery`))
+      .toMatchObject({ state: "ready" });
+    const alert = (await manager.list("alerts")).find(
+      ({ imageDate, areaHa }) => imageDate === "2022-06-18" && areaHa > 0.5,
+    );
+    const [lon, lat] = innerPoint(alert.zone);
+    const key = randomUUID();
+    await scout.upload("/media", await cropPhoto(1600, 1200), "photo.jpg", {
+      key,
+    });
+    await scout.create("observations", {
+      ...observationValues(field.id, { lon, lat, alertId: alert.id }),
+      category: "water",
+      note: "Flag leaves are drying early here.",
+      photoKeys: [key],
+      createdAt: "2022-06-19T08:30:00Z",
+    });
+
+    const phone = await openApp(scout, { locale: "en-GB" });
+    const { page } = phone;
+    await openScouting(page);
+    await choose(page, "Observations");
+    await button(page, /^Water in Witzwil/).click();
+    await button(page, "Share").click();
+    const file = await phone.catchShare(() => button(page, /^PDF/).click());
+    await cp(file.path, "test-results/reports/scouting-witzwil.pdf");
+    const pdf = await readPdf(file.bytes);
+    expect(pdf.pages).toHaveLength(1);
+    expect(pdf.text).toContain("Vegetation index, 18 Jun 2022");
+    expect(pdf.text).toContain("19 Jun 2022, 10:30");
+    expect(pdf.text).toMatch(
+      /Index down 0.11 on 0.\d\d ha Before: 13 Jun 2022/,
+    );
+    expect(pdf.pictures).toHaveLength(1 + 8);
+  });
 });

@@ -25,6 +25,7 @@ export interface Pictures {
   photoHeight: number;
 }
 
+const ROWS_KEPT_WITH_MAP = 6;
 const LONE_PHOTO = { width: 330, maxHeight: 250 };
 
 export const reportBody = (
@@ -82,8 +83,11 @@ export const reportBody = (
     return html`<article class="keep">${heading}${details}</article>`;
   };
 
-  const fieldBlock = (section: Section): Markup => {
+  const fieldBlock = (section: Section, index: number): Markup => {
     const { picture, legend } = maps.get(section)!;
+    const table = entriesTable(section.entries, format);
+    // The first map stays on the first page, even if its table must run on.
+    const short = index > 0 && section.entries.length <= ROWS_KEPT_WITH_MAP;
     return html`<section>
       <div class="keep">
         <h2>${groundText(section.ground, format)}</h2>
@@ -91,8 +95,9 @@ export const reportBody = (
           <figure>${picture}</figure>
           <aside>${legend}</aside>
         </div>
+        ${short && table}
       </div>
-      ${entriesTable(section.entries, format)}${section.entries.map(entryBlock)}
+      ${!short && table}${section.entries.map(entryBlock)}
     </section>`;
   };
 

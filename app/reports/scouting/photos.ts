@@ -8,6 +8,7 @@ type Shrunk = PictureSize & { base64: string };
 export type ReportPhoto = Shrunk & { caption: string };
 
 export const PHOTO_GAP = 8;
+const LEAST_ROW_HEIGHT = 165;
 const QUALITY = 0.7;
 
 /** Null when the photo is neither on the phone nor to be fetched, or its file can't be read. */
@@ -41,8 +42,17 @@ export const photoRows = (
       rows.push([photo]);
     }
   }
-  return rows.map((row) => {
-    const height = Math.min(maxHeight, heightToFill(row));
+  // One photo left over would often get a page to itself.
+  const lastTwo = rows.slice(-2).flat();
+  if (rows.at(-1)?.length === 1 && heightToFill(lastTwo) >= LEAST_ROW_HEIGHT) {
+    rows.splice(-2, 2, lastTwo);
+  }
+  return rows.map((row, index) => {
+    const unfilled = heightToFill(row) > maxHeight;
+    const height = Math.min(
+      maxHeight,
+      heightToFill((unfilled && rows[index - 1]) || row),
+    );
     return html`<div class="photos">
       ${row.map(
         (photo) =>

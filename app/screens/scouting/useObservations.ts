@@ -10,7 +10,7 @@ import { useFarm } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
 
 // Sorted once for each version of the list, and not each time that a screen opens.
-export const sortedObservations = weakMapMemoize(
+const sortedObservations = weakMapMemoize(
   (all: readonly Observation[]): readonly Observation[] =>
     [...all].sort(newestFirst),
 );
