@@ -1,6 +1,7 @@
 import { can } from "@fencerow/core/access/roles";
 import type { Field } from "@fencerow/core/records/field";
 import type { Job } from "@fencerow/core/records/job";
+import { calendarDateIn, DAY_MS } from "@fencerow/core/units/dates";
 import { group } from "d3-array";
 import { isFailure } from "../services/failures";
 import type { FarmServices } from "../services/farmServices";
@@ -17,6 +18,8 @@ import { perFarm } from "./perFarm";
 
 /** Two thirds of the grid cache. The rest is for what the user has opened, which a sync must not push out. */
 const BUDGET_BYTES = 200_000_000;
+
+const SCOUTED_KEPT_MS = 30 * DAY_MS;
 
 type Paths = (string | null | undefined)[];
 
@@ -71,12 +74,22 @@ const machinePaths = async (
   ];
 };
 
-/** Keeps each field's latest layers on the phone: fields with open alerts first, then all imagery, then the latest worked. */
+/** Keeps each field's latest layers on the phone: fields with alerts first, then all imagery, then the latest worked. */
 export const keepLayers: SyncFollower = {
   kinds: ["fields", "alerts"],
   run: async (services) => {
+    // A scouted alert's images go into the report of its observation.
+    const recent = calendarDateIn(
+      services.now() - SCOUTED_KEPT_MS,
+      services.membership().farm.timeZone,
+    );
     const alertsOf = group(
-      services.records("alerts").filter(({ status }) => status === "open"),
+      services
+        .records("alerts")
+        .filter(
+          ({ status, imageDate }) =>
+            status === "open" || (status === "scouted" && imageDate >= recent),
+        ),
       ({ fieldId }) => fieldId,
     );
     const fields = [...services.records("fields")].sort(

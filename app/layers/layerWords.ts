@@ -48,7 +48,7 @@ const NO_IMAGE: Record<FieldImagery["state"], string> = {
   not_set_up: "Satellite imagery is not set up on this farm's server.",
   searching: "Looking for satellite images of this field.",
   failed: "The imagery service didn't answer. It is tried again daily.",
-  ready: "No satellite has passed over this field yet this season.",
+  ready: "No satellite images of this field were found.",
 };
 
 /** Why a field has nothing to show for a layer. */

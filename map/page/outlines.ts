@@ -3,7 +3,7 @@ import type { Outline } from "../protocol";
 import { tellApp } from "./bridge";
 import { addMark, COLOURS, type Show, toRings } from "./parts";
 
-const LABEL = { letterPx: 6.2, linePx: 13, widestPx: 64 };
+const LABEL = { letterPx: 6, linePx: 13, widestPx: 56 };
 
 const labelSize = (text: string): L.Point => {
   const length = text.length * LABEL.letterPx;

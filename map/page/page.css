@@ -134,7 +134,8 @@ path.outline:focus {
 
 .name {
   width: max-content;
-  max-width: 72px;
+  min-width: min-content;
+  max-width: 60px;
   max-height: 39px;
   padding: 0 2px;
   overflow: hidden;
@@ -142,7 +143,6 @@ path.outline:focus {
   font-size: 11px;
   font-weight: 700;
   line-height: 13px;
-  overflow-wrap: anywhere;
   text-align: center;
   text-shadow:
     1px 1px 1px var(--ink),

@@ -34,7 +34,7 @@ export const addRing = (map: L.Map): Show<"ring"> => {
       {
         color: invalid ? COLOURS.invalid : COLOURS.primary,
         weight: 3,
-        fillOpacity: 0.15,
+        fillOpacity: 0.1,
       },
     ].map((style) =>
       L.polygon([corners, ...holes], { ...style, interactive: false }).addTo(

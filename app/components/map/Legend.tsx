@@ -1,9 +1,10 @@
 import { legendTicks } from "@fencerow/core/grid/legend";
 import { rampColours } from "@fencerow/core/grid/ramps";
 import type { RampScale } from "@fencerow/core/grid/scales";
+import { roundTo } from "@fencerow/core/units/conversions";
 import type { Measure } from "@fencerow/core/units/measures";
-import { type ReactElement, useId } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { type ReactElement, useId, useState } from "react";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
@@ -12,36 +13,57 @@ interface Props {
   scale: RampScale;
   /** Turns the grid's values into the farm's units. Name the unit beside the legend. */
   measure?: Measure;
-  /** For half the screen's width. */
-  narrow?: boolean;
 }
 
 const BAR_HEIGHT = 10;
 const NEAR_END = 0.07;
+// An end number is not centred on its tick, so it reaches half as far again toward the next.
+const ROOM_PER_CHARACTER = 6.5 * 1.5;
 
 /** A ramp with its numbers. */
-export const Legend = ({ scale, measure, narrow }: Props): ReactElement => {
+export const Legend = ({ scale, measure }: Props): ReactElement => {
   const format = useFormat();
   const gradient = useId();
   const factor = measure?.toDisplay(1) ?? 1;
-  const longNumbers = Math.abs(scale.max * factor) >= 1000;
-  const most = (narrow ? 3 : 7) - (longNumbers && !narrow ? 2 : 0);
-  const all = legendTicks(scale, factor);
-  const stride = Math.ceil((all.length - 1) / (most - 1));
-  const ticks = all
-    .filter((_, index) => index % stride === 0)
-    .map(({ share, value, decimals }) => ({
+  const { fontScale, width: screenWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(screenWidth);
+
+  const write = (value: number, decimals: number): string =>
+    (scale.ramp === "change" ? format.signed : format.number)(
+      value,
+      value === 0 ? 0 : decimals,
+    );
+  const round = legendTicks(scale, factor);
+  const decimals = round[0]?.decimals ?? 0;
+  const every = round.map(({ share, value }) => ({
+    share,
+    text: write(value, decimals),
+  }));
+  const endsAndMiddle = [0, 0.5, 1].map((share) => {
+    const value = roundTo(
+      (scale.min + share * (scale.max - scale.min)) * factor,
+      decimals + 1,
+    );
+    return {
       share,
-      text: (scale.ramp === "change" ? format.signed : format.number)(
+      text: write(
         value,
-        value === 0 ? 0 : decimals,
+        decimals +
+          Number(Math.abs(value) < 100 && value !== roundTo(value, decimals)),
       ),
-    }));
+    };
+  });
+  const needed =
+    Math.max(...every.map(({ text }) => text.length)) *
+    ROOM_PER_CHARACTER *
+    fontScale;
+  const ticks = needed * (every.length - 1) <= width ? every : endsAndMiddle;
 
   return (
     <View
       accessible
       role="img"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       aria-label={`Colours from ${ticks[0]?.text} to ${ticks.at(-1)?.text} ${measure?.unit ?? ""}`.trim()}
     >
       <Svg width="100%" height={BAR_HEIGHT}>

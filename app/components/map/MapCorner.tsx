@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { space } from "../../constants/theme";
 
 interface Props {
   /** The scale bar has the bottom left. */
   at: "topLeft" | "topRight" | "bottomRight";
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A column of controls over a map. */
-export const MapCorner = ({ at, children }: Props): ReactElement => (
-  <View style={[styles.column, styles[at]]}>{children}</View>
+export const MapCorner = ({ at, style, children }: Props): ReactElement => (
+  <View style={[styles.column, styles[at], style]}>{children}</View>
 );
 
 const ABOVE_CREDIT = 34;

@@ -1,6 +1,7 @@
 import { courseBetween } from "@fencerow/core/geometry/measure";
 import type { LonLat } from "@fencerow/core/geometry/shapes";
 import type { Job } from "@fencerow/core/records/job";
+import type { Sample } from "@fencerow/core/records/sample";
 import { isOnline, SAMPLE_INTERVAL_MS } from "@fencerow/core/telemetry/online";
 import type { Scene } from "@fencerow/map/protocol";
 import { useState } from "react";
@@ -10,6 +11,8 @@ import { useNow } from "../../hooks/useNow";
 // Less than this between two samples is the GPS wandering, not a direction.
 const LEAST_MOVE_M = 2;
 
+const pointOf = ({ lon, lat }: Sample): LonLat => [lon, lat];
+
 /** The machine of a running job. Samples carry no heading, so it is the way that the machine last moved. */
 export const useMachineMark = (job: Job | undefined): Scene["machine"] => {
   const sample = useLiveSample(
@@ -18,22 +21,27 @@ export const useMachineMark = (job: Job | undefined): Scene["machine"] => {
   const linked = useLiveLink();
   const now = useNow(SAMPLE_INTERVAL_MS);
   const [last, setLast] = useState<{
-    machineId: string;
-    point: LonLat;
+    sample: Sample;
     headingDeg: number | null;
   }>();
   if (!sample) return null;
 
-  const { machineId } = sample;
-  const point: LonLat = [sample.lon, sample.lat];
-  const moved =
-    last && last.machineId === machineId
-      ? courseBetween(last.point, point)
+  if (last?.sample.ts !== sample.ts) {
+    const followsOn =
+      last?.sample.machineId === sample.machineId &&
+      isOnline(last.sample.ts, Date.parse(sample.ts));
+    const moved = followsOn
+      ? courseBetween(pointOf(last.sample), pointOf(sample))
       : null;
-  if (!moved || moved.distanceM >= LEAST_MOVE_M)
-    setLast({ machineId, point, headingDeg: moved?.bearingDeg ?? null });
+    setLast({
+      sample,
+      headingDeg:
+        moved &&
+        (moved.distanceM >= LEAST_MOVE_M ? moved.bearingDeg : last!.headingDeg),
+    });
+  }
   return {
-    point,
+    point: pointOf(sample),
     headingDeg: last?.headingDeg ?? null,
     stale: !linked || !isOnline(sample.ts, now),
   };

@@ -18,6 +18,7 @@ import {
   useRef,
   useState,
 } from "react";
+import { StyleSheet } from "react-native";
 import { LocateButton } from "../../components/map/LocateButton";
 import { MapCorner } from "../../components/map/MapCorner";
 import { MapNote } from "../../components/map/MapNote";
@@ -29,6 +30,7 @@ import {
 import { positionMark, zoneMark } from "../../components/map/marks";
 import { useMachineMark } from "../../components/map/useMachineMark";
 import { severityColour } from "../../constants/severityTones";
+import { space, TOUCH_TARGET } from "../../constants/theme";
 import { usePosition } from "../../device/usePosition";
 import { useFormat } from "../../hooks/useFormat";
 import type { ScaledLayer } from "../../layers/fieldLayer";
@@ -48,6 +50,8 @@ interface Props extends Pick<
   shown: ScaledLayer[];
   /** Buttons for the top right. */
   tools: ReactNode;
+  /** On a tall map the buttons hide least of the field in a row, and on a wide one in a column. */
+  tall?: boolean;
 }
 
 const SIDES = ["left", "right"] as const;
@@ -71,6 +75,7 @@ export const FieldLayerMap = ({
   sources,
   shown,
   tools,
+  tall,
   onViewChange,
   ...passed
 }: Props): ReactElement => {
@@ -87,7 +92,10 @@ export const FieldLayerMap = ({
   const [view, setView] = useState<Bounds>();
   const backdrop = useFieldBackdrop(field);
   const showsBareGround =
-    view && backdrop.layer && !coversBounds(backdrop.layer.grid, view);
+    view &&
+    (backdrop.layer
+      ? !coversBounds(backdrop.layer.grid, view)
+      : sources.imagery.data?.state === "searching");
   const surroundings = useViewBackdrop(showsBareGround ? view : null);
 
   const drawing = Boolean(passed.ring);
@@ -143,7 +151,7 @@ export const FieldLayerMap = ({
         onViewChange?.(bounds);
       }}
     >
-      <MapCorner at="topLeft">
+      <MapCorner at="topLeft" style={tall && styles.belowTools}>
         {slow && <MapNote busy text="Loading the layer" />}
         {troubled?.problem && (
           <MapNote
@@ -154,7 +162,7 @@ export const FieldLayerMap = ({
           />
         )}
       </MapCorner>
-      <MapCorner at="topRight">
+      <MapCorner at="topRight" style={tall && styles.across}>
         {tools}
         <LocateButton
           position={position}
@@ -168,3 +176,8 @@ export const FieldLayerMap = ({
     </MapView>
   );
 };
+
+const styles = StyleSheet.create({
+  across: { flexDirection: "row" },
+  belowTools: { marginTop: TOUCH_TARGET + space.between },
+});

@@ -64,6 +64,7 @@ const FieldMap = ({
       }
     >
       <FieldLayerMap
+        tall
         title="Full-screen map"
         style={styles.map}
         sources={sources}

@@ -26,7 +26,7 @@ export const LayerControls = ({
   const { kind } = choice.selection;
   const comparing = shown.length > 1;
   const option =
-    kind === "index" ? (
+    kind === "index" && choice.sources.images.length > 0 ? (
       <Chip
         role="checkbox"
         label="Contrast"
@@ -59,14 +59,14 @@ export const LayerControls = ({
 
 const styles = StyleSheet.create({
   band: {
-    paddingTop: 8,
-    gap: 6,
+    paddingTop: 4,
+    gap: 4,
     borderBottomWidth: 1,
     borderBottomColor: palette.border,
     backgroundColor: palette.surface,
   },
   keys: {
-    minHeight: 54,
+    minHeight: 64,
     paddingHorizontal: space.page,
     gap: 14,
     flexDirection: "row",

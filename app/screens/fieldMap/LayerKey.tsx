@@ -37,7 +37,7 @@ export const LayerKey = ({ layer, narrow }: Props): ReactElement => {
         </View>
       )}
       {grid && scale.kind === "ramp" && (
-        <Legend scale={scale} measure={measure} narrow={narrow} />
+        <Legend scale={scale} measure={measure} />
       )}
       {kind === "coverage" && areas && (
         <Swatches

@@ -21,6 +21,8 @@ interface Props {
   read: (layer: FieldLayer) => string[] | null;
 }
 
+const unbroken = (words: string): string => words.replaceAll(" ", "\u00a0");
+
 const ReadingRow = ({
   sources,
   selection,
@@ -40,14 +42,17 @@ const ReadingRow = ({
         <Text style={[shared.detail, styles.kind]}>
           {LAYER_LABELS[layer.kind]}
         </Text>{" "}
-        {joinWords(layerSubject(layer, format)?.short, layer.measure?.unit)}
+        {unbroken(
+          joinWords(layerSubject(layer, format)?.short, layer.measure?.unit),
+        )}
       </Text>
       {figures.map((figure, column) => (
         <Text
           key={column}
           role="cell"
           style={[
-            column === 0 && layer.grid ? shared.strong : shared.detail,
+            shared.detail,
+            column === 0 && layer.grid && styles.first,
             styles.figure,
           ]}
         >
@@ -122,7 +127,8 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
   },
-  subject: { flex: 5 },
+  subject: { flex: 4.6 },
+  first: { color: palette.text, fontWeight: "700" },
   kind: { color: palette.text, fontWeight: "500" },
   figure: { flex: 3, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

@@ -18,6 +18,7 @@ export interface Stop {
   /** What a screen reader says. */
   name: string;
   cloudy?: boolean;
+  faint?: boolean;
 }
 
 interface Props {
@@ -84,7 +85,7 @@ export const Strip = memo(
                 numberOfLines={1}
                 style={[
                   shared.detail,
-                  !item.cloudy && styles.clear,
+                  !item.faint && styles.clear,
                   chosen && styles.chosenWord,
                 ]}
               >

@@ -10,9 +10,14 @@ import { jobDay } from "../../layers/jobLayers";
 import { picksFor } from "../../layers/picks";
 import type { SelectionProps } from "./selectionProps";
 import { type Stop, Strip } from "./Strip";
+import { useMissingDates } from "./useMissingDates";
 
 const dateStops = weakMapMemoize(
-  (images: readonly FieldImage[], format: Format): Stop[] =>
+  (
+    images: readonly FieldImage[],
+    missing: ReadonlySet<string>,
+    format: Format,
+  ): Stop[] =>
     images
       .map(({ date, cloudy }) => ({
         id: date,
@@ -21,10 +26,15 @@ const dateStops = weakMapMemoize(
           return format.day(date);
         },
         get name() {
-          return `${format.date(date)}${cloudy ? ", cloudy" : ""}`;
+          return `${format.date(date)}${cloudy ? ", cloudy" : ""}${missing.has(date) ? ", not saved" : ""}`;
         },
-        detail: cloudy ? "cloudy" : date.slice(0, 4),
+        detail: cloudy
+          ? "cloudy"
+          : missing.has(date)
+            ? "not saved"
+            : date.slice(0, 4),
         cloudy,
+        faint: cloudy || missing.has(date),
       }))
       .reverse(),
 );
@@ -58,6 +68,7 @@ export const SubjectStrip = ({
 }: SelectionProps): ReactElement | null => {
   const format = useFormat();
   const { kind, image, job, season } = picksFor(selection, sources);
+  const missing = useMissingDates(sources.images);
   const picks = image ? "date" : job ? "jobId" : "seasonId";
   const onChoose = useCallback(
     (id: string) => onChange({ [picks]: id }),
@@ -69,7 +80,7 @@ export const SubjectStrip = ({
       <Strip
         key="dates"
         label="Image date"
-        stops={dateStops(sources.images, format)}
+        stops={dateStops(sources.images, missing, format)}
         stopWidth={68}
         chosenId={image.date}
         onChoose={onChoose}

@@ -8,10 +8,12 @@ import { ListRow } from "../../components/ListRow";
 import { Pill } from "../../components/Pill";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
+import { useCan } from "../../hooks/useMembership";
 import { useServices } from "../../hooks/useServices";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
 import { AlertCard } from "../scouting/AlertCard";
+import { WeatherCard } from "../weather/WeatherCard";
 import { FieldLinks } from "./FieldLinks";
 import { HEALTH_TONES, imageGapNote } from "./health";
 
@@ -30,6 +32,7 @@ export const FieldRecords = memo(
   >): ReactElement => {
     const stack = useStack();
     const format = useFormat();
+    const seesYield = useCan("harvest.read");
     const gap = imageGapNote(
       field,
       format.calendarDate(useServices().now()),
@@ -59,6 +62,7 @@ export const FieldRecords = memo(
           .map((alert) => (
             <AlertCard key={alert.id} alert={alert} />
           ))}
+        <WeatherCard field={field} />
         <FieldLinks fieldId={field.id} />
         {recentJobs.length > 0 && (
           <Text role="heading" style={shared.strong}>
@@ -68,16 +72,28 @@ export const FieldRecords = memo(
         {recentJobs.map((job) => (
           <JobCard key={job.id} job={job} />
         ))}
-        {observations.length > 0 && (
+        {(seesYield || observations.length > 0) && (
           <Card>
-            <ListRow
-              icon="share-variant"
-              title="Share observations"
-              detail={`${format.count(observations.length, "observation")} this season`}
-              onPress={() =>
-                stack.navigate("ShareObservations", { fieldId: field.id })
-              }
-            />
+            {seesYield && (
+              <ListRow
+                icon="barley"
+                title="Yield"
+                detail="Loads, yield map and benchmarks"
+                onPress={() =>
+                  stack.navigate("FieldYield", { seasonId: field.seasonId })
+                }
+              />
+            )}
+            {observations.length > 0 && (
+              <ListRow
+                icon="share-variant"
+                title="Share observations"
+                detail={`${format.count(observations.length, "observation")} this season`}
+                onPress={() =>
+                  stack.navigate("ShareObservations", { fieldId: field.id })
+                }
+              />
+            )}
           </Card>
         )}
       </View>
