@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 export const idSchema = z.uuid().toLowerCase();
-export const calendarDateSchema = z.iso.date("Choose a date.");
+
+const YEAR_MESSAGE = "The year must be from 1970 to 2199.";
+const inKnownYears = (text: string): boolean => text >= "1970" && text < "2200";
+
+export const calendarDateSchema = z.iso
+  .date({ abort: true, error: "Choose a date." })
+  .refine(inKnownYears, YEAR_MESSAGE);
 
 /** Any offset is accepted and rewritten as UTC, so instants compare and sort as text. */
 export const instantSchema = z.iso
@@ -10,11 +16,8 @@ export const instantSchema = z.iso
     abort: true,
     error: "Give a date and time with its zone, like 2026-07-23T14:05:00Z.",
   })
-  .refine((text) => text >= "1970" && text < "2200", {
-    abort: true,
-    error: "The year must be from 1970 to 2199.",
-  })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine(inKnownYears, YEAR_MESSAGE);
 
 export const latitudeSchema = z
   .number("Set a location.")
