@@ -22,6 +22,8 @@ export const serveOpenApi = async (api: Api): Promise<void> => {
       const scheme = permission === "device" ? "deviceKey" : "token";
       const schema = {
         ...document.schema,
+        // The WebSocket plugin would hide /live.
+        hide: false,
         tags: document.url.split("/").slice(1, 2),
         "x-permission": permission,
         security: permission === "public" ? [] : [{ [scheme]: [] }],

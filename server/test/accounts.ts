@@ -48,7 +48,7 @@ export const accountsAt = (
     await user.ok("POST", "/farms", {
       name: "Test farm",
       units: "metric",
-      timeZone: "America/Winnipeg",
+      timeZone: "America/Chicago",
       displayName: "Farm manager",
       ...settings,
     });

@@ -138,6 +138,7 @@ export const ROUTES: Record<string, Route> = {
     ROLES,
     ({ images }) => ({ path: images[0].indexPath }),
   ],
+  "GET /backdrop/credit": [ROLES],
   "GET /backdrop": [
     ROLES,
     ({ images }) => ({
