@@ -8,7 +8,7 @@ const LOAD_COUNTS = ["one load", "two loads", "three loads", "four loads"];
 const MOST_NAMES = 3;
 
 /** "57.7 t less" */
-export const gapInWords = (
+const gapInWords = (
   row: FieldYield,
   basis: Basis,
   { format }: Wording,
@@ -16,6 +16,13 @@ export const gapInWords = (
   const tonnes = Math.abs(gapT(row));
   return `${format.mass(tonnesOnBasis(tonnes, row, basis)!, row.season.crop)} ${gapT(row) < 0 ? "less" : "more"}`;
 };
+
+export const gapClause = (
+  row: FieldYield,
+  basis: Basis,
+  wording: Wording,
+): string =>
+  `The scale shows ${gapInWords(row, basis, wording)} than the combine`;
 
 export const factorLabel = (
   factor: number,
@@ -36,7 +43,7 @@ export const causeInWords = (
   wording: Wording,
 ): { heading: string; text: string } => {
   const { format, machineName } = wording;
-  const gap = `The scale shows ${gapInWords(row, basis, wording)} than the combine`;
+  const gap = gapClause(row, basis, wording);
   switch (cause.kind) {
     case "duplicate": {
       const [first, second] = cause.loads;

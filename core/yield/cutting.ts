@@ -1,6 +1,7 @@
-import { group, max, sum } from "d3-array";
+import { max, sum } from "d3-array";
 import type { Job } from "../records/job";
 import { KG_PER_T } from "../units/conversions";
+import { groupBy } from "./groupBy";
 
 export type HarvestJob = Pick<
   Job,
@@ -67,7 +68,7 @@ export const sumCutting = (
   grain: Grain,
 ): Cutting => {
   const combines = Array.from(
-    group(jobs, (job) => job.machineId),
+    groupBy(jobs, (job) => job.machineId),
     ([machineId, own]): CombineWork => ({
       machineId,
       jobs: own,

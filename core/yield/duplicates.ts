@@ -1,7 +1,8 @@
-import { ascending, group } from "d3-array";
+import { ascending } from "d3-array";
 import { nameKey } from "../records/common";
 import { type Load, toGrams } from "../records/load";
 import { MINUTE_MS } from "../units/dates";
+import { groupBy } from "./groupBy";
 
 export interface Duplicate {
   /** The earlier, then the later. */
@@ -16,7 +17,7 @@ const pairsBy = (
   loads: readonly Load[],
   keyOf: (load: Load) => string,
 ): Duplicate["loads"][] =>
-  [...group(loads, keyOf).values()]
+  [...groupBy(loads, keyOf).values()]
     .filter((alike): alike is Duplicate["loads"] => alike.length === 2)
     .map((pair) => pair.sort((a, b) => ascending(a.ts, b.ts)));
 

@@ -1,4 +1,4 @@
-import { descending, group } from "d3-array";
+import { descending } from "d3-array";
 import type { Field } from "../records/field";
 import type { RecordKind } from "../records/kinds";
 import { cropKey, kgPerBushel, standardMoisturePct } from "../units/crops";
@@ -11,6 +11,7 @@ import {
   type YieldSeason,
 } from "./fieldYield";
 import type { WeighedLoad } from "./weighing";
+import { groupBy } from "./groupBy";
 
 /** The lists that yields are worked out from. */
 export const YIELD_KINDS: RecordKind[] = [
@@ -60,9 +61,9 @@ const remember = <Key, Value>(
 export const createLedger = (records: FarmRecords): Ledger => {
   const { loadsBySeason, partialSeasonIds = new Set() } = records;
   const fieldsById = new Map(records.fields.map((field) => [field.id, field]));
-  const straysBySeason = group(records.strays, (stray) => stray.seasonId);
+  const straysBySeason = groupBy(records.strays, (stray) => stray.seasonId);
   // A job that hasn't started will take its field's current season.
-  const jobsBySeason = group(
+  const jobsBySeason = groupBy(
     records.jobs.filter(
       (job) => job.type === "harvest" && job.status !== "cancelled",
     ),
@@ -80,7 +81,7 @@ export const createLedger = (records: FarmRecords): Ledger => {
       (field.deletedAt === null || hasBegun(season) || isPartial(season))
     );
   });
-  const seasonsByYear = group(seasons, (season) => season.year);
+  const seasonsByYear = groupBy(seasons, (season) => season.year);
   const years = [...seasonsByYear.keys()].sort(descending);
 
   const termsOf = remember((crop: string): CropTerms => ({

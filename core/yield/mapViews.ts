@@ -50,10 +50,11 @@ interface MapRequest {
   /** The tonnes to match, and their basis in words. */
   weighedT: number | null;
   basisName: string;
+  readInBushels: boolean;
 }
 
 export const showMap = (
-  { view, grid, counts, crop, weighedT, basisName }: MapRequest,
+  { view, grid, counts, crop, weighedT, basisName, readInBushels }: MapRequest,
   format: Format,
 ): ShownMap => {
   const matched =
@@ -70,9 +71,10 @@ export const showMap = (
   const caption = (): string => {
     if (matched)
       return `The cleaned map ${factorLabel(matched.factor, { format })}, so that it adds up to the scale's ${format.mass(weighedT!, crop)}, ${basisName.toLowerCase()}.`;
+    const moisture = `Yields are ${readInBushels ? "at the monitor's standard moisture" : "as harvested"}.`;
     return view === "raw"
-      ? `All ${readings}, as the monitor sent them.`
-      : `Cleaned: ${format.number(removed)} of ${readings} were taken out and filled from their neighbours.`;
+      ? `All ${readings}, as the monitor sent them. ${moisture}`
+      : `Cleaned: ${format.number(removed)} of ${readings} were taken out and filled from their neighbours. ${moisture}`;
   };
 
   return {

@@ -20,13 +20,12 @@ export const pastHarvestSchema = ({
 }: {
   hasReadings: boolean;
 }): typeof pastHarvestShape =>
-  pastHarvestShape.refine(
-    ({ monitorTotalT }) => hasReadings || monitorTotalT !== null,
-    {
-      path: ["monitorTotalT"],
-      error: "Enter the monitor's total.",
-    },
-  );
+  pastHarvestShape.extend({
+    monitorTotalT: monitorTotalSchema.shape.monitorTotalT.refine(
+      (total) => hasReadings || total !== null,
+      "Enter the monitor's total.",
+    ),
+  });
 
 /** The times to suggest for a harvest job that nobody started: the combine's own, else those of the loads. */
 export const likelyCuttingTime = (

@@ -27,15 +27,16 @@ export const sortLines = (
   { column, descending }: Sorting,
 ): TableLine[] =>
   lines
-    .map((line) => ({ line, value: VALUE_IN[column](line) }))
+    .map((line) => ({
+      line,
+      value: VALUE_IN[column](line),
+      name: nameOrder(line.row.fieldName),
+    }))
     .sort(
       (a, b) =>
         Number(a.value === null) - Number(b.value === null) ||
         ascending(a.value ?? 0, b.value ?? 0) * (descending ? -1 : 1) ||
-        ascending(
-          nameOrder(a.line.row.fieldName),
-          nameOrder(b.line.row.fieldName),
-        ),
+        ascending(a.name, b.name),
     )
     .map(({ line }) => line);
 

@@ -1,4 +1,4 @@
-import { group, max, sum } from "d3-array";
+import { max, sum } from "d3-array";
 import { cropName } from "../units/crops";
 import {
   averageTPerHa,
@@ -9,6 +9,7 @@ import {
 import { type Basis, basisFor, type Figures, onBasis } from "./basis";
 import type { CropTerms, FieldYield } from "./fieldYield";
 import type { Ledger } from "./ledger";
+import { groupBy } from "./groupBy";
 
 export interface TableLine {
   row: FieldYield;
@@ -79,7 +80,7 @@ export const yieldTable = (
   if (rows === null) return null;
   const hasLoads = (table: CropTable): number =>
     Number(table.totalT > 0 || table.leftOutCount > 0);
-  return Array.from(group(rows, (row) => row.terms.key).values(), (own) =>
+  return Array.from(groupBy(rows, (row) => row.terms.key).values(), (own) =>
     cropTable(ledger, own, basis),
   ).sort((a, b) => hasLoads(b) - hasLoads(a) || b.areaHa - a.areaHa);
 };

@@ -1,5 +1,6 @@
 import { seasonLabel } from "@fencerow/core/labels/labels";
 import type { Field, Season } from "@fencerow/core/records/field";
+import { gapClause } from "@fencerow/core/yield/causeWords";
 import {
   type FieldAccount,
   fieldAccount,
@@ -106,6 +107,13 @@ const FieldHarvest = ({
           sources={sources}
         />
       ))}
+      {causes.length === 0 &&
+        (row.grade === "check" || row.grade === "off") && (
+          <Notice>
+            {gapClause(row, basis, sources)}. Neither the loads nor the other
+            fields point to one cause.
+          </Notice>
+        )}
       {hasYieldReadings(row) && (
         <YieldMapCard ground={ground} season={season} />
       )}

@@ -47,10 +47,11 @@ export const useFieldGround = (
   const { grid, problem, retry } = view === "raw" ? raw : cleaned;
 
   const { weighedT } = figures;
+  const { readInBushels } = row.cutting;
   const basisName = basisLabel(row.terms, basis, format);
   const request = useMemo(
-    () => ({ view, crop: season.crop, weighedT, basisName }),
-    [view, season.crop, weighedT, basisName],
+    () => ({ view, crop: season.crop, weighedT, basisName, readInBushels }),
+    [view, season.crop, weighedT, basisName, readInBushels],
   );
   const shown = useMemo(
     () =>

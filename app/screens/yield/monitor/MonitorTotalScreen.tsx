@@ -53,6 +53,9 @@ const MonitorTotalForm = ({ job }: { job: Job }): ReactElement => {
           to use them.
         </Notice>
       )}
+      {job.status !== "done" && (
+        <Notice>The field is graded once this job is complete.</Notice>
+      )}
     </FormScreen>
   );
 };
