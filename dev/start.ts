@@ -81,13 +81,13 @@ expo.stdout.pipe(process.stdout);
 expo.on("exit", (code) => process.exit(code));
 process.on("exit", () => expo.kill());
 
-while (
-  !(await fetch(appUrl).then(
-    ({ ok }) => ok,
-    () => false,
-  ))
-)
-  await sleep(500);
+console.log("Bundling the app.");
+let page: Response | null;
+while (!(page = await fetch(appUrl).catch(() => null))) await sleep(500);
+// Expo bundles on the first request, which would otherwise be a long wait on a blank page.
+for (const [, script] of (await page.text()).matchAll(/<script src="(.+?)"/g)) {
+  await (await fetch(new URL(script!, appUrl))).arrayBuffer();
+}
 
 console.log(`
 Fencerow is running. Open ${appUrl}

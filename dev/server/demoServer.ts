@@ -53,7 +53,7 @@ export const startDemoServer = async (
   const { databaseUrl } = options;
   await createDatabaseIfMissing(databaseUrl);
   const found = await inspect(databaseUrl);
-  const seeding = !found.startDay && found.emails.every(isTestAccount);
+  let seeding = !found.startDay && found.emails.every(isTestAccount);
   const wasInterrupted = seeding && found.emails.length > 0;
   if (wasInterrupted) {
     await dropDatabase(databaseUrl);
@@ -64,6 +64,7 @@ export const startDemoServer = async (
   const server = await startDevServer({
     ...options,
     imagery: createLandscapeFeed(startDay),
+    onLetter: (letter) => !seeding && options.onLetter?.(letter),
   });
   if (!seeding) return server;
 
@@ -79,6 +80,9 @@ export const startDemoServer = async (
       "create table demo_farm as select $1::timestamptz as start_day",
       [startDay],
     );
+    // The codes that seeding asked for are used up.
+    server.mailbox.length = 0;
+    seeding = false;
     return server;
   } catch (error) {
     await server.close();

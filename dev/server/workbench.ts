@@ -22,7 +22,7 @@ export interface Workbench {
 }
 
 const LARGEST_REPORT_BYTES = 64 * 1024 * 1024;
-const LETTERS_SHOWN = 4;
+const LETTERS_SHOWN = 2;
 
 /** Serves what a browser can't do by itself: the side panel's data, the phone's signal and its printer. */
 export const startWorkbench = async ({

@@ -85,7 +85,7 @@ export const Desk = (): ReactElement => {
           </div>
         </section>
         <Mailbox letters={state?.letters ?? []} onUseCode={enterCode} />
-        <Tray phone={phone.name} />
+
         <PhoneSwitches />
         <section>
           <h2>Around the server</h2>
@@ -104,6 +104,7 @@ export const Desk = (): ReactElement => {
             <p>No answer yet. Check that npm run dev is still running.</p>
           )}
         </section>
+        <Tray phone={phone.name} />
       </aside>
     </div>
   );
