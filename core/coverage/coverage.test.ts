@@ -196,7 +196,7 @@ describe("layers", () => {
         drive({ from: [east, -560], metres: 1120, startMs: after(pass * 900) }),
       ),
     );
-    const { grid, areas } = coverageLayer(ground, chunks, 10);
+    const { grid, areas } = coverageLayer(ground, chunks, 10, true);
     expect(
       [0, 8, 19, 30, 200].map((east) => valueAt(grid, place(east, 0))),
     ).toEqual([
@@ -214,11 +214,24 @@ describe("layers", () => {
     );
   });
 
+  test("a whole pass left out is a skip only once the job is done", () => {
+    const { chunks } = cover([
+      ...drive({ metres: 300 }),
+      ...drive({ from: [20, 0], metres: 300, startMs: after(900) }),
+    ]);
+    expect(
+      [false, true].map((isDone) =>
+        valueAt(coverageLayer(ground, chunks, 10, isDone).grid, place(10, 150)),
+      ),
+    ).toEqual([COVERAGE_CLASS.untouched, COVERAGE_CLASS.skipped]);
+  });
+
   test("a 650 ha field fits a phone's grid", () => {
     const { grid } = coverageLayer(
       groundOf(polygon(ring(-98, 50, -97.9714, 50.0285))),
       new Map(),
       12,
+      false,
     );
     expect(grid.values.length).toBeLessThanOrEqual(MAX_GRID_CELLS);
   });

@@ -13,8 +13,8 @@ import {
 } from "./chunks";
 import { CELL_HA, CELL_M, coarseLattice, type Ground } from "./ground";
 
-/** Unworked ground narrower than this many widths is a skip, so one missed pass counts. */
-const SKIP_WIDTHS = 1.5;
+/** Unworked ground narrower than this many widths is a skip. A whole pass counts only once the job is done. */
+const SKIP_WIDTHS = { done: 1.5, unfinished: 0.5 };
 
 /** A coarse cell shows a skip or an overlap that takes this much of it, so that thin ones can be seen. */
 const SHOWN_FROM = 0.3;
@@ -28,6 +28,7 @@ export const coverageLayer = (
   ground: Ground,
   chunks: Chunks,
   widthM: number,
+  isDone: boolean,
 ): { grid: Grid; areas: CoverageAreas } => {
   const { lattice, step } = coarseLattice(ground, Math.min(2, widthM / 4));
   const size = lattice.width * lattice.height;
@@ -63,7 +64,8 @@ export const coverageLayer = (
   }
 
   // Open ground is far from any pass. Unworked ground that joins it nearby is only not reached yet.
-  const reach = Math.ceil((SKIP_WIDTHS * widthM) / 2 / (step * CELL_M));
+  const skipM = widthM * (isDone ? SKIP_WIDTHS.done : SKIP_WIDTHS.unfinished);
+  const reach = Math.max(1, Math.round(skipM / 2 / (step * CELL_M)));
   const nearWork = widen(Uint8Array.from(covered, Math.sign), lattice, reach);
   const open = nearWork.map((near, cell) => (!near && inField[cell] ? 1 : 0));
   let notReached: Uint8Array = open;

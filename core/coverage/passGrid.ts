@@ -8,6 +8,7 @@ import {
   newChunk,
   PLANE_WORDS,
   wordIndex,
+  WORDS_PER_ROW,
 } from "./chunks";
 import { type Footprint, joinOf, stripOf } from "./footprint";
 import { CELL_M, type Ground } from "./ground";
@@ -52,6 +53,47 @@ const bitsOf = (
   return bits;
 };
 
+interface Tally {
+  fresh: number;
+  again: number;
+}
+
+/** Goes down one column of words at a time, which stays within one chunk. */
+const lay = (
+  ground: Ground,
+  chunks: Chunks,
+  { top, left, right, spans }: Footprint,
+  own: readonly Footprint[],
+  tally: Tally,
+): void => {
+  const bottom = Math.min(ground.height, top + (spans.length >> 1)) | 0;
+  const end = Math.min(ground.width, right) | 0;
+  for (let column = Math.max(0, left) & -32; column < end; column += 32) {
+    for (let row = Math.max(0, top) | 0; row < bottom;) {
+      const key = chunkKey(column, row);
+      let chunk = chunks.get(key);
+      if (!chunk) chunks.set(key, (chunk = newChunk()));
+      const stop = Math.min(bottom, (row & -CHUNK_CELLS) + CHUNK_CELLS);
+      for (
+        let word = wordIndex(column, row);
+        row < stop;
+        row++, word += WORDS_PER_ROW
+      ) {
+        const at = 2 * (row - top);
+        const bits = bitsBetween(spans[at]! - column, spans[at + 1]! - column);
+        const worked = chunk[word]! & bits;
+        if (worked !== 0) {
+          const overlap = worked & ~bitsOf(own, column, row);
+          chunk[word + PLANE_WORDS]! |= overlap;
+          tally.again += countBits(overlap);
+        }
+        tally.fresh += countBits(bits ^ worked);
+        chunk[word]! |= bits;
+      }
+    }
+  }
+};
+
 export interface Laid {
   /** The last swaths of the pass under way. Hand them to the next call to carry it on. */
   trail: Swath[];
@@ -71,39 +113,8 @@ export const laySwaths = (
 ): Laid => {
   let trail: Swath[] = [];
   let own: Footprint[] = [];
-  let key = -1;
-  let chunk = newChunk();
-  let fresh = 0;
-  let again = 0;
 
-  const lay = (footprint: Footprint): void => {
-    const { top, spans } = footprint;
-    const bottom = Math.min(ground.height, top + (spans.length >> 1));
-    for (let row = Math.max(0, top); row < bottom; row++) {
-      const from = Math.max(0, spans[2 * (row - top)]!);
-      const to = Math.min(ground.width, spans[2 * (row - top) + 1]!);
-      if (from >= to) continue;
-      for (let column = from & -32; column < to; column += 32) {
-        if (key !== chunkKey(column, row)) {
-          key = chunkKey(column, row);
-          if (!chunks.has(key)) chunks.set(key, newChunk());
-          chunk = chunks.get(key)!;
-        }
-        const word = wordIndex(column, row);
-        const bits = bitsBetween(from - column, to - column);
-        const worked = chunk[word]! & bits;
-        if (worked !== 0) {
-          const overlap = worked & ~bitsOf(own, column, row);
-          chunk[word + PLANE_WORDS]! |= overlap;
-          again += countBits(overlap);
-        }
-        fresh += countBits(bits ^ worked);
-        chunk[word]! |= bits;
-      }
-    }
-  };
-
-  const advance = (swath: Swath, visit?: typeof lay): void => {
+  const advance = (swath: Swath, tally?: Tally): void => {
     const previous = trail.at(-1);
     if (!follows(swath, previous)) {
       trail = [];
@@ -117,7 +128,7 @@ export const laySwaths = (
       joinOf(trail.at(-1) ?? swath, swath),
       stripOf(swath),
     ]) {
-      visit?.(footprint);
+      if (tally) lay(ground, chunks, footprint, own, tally);
       own.push(footprint);
     }
     trail.push(swath);
@@ -129,16 +140,16 @@ export const laySwaths = (
     ) {
       metres += trail[trail.length - ++kept]!.lengthM;
     }
-    own = own.slice(-2 * kept);
+    while (own.length > 2 * kept) own.shift();
     // One more, from which the oldest join can be drawn again.
-    trail = trail.slice(-kept - 1);
+    while (trail.length > kept + 1) trail.shift();
   };
 
   for (const swath of earlierTrail) advance(swath);
   const reworked = swaths.map((swath) => {
-    fresh = again = 0;
-    advance(swath, lay);
-    return again / (fresh + again || 1);
+    const tally = { fresh: 0, again: 0 };
+    advance(swath, tally);
+    return tally.again / (tally.fresh + tally.again || 1);
   });
   clipToField(chunks, ground);
   return { trail, reworked };

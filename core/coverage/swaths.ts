@@ -51,25 +51,31 @@ export const meteredHa = ({ speedKph, fromMs, toMs, widthM }: Swath): number =>
 const cellOf = ({ placing }: Ground, { lon, lat }: TrackPoint): Point =>
   lonLatToCell(placing, [lon, lat]);
 
-export const worksFor = (point: TrackPoint, work: Work): boolean =>
+export const worksFor = (
+  point: TrackPoint,
+  work: Work,
+  cell = cellOf(work.ground, point),
+): boolean =>
   point.activity === work.activity &&
   work.times.some(
     ({ fromMs, toMs }) => fromMs < point.ms && point.ms <= toMs,
   ) &&
-  work.ground.isWithin(cellOf(work.ground, point), point.widthM ?? work.widthM);
+  work.ground.isWithin(cell, point.widthM ?? work.widthM);
 
 /** Takes one machine's samples of every activity, in time order. The first only marks where the second began. */
 export const swathsOf = (track: readonly TrackPoint[], work: Work): Swath[] => {
   const swaths: Swath[] = [];
+  const cells = track.map((point) => cellOf(work.ground, point));
   for (let index = 1; index < track.length; index++) {
     const previous = track[index - 1]!;
     const point = track[index]!;
+    const from = cells[index - 1]!;
+    const to = cells[index]!;
     const gapMs = point.ms - previous.ms;
     const widthM = point.widthM ?? work.widthM;
-    if (gapMs > MAX_GAP_MS || widthM === 0 || !worksFor(point, work)) continue;
+    if (gapMs > MAX_GAP_MS || widthM === 0 || !worksFor(point, work, to))
+      continue;
 
-    const from = cellOf(work.ground, previous);
-    const to = cellOf(work.ground, point);
     const lengthM =
       Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2) * CELL_M;
     if ((lengthM / (gapMs / 1000)) * KPH_PER_MPS > MAX_SPEED_KPH) continue;

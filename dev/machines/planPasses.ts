@@ -40,6 +40,7 @@ export interface PassPlan {
 const STEP_S = SAMPLE_INTERVAL_MS / 1000;
 const TURN_SPEED_SHARE = 0.6;
 const DRIFT_CHANCE = 0.15;
+const GPS_NOISE_M = 0.04;
 const SPIKE_CHANCE = 0.004;
 const FUEL_PCT_PER_SAMPLE = 0.011;
 
@@ -150,7 +151,10 @@ export const planPasses = ({
     working: boolean,
     reading: number | null,
   ): void => {
-    const [lon, lat] = toLonLat(point);
+    const [lon, lat] = toLonLat([
+      point[0] + GPS_NOISE_M * noise(),
+      point[1] + GPS_NOISE_M * noise(),
+    ]);
     samples.push({
       ts: new Date(startMs + samples.length * SAMPLE_INTERVAL_MS).toISOString(),
       lat: round(lat, 7),

@@ -75,6 +75,7 @@ export const planJobLayers = async (
         job.ground,
         await readChunks(db, id),
         job.widthM,
+        job.status === "done",
       );
       const rate =
         rateUnit && rateLayer(job.ground, await readingsOf(db, job, rateUnit));

@@ -72,6 +72,7 @@ const save = async (db: Db, job: WorkingJob, state: CoverageState) => {
           figures,
           job.machineId,
           job.type,
+          job.status === "done",
           job.boundary,
           job.widthM,
           job.crop,

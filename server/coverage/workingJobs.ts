@@ -13,7 +13,9 @@ import { type Period, timestampOf } from "../telemetry/samples";
 
 /** A job that has started, with all that its coverage depends on. */
 export interface WorkingJob
-  extends Work, Pick<Job, "id" | "type" | "machineId" | "layersVersion"> {
+  extends
+    Work,
+    Pick<Job, "id" | "type" | "status" | "machineId" | "layersVersion"> {
   seasonId: string;
   boundary: Polygon;
   crop: string;
@@ -50,6 +52,7 @@ export const workingJobs = async (
       "type",
       "machineId",
       "rateUnit",
+      "status",
       "statusChanges",
       "layersVersion",
     ])
