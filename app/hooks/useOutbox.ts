@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useRef } from "react";
+import { useDevice } from "../device/DeviceContext";
 import type { Writes } from "../services/outbox/outbox";
 import { useOpenFarm } from "./useServices";
 
-/** A refusal that comes after the calling screen has closed is kept under Unsent work. */
+/** A refusal that comes when the calling screen is closed or the phone is in a pocket is kept under Unsent work. */
 export const useOutbox = (): Writes => {
   const { outbox } = useOpenFarm();
+  const { foreground } = useDevice();
   const isOpen = useRef(true);
   useEffect(() => {
     isOpen.current = true;
@@ -12,5 +14,8 @@ export const useOutbox = (): Writes => {
       isOpen.current = false;
     };
   }, []);
-  return useMemo(() => outbox.writesFor(() => isOpen.current), [outbox]);
+  return useMemo(
+    () => outbox.writesFor(() => isOpen.current && foreground.isActive()),
+    [outbox, foreground],
+  );
 };

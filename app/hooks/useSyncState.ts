@@ -2,7 +2,6 @@ import { useCallback, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { isWaiting } from "../services/outbox/change";
 import { selectOffline } from "../store/connectionSlice";
-import { RECORD_KINDS, selectListsReady } from "../store/membership";
 import { selectChanges } from "../store/outboxSlice";
 import { LAST_SYNC_NAME } from "../store/syncSlice";
 import { usePhoneState } from "./usePhoneState";
@@ -11,8 +10,6 @@ import { useOpenFarm } from "./useServices";
 interface SyncState {
   /** No signal, or the server doesn't answer. */
   offline: boolean;
-  syncing: boolean;
-  firstSyncDone: boolean;
   waitingCount: number;
   refusedCount: number;
   error: string | null;
@@ -25,8 +22,6 @@ export const useSyncState = (): SyncState => {
   return usePhoneState(
     (state) => ({
       offline: selectOffline(state),
-      syncing: state.sync.syncing,
-      firstSyncDone: selectListsReady(state, RECORD_KINDS),
       waitingCount: selectChanges(state).filter(isWaiting).length,
       refusedCount: selectChanges(state).filter(({ refusal }) => refusal)
         .length,

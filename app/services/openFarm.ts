@@ -34,6 +34,8 @@ export interface OpenFarm {
   storage: WorkStorage;
   pullDroppedSeasons(): Promise<void>;
   stayCurrent(): Unsubscribe;
+  /** For when the scope has closed. Resolves once nothing more will be written. */
+  windDown(): Promise<void>;
 }
 
 interface FarmOptions {
@@ -105,5 +107,6 @@ export const openFarm = async (
     }),
     pullDroppedSeasons: puller.pullDroppedSeasons,
     stayCurrent: () => stayCurrent(scope, sync, server),
+    windDown: () => storage.idle().then(photos.sweepUploaded),
   };
 };

@@ -79,7 +79,7 @@ export const createSession = (
     closer.abort();
     show("opening", null);
     store.dispatch(farmClosed());
-    await farm?.storage.idle();
+    await farm?.windDown();
     farm = null;
     await clearCaches(device);
   };

@@ -2,9 +2,11 @@ import type { Unsubscribe } from "../device/common";
 import { linkChanged, samplesHeard } from "../store/liveSlice";
 import type { FarmScope } from "./farmScope";
 import { createLiveLink } from "./liveLink";
-import { ALL_TOPICS, type SyncLoop } from "./syncLoop";
+import { coalesce } from "./pacing";
+import { ALL_TOPICS, type SyncLoop, type Topic } from "./syncLoop";
 
 const CHECK_EVERY_MS = 10_000;
+const BETWEEN_PULLS_MS = 1000;
 
 /** Keeps the farm in step with the server for as long as the app has a screen. */
 export const stayCurrent = (
@@ -12,6 +14,15 @@ export const stayCurrent = (
   sync: SyncLoop,
   server: { apiUrl: string; token: string },
 ): Unsubscribe => {
+  // A fleet at work changes its jobs several times a second.
+  const announced = new Set<Topic>();
+  const pullAnnounced = coalesce(async () => {
+    const topics = [...announced];
+    announced.clear();
+    await sync.pull(topics);
+    await new Promise((resolve) => setTimeout(resolve, BETWEEN_PULLS_MS));
+  });
+
   const link = createLiveLink({
     ...server,
     onEvent: (event) => {
@@ -24,7 +35,8 @@ export const stayCurrent = (
       } else if (event.type === "alert") {
         void sync.pull(["alerts", "fields"]);
       } else if (event.type === "changed") {
-        void sync.pull(event.kinds);
+        for (const topic of event.kinds) announced.add(topic);
+        void pullAnnounced();
       }
     },
     // Asking tells a lost server from ended access, and keeps the lists fresh where sockets are blocked.

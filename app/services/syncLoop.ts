@@ -141,11 +141,9 @@ export const createSyncLoop = (
     push,
     pull,
     syncNow: coalesce(async () => {
-      scope.dispatch(syncMoved({ syncing: true }));
       await push();
       for (const kind of RECORD_KINDS) toFollow.add(kind);
       await pull(ALL_TOPICS);
-      scope.dispatch(syncMoved({ syncing: false }));
     }),
     finish: async () => {
       await Promise.all([photoLane(), following]);

@@ -18,7 +18,7 @@ const derived = createSelectorCreator({
 const UNLESS_EQUAL = { memoizeOptions: { resultEqualityCheck: isEqual } };
 
 /** The one place where waiting changes are laid over the copy. Its cost grows with the changes, not the farm. */
-const selectOverlay = derived(
+export const selectOverlay = derived(
   [
     (state) => state.copy,
     selectChanges,

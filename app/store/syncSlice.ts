@@ -7,14 +7,12 @@ interface SyncProgress {
   /** Lists that are in memory and have been pulled to their end at least once. */
   ready: { [K in RecordKind]?: true };
   partialSeasonIds: string[];
-  syncing: boolean;
   error: string | null;
 }
 
 const initialState: SyncProgress = {
   ready: {},
   partialSeasonIds: [],
-  syncing: false,
   error: null,
 };
 

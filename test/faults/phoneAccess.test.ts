@@ -94,6 +94,15 @@ test("after a 401, someone else on the same farm neither sees nor sends them", a
 
 test("signing out clears the caches and ends the token", async () => {
   const { field, phone } = await withPartnersPhone();
+  const photoKeys = [await phone.takePhoto()];
+  await phone
+    .writes()
+    .save(
+      "observations",
+      randomUUID(),
+      observationValues(field.id, { photoKeys }),
+    );
+  await phone.sync();
   const authorization = `Bearer ${await phone.disk.secrets.get("fencerow.token")}`;
   await phone.client().signOut();
 

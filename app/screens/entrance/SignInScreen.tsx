@@ -102,7 +102,7 @@ const CodeStep = ({
       </EntranceForm>
       <ActionButton
         look="text"
-        label="Send it again"
+        label="Send a new code"
         busy={resending}
         onPress={resend}
       />

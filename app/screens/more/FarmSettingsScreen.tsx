@@ -94,7 +94,7 @@ export const FarmSettingsScreen = (): ReactElement => {
         control={control}
         name="timeZone"
         label="Time zone"
-        hint="Dates and times are shown in this zone, wherever the phone is."
+        hint="Every phone shows dates and times in this zone."
       />
       <Card title="Standard moisture">
         <Text style={shared.detail}>

@@ -29,6 +29,7 @@ export interface StagedPhotos {
   upload(key: string): Promise<void>;
   /** Removes staged files that nothing refers to. Call it while no screen is open. */
   sweep(isInDraft: (key: string) => boolean): Promise<void>;
+  sweepUploaded(): Promise<void>;
 }
 
 export const createPhotos = (
@@ -82,6 +83,10 @@ export const createPhotos = (
       await scope.api.call({ method: "POST", path: "/media", body });
       await cache.write(`${key}.jpg`, await files.readBytes(path));
       uploadedKeys.add(key);
+    },
+
+    sweepUploaded: async () => {
+      for (const key of uploadedKeys) await discard(key);
     },
 
     sweep: async (isInDraft) => {

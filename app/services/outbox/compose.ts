@@ -7,11 +7,10 @@ import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
 import { seasonIdOf } from "@fencerow/core/seasons/seasonId";
 import isEqual from "fast-deep-equal";
 import { selectMembership } from "../../store/membership";
-import { selectChanges } from "../../store/outboxSlice";
 import { DERIVE, type Edit } from "../../store/overlay/derive";
-import { layChanges } from "../../store/overlay/layChanges";
 import type { Overlay } from "../../store/overlay/overlay";
 import type { PhoneState } from "../../store/phoneStore";
+import { selectOverlay } from "../../store/records";
 import type { Intent, Write } from "./change";
 import { INPUT_SCHEMAS, startingValues } from "./inputs";
 import type { RefusedDraft } from "./ordering";
@@ -35,9 +34,6 @@ const SENT_TOGETHER = [
   ["lat", "lon", "accuracyM"],
 ];
 
-const recordsIn = (state: PhoneState): Overlay =>
-  layChanges(state.copy, selectChanges(state), selectMembership(state).member);
-
 const linkedIds = (links: Links = {}): string[] =>
   LINKS.flatMap((name) => links[name] ?? []);
 
@@ -48,7 +44,12 @@ const stampAfter = (nowMs: number, editedAt?: string): string =>
   ).toISOString();
 
 /** A record moved to another field takes that field's season of the same year, or else its current one. */
-const seasonFor = (records: Overlay, { fieldId, seasonId }: Links) => {
+const seasonFor = (
+  records: Overlay,
+  { fieldId, seasonId }: Links,
+  before: Links = {},
+) => {
+  if (fieldId === before.fieldId && seasonId === before.seasonId) return {};
   const field = records.get("fields", fieldId);
   const season = records.get("seasons", seasonId);
   if (!field || seasonId === null || season?.fieldId === field.id) return {};
@@ -76,7 +77,7 @@ export const composeWrite = <Kind extends WritableKind>(
   { kind, id, draft }: { kind: Kind; id: string; draft?: RefusedDraft },
   values: Partial<InputOf[Kind]>,
 ): Composed => {
-  const records = recordsIn(state);
+  const records = selectOverlay(state);
   const before = records.get(kind, id);
   const gone = before
     ? "deletedAt" in before && before.deletedAt
@@ -93,7 +94,10 @@ export const composeWrite = <Kind extends WritableKind>(
     ),
   });
   if (!parsed.success) return invalidRefusal(parsed.error.issues);
-  const input = { ...parsed.data, ...seasonFor(records, parsed.data as Links) };
+  const input = {
+    ...parsed.data,
+    ...seasonFor(records, parsed.data as Links, before as Links),
+  };
   const names = changedNames(input, before);
   if (names.length === 0) return null;
 
@@ -101,7 +105,7 @@ export const composeWrite = <Kind extends WritableKind>(
   const editedAt = stampAfter(nowMs, before?.editedAt);
   const stamp = { id, farmId: member.farmId, editedAt };
   const edit: Edit<Kind> = { input, before, stamp, authorId: member.id };
-  const after = DERIVE[kind](recordsIn(state), edit);
+  const after = DERIVE[kind](records.fork(), edit);
   const madeIds = kind === "fields" ? [id, ...linkedIds(after as Links)] : [id];
   return (
     EDIT_RULES[kind]?.(records, after, edit) ?? {
@@ -132,7 +136,7 @@ export const composeRemoval = (
   kind: WritableKind,
   id: string,
 ): Composed => {
-  const records = recordsIn(state);
+  const records = selectOverlay(state);
   const record = records.get(kind, id);
   if (!record) return null;
   return (
@@ -153,7 +157,7 @@ export const composeStatus = (
   id: string,
   request: StatusRequest,
 ): Composed => {
-  const records = recordsIn(state);
+  const records = selectOverlay(state);
   const job = records.get("jobs", id);
   if (!job) return DELETED;
   const editedAt = stampAfter(nowMs, job.statusChanges.at(-1)?.at);

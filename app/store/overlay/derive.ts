@@ -96,6 +96,7 @@ export const DERIVE: {
     ...before,
     ...input,
     ...stamp,
+    seasonId: input.seasonId ?? (before?.startedAt ? before.seasonId : null),
   }),
 
   // Only detection makes alerts, so there is always one before.

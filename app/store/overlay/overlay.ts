@@ -34,9 +34,19 @@ export const listWithPatch = <Kind extends RecordKind>(
 
 /** Reads like the copy, but collects writes beside it. */
 export class Overlay {
-  readonly patches: Patches = {};
+  constructor(
+    private readonly copy: Copy,
+    readonly patches: Patches = {},
+  ) {}
 
-  constructor(private readonly copy: Copy) {}
+  /** For trying a change out. */
+  fork(): Overlay {
+    const patches = Object.entries(this.patches).map(([kind, patch]) => [
+      kind,
+      { ...patch },
+    ]);
+    return new Overlay(this.copy, Object.fromEntries(patches));
+  }
 
   get<Kind extends RecordKind>(
     kind: Kind,

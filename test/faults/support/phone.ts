@@ -37,6 +37,7 @@ export const startPhone = async (
   const link = await startFaultyLink(server);
   const signalListeners = new Set<(connected: boolean) => void>();
   let client: Client;
+  let device: Device;
   let connected = true;
   let stepsToLive = Infinity;
   let death: Promise<typeof KILLED>;
@@ -75,7 +76,7 @@ export const startPhone = async (
         ]),
       );
 
-    const device = {
+    device = {
       storage: mortal(disk.storage),
       secrets: mortal(disk.secrets),
       files: mortal(disk.files),
@@ -121,6 +122,7 @@ export const startPhone = async (
     farm,
     state,
     client: () => client,
+    device: () => device,
     stage: () => state().account.stage,
     /** As from a form that stays open. */
     writes: () => farm().outbox.writesFor(() => true),
