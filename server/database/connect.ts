@@ -1,5 +1,4 @@
 import { userInfo } from "node:os";
-import type { FastifyBaseLogger } from "fastify";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Db, Tables } from "./tables";
@@ -32,7 +31,7 @@ export const newClient = (url: string): pg.Client =>
 
 export const connect = (
   url: string,
-  log: FastifyBaseLogger,
+  log: { warn(message: string): void },
 ): { db: Db; pool: pg.Pool } => {
   const pool = new pg.Pool({ ...connectionTo(url), types, max: POOL_SIZE });
   // pg ends the process when a lost connection has no listener. The pool replaces it by itself.
