@@ -1,47 +1,17 @@
-import { COVERAGE_CLASS } from "@fencerow/core/api/layers";
-import { valueAt } from "@fencerow/core/grid/grid";
-import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import { polygon, ring } from "@fencerow/core/test/shapes";
 import { drive, place, START_MS } from "@fencerow/core/test/tracks";
 import fc from "fast-check";
 import { afterAll, describe, expect, test } from "vitest";
-import { jobValues, moveJob, newMachine, startJob } from "../test/machines";
+import { harvestFarm } from "../test/harvestFarm";
+import { moveJob } from "../test/machines";
 import { startTestServer } from "../test/server";
 import { fieldValues } from "../test/values";
-import { catchUpFarm } from "./catchUp";
 
 const server = await startTestServer();
 afterAll(server.close);
 
 const after = (seconds) => START_MS + seconds * 1000;
 const near = (value) => expect.closeTo(value, 3);
-
-const newFarm = async () => {
-  const team = await server.newTeam();
-  const { manager } = team;
-  const field = await manager.create("fields", fieldValues());
-  const addCombine = () => newMachine(server.url, manager, { widthM: 10 });
-  const combine = await addCombine();
-  return {
-    ...team,
-    field,
-    combine,
-    addCombine,
-    start: (values = {}, at = START_MS) =>
-      startJob(
-        manager,
-        jobValues(field.id, { machineId: combine.id, ...values }),
-        at,
-      ),
-    read: (job) => manager.ok("GET", `/jobs/${job.id}`),
-    sendSingly: async (samples, machine = combine) => {
-      for (const sample of samples) {
-        await machine.send([sample]);
-        await catchUpFarm(server.context, manager.farm.id);
-      }
-    },
-  };
-};
 
 const figuresOf = ({
   coveredHa,
@@ -81,7 +51,7 @@ describe("a job's figures", () => {
       (farm) => farm.sendSingly(samples),
       (farm) => farm.sendSingly(shuffled),
     ]) {
-      const farm = await newFarm();
+      const farm = await harvestFarm(server);
       const job = await farm.start();
       await send(farm);
       results.push(figuresOf(await farm.read(job)));
@@ -92,7 +62,7 @@ describe("a job's figures", () => {
   });
 
   test("catch up by themselves with single samples, and reach the list", async () => {
-    const { manager, combine, start } = await newFarm();
+    const { manager, combine, start } = await harvestFarm(server);
     await start();
     const { cursor } = await manager.ok("GET", "/jobs");
     for (const sample of drive()) await combine.send([sample]);
@@ -107,7 +77,7 @@ describe("a job's figures", () => {
   });
 
   test("follow a back-dated start, pause and resume", async () => {
-    const { manager, combine, start } = await newFarm();
+    const { manager, combine, start } = await harvestFarm(server);
     await combine.send(drive());
     const job = await start({}, after(10));
     expect(job.coveredHa).toEqual(near(0.08));
@@ -123,7 +93,7 @@ describe("a job's figures", () => {
   });
 
   test("take the job's width, else the machine's, else 12 m", async () => {
-    const { manager, combine, start, read } = await newFarm();
+    const { manager, combine, start, read } = await harvestFarm(server);
     const job = await start({ widthM: 6 });
     await combine.send(drive());
     expect((await read(job)).coveredHa).toEqual(near(0.06));
@@ -137,7 +107,7 @@ describe("a job's figures", () => {
   });
 
   test("follow a corrected boundary, and not next season's", async () => {
-    const { manager, field, combine, start, read } = await newFarm();
+    const { manager, field, combine, start, read } = await harvestFarm(server);
     const job = await start();
     await combine.send(drive());
     const upTo = (north) => polygon(ring(-98, 50, -97.99, place(0, north)[1]));
@@ -157,7 +127,7 @@ describe("a job's figures", () => {
 
   test("count ground that two combines cut once for the season", async () => {
     const { manager, combine, addCombine, start, read, sendSingly } =
-      await newFarm();
+      await harvestFarm(server);
     const second = await addCombine();
     const jobs = [await start(), await start({ machineId: second.id })];
     await combine.send(drive());
@@ -175,7 +145,8 @@ describe("a job's figures", () => {
 
 describe("cuts under no job", () => {
   test("are listed until a job is back-dated over them", async () => {
-    const { manager, field, combine, start, sendSingly } = await newFarm();
+    const { manager, field, combine, start, sendSingly } =
+      await harvestFarm(server);
     await sendSingly(drive());
     expect(await manager.list("strays")).toMatchObject([
       {
@@ -194,7 +165,7 @@ describe("cuts under no job", () => {
   });
 
   test("are found in the next field while a job still runs, and not off the farm", async () => {
-    const { manager, combine, start } = await newFarm();
+    const { manager, combine, start } = await harvestFarm(server);
     const next = await manager.create(
       "fields",
       fieldValues({ boundary: polygon(ring(-97.99, 50, -97.98, 50.01)) }),
@@ -208,97 +179,5 @@ describe("cuts under no job", () => {
     expect(await manager.list("strays")).toMatchObject([
       { fieldId: next.id, areaHa: near(0.1) },
     ]);
-  });
-});
-
-describe("layers", () => {
-  const valueIn = async (client, path, point) =>
-    valueAt(decodeGrid(await client.ok("GET", path)), point);
-
-  test("show a job's coverage and rate, and a path keeps its content as the job grows", async () => {
-    const { manager, combine, start } = await newFarm();
-    const job = await start();
-    const layers = () => manager.ok("GET", `/jobs/${job.id}/layers`);
-    expect(await layers()).toMatchObject({
-      coveragePath: null,
-      untouchedHa: near(79.738),
-    });
-
-    await combine.send(drive());
-    const first = await layers();
-    await combine.send(
-      drive({ from: [10, 0], startMs: after(100), appliedRate: 8 }),
-    );
-    const second = await layers();
-
-    expect([first.coveredHa, second.coveredHa]).toEqual([near(0.1), near(0.2)]);
-    expect(await valueIn(manager, first.coveragePath, place(10, 50))).toBe(
-      COVERAGE_CLASS.untouched,
-    );
-    expect(await valueIn(manager, second.coveragePath, place(10, 50))).toBe(
-      COVERAGE_CLASS.covered,
-    );
-    expect(await valueIn(manager, second.ratePath, place(10, 50))).toBe(8);
-  });
-
-  test("give a yield map in t/ha from bushel readings", async () => {
-    const { manager, field, combine, start } = await newFarm();
-    const yieldMap = () =>
-      manager.ok("GET", `/seasons/${field.seasonId}/yield-map`);
-    expect(await yieldMap()).toMatchObject({
-      rawPath: null,
-      cleanedPath: null,
-      readings: 0,
-    });
-    await start();
-    await combine.send(drive({ appliedRate: 150.83, rateUnit: "bu/ac" }));
-    const { rawPath, cleanedPath, readings } = await yieldMap();
-    expect(readings).toBe(10);
-    for (const path of [rawPath, cleanedPath]) {
-      expect(await valueIn(manager, path, place(0, 50))).toEqual(near(9.467));
-    }
-  });
-
-  test("keep a harvest's rates and tonnes from all but the farm's managers", async () => {
-    const { manager, operator, scout, field, combine, start } = await newFarm();
-    const job = await start({
-      operatorId: operator.member.id,
-      monitorTotalT: 1.1,
-      targetRate: 9,
-      rateUnit: "t/ha",
-    });
-    await combine.send(drive());
-    const { coveragePath, ratePath } = await manager.ok(
-      "GET",
-      `/jobs/${job.id}/layers`,
-    );
-    const { rawPath } = await manager.ok(
-      "GET",
-      `/seasons/${field.seasonId}/yield-map`,
-    );
-    const statuses = (client) =>
-      Promise.all(
-        [coveragePath, ratePath, rawPath].map(
-          async (path) => (await client.get(path)).status,
-        ),
-      );
-
-    for (const client of [operator, scout]) {
-      expect(await client.list("jobs")).toMatchObject([
-        {
-          coveredHa: near(0.1),
-          machineT: null,
-          meanRate: null,
-          monitorTotalT: null,
-          targetRate: null,
-        },
-      ]);
-      expect(await client.ok("GET", `/jobs/${job.id}/layers`)).toMatchObject({
-        coveragePath,
-        ratePath: null,
-      });
-      expect(await statuses(client)).toEqual([200, 403, 403]);
-    }
-    expect(await statuses(await server.newManager())).toEqual([404, 404, 404]);
   });
 });

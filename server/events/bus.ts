@@ -21,7 +21,7 @@ export const openBus = async (
 ): Promise<EventBus> => {
   const listeners = new Set<Listener>();
   let client: Client;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
   const deliver = (event: BusEvent) =>
