@@ -7,7 +7,7 @@ import { areaHa } from "./measure";
 import { cutKnots, openRing, polygonOf } from "./rings";
 import { boundsOf, centreOf, type LonLat, type Polygon } from "./shapes";
 
-export const MAX_BOUNDARY_POINTS = 10_000;
+const MAX_BOUNDARY_POINTS = 10_000;
 const MAX_HOLES = 200;
 const MAX_AREA_HA = 5000;
 const MAX_SPAN_M = 15_000;

@@ -6,6 +6,9 @@ import { addCalendarDays, calendarDaysBetween } from "../units/dates";
 
 const FRESH_DAYS = 14;
 
+export const isFresh = (imageDate: string, today: string): boolean =>
+  calendarDaysBetween(imageDate, today) <= FRESH_DAYS;
+
 /** The first day that detection reads: the start of the season's year, or a year back if that is earlier. */
 export const firstDayToRead = (seasonYear: number, today: string): string =>
   [`${seasonYear}-01-01`, addCalendarDays(today, -366)].sort()[0]!;
@@ -27,7 +30,7 @@ export const dismissalOf = (
         (completedAt ?? startedAt) >= image.baselineDate),
   );
   if (harvested) return "harvest";
-  return calendarDaysBetween(image.date, today) > FRESH_DAYS ? "stale" : null;
+  return isFresh(image.date, today) ? null : "stale";
 };
 
 type Sighting = Pick<HealthAlert, "baselineDate" | "imageDate" | "zone">;

@@ -30,6 +30,7 @@ export const calibrationOf = ({
 // Water and deep shadow come out a little under zero even when the offset is right.
 const IMPOSSIBLY_DARK = -0.02;
 const CLOUD_BRIGHT = 0.2;
+const SAMPLE_EVERY = 7;
 
 /** One pond can fill more of a window than of a whole scene. */
 const TELLING_SHARE = { scene: 0.1, window: 0.3 };
@@ -41,7 +42,7 @@ export const offsetAlreadyRemoved = (
 ): boolean => {
   let ground = 0;
   let negative = 0;
-  for (let cell = 0; cell < red.length; cell++) {
+  for (let cell = 0; cell < red.length; cell += SAMPLE_EVERY) {
     if (red[cell]! < CLOUD_BRIGHT) ground++;
     if (red[cell]! < IMPOSSIBLY_DARK) negative++;
   }

@@ -159,6 +159,18 @@ test.each([
     /200,000 points/,
     geoJson({ A: copies(21, Array(10_000).fill([0, 0])) }),
   ],
+  [
+    "too many points in KML",
+    413,
+    /200,000 points/,
+    kml(NAME, [Array(200_001).fill([0, 0])]),
+  ],
+  [
+    "endless nesting",
+    400,
+    /no polygons/,
+    `{"type":"LineString","coordinates":[${"[".repeat(1e5)}${"]".repeat(1e5)},1,2,3]}`,
+  ],
 ])("%s is refused", async (_kind, status, reason, content) => {
   expect(await upload(content)).toMatchObject({
     status,

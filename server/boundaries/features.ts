@@ -1,7 +1,6 @@
 import { IMPORT_LIMITS } from "@fencerow/core/api/boundaries";
 import { ringsSchema } from "@fencerow/core/geometry/boundary";
 import type { LonLat, Point } from "@fencerow/core/geometry/shapes";
-import { z } from "zod";
 import { tooLarge } from "./refusals";
 
 /** One feature of a file, unchecked. */
@@ -21,31 +20,30 @@ export interface Layer {
   system?: string;
 }
 
-const geometrySchema = z.object({
-  type: z.string(),
-  coordinates: z.array(z.unknown()).default([]),
-  geometries: z.array(z.unknown()).default([]),
-});
-
 const MAX_NESTING = 8;
 
-const isClosed = (line: unknown): boolean =>
-  Array.isArray(line) &&
-  line.length > 3 &&
-  JSON.stringify(line[0]) === JSON.stringify(line.at(-1));
+const listOf = (value: unknown): unknown[] =>
+  Array.isArray(value) ? value : [];
+
+const isClosed = (line: unknown): boolean => {
+  const points = listOf(line);
+  const [first, last] = [listOf(points[0]), listOf(points.at(-1))];
+  return points.length > 3 && first[0] === last[0] && first[1] === last[1];
+};
 
 /** The rings of each area in a geometry. A path that ends where it began counts, as people trace fields that way. */
 const areasIn = (geometry: unknown, depth = 0): unknown[] => {
-  const { data } = geometrySchema.safeParse(geometry);
-  if (!data || depth > MAX_NESTING) return [];
-  const { type, coordinates, geometries } = data;
+  if (!geometry || depth > MAX_NESTING) return [];
+  const members = geometry as Record<string, unknown>;
+  const { type } = members;
+  const coordinates = listOf(members.coordinates);
   if (type === "Polygon") return [coordinates];
   if (type === "MultiPolygon") return coordinates;
-  if (type.endsWith("LineString")) {
+  if (type === "LineString" || type === "MultiLineString") {
     const lines = type === "LineString" ? [coordinates] : coordinates;
     return lines.filter(isClosed).map((line) => [line]);
   }
-  return geometries.flatMap((part) => areasIn(part, depth + 1));
+  return listOf(members.geometries).flatMap((part) => areasIn(part, depth + 1));
 };
 
 const pointsIn = (rings: unknown): number => [rings].flat(2).length;

@@ -1,6 +1,7 @@
+import { IMPORT_LIMITS } from "@fencerow/core/api/boundaries";
 import { kml } from "@tmcw/togeojson";
 import { DOMParser, onErrorStopParsing } from "@xmldom/xmldom";
-import { type Feature, tooManyShapes } from "./features";
+import { type Feature, tooManyPoints, tooManyShapes } from "./features";
 
 /** Room for every shape to have 50 attributes. Building a larger tree would hold up the server. */
 const MAX_TAGS = 250_000;
@@ -20,11 +21,14 @@ export const readKml = (bytes: Buffer): Feature[] => {
 
   const unprefixed = text.trim().replace(/<(\/?)(kml|ns\d):/g, "<$1");
   const document = parser.parseFromString(unprefixed, "text/xml");
-  // Google Earth accepts "lon, lat", so files have it.
-  for (const list of document.getElementsByTagName("coordinates"))
-    list.textContent = list
-      .textContent!.replace(/\s+/g, " ")
-      .replace(/ ?, ?/g, ",");
+  let pointsLeft: number = IMPORT_LIMITS.points;
+  for (const list of document.getElementsByTagName("coordinates")) {
+    // Google Earth accepts "lon, lat, 0", which makes up to five words of a point.
+    const words = list.textContent!.trim().split(/\s+/, 5 * (pointsLeft + 1));
+    list.textContent = words.join(" ").replace(/ , ?|, /g, ",");
+    pointsLeft -= list.textContent.split(" ", pointsLeft + 1).length;
+    if (pointsLeft < 0) throw tooManyPoints();
+  }
   return kml(document).features.filter(
     ({ properties }) => !properties?.["@geometry-type"],
   );

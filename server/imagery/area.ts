@@ -6,10 +6,14 @@ import {
   requestDetection,
   scheduleTask,
 } from "./detection/tasks";
+import { gridRoutes } from "./gridRoutes";
 import { imageryRoutes } from "./routes";
 
 export const imageryArea: Area = {
-  routes: imageryRoutes,
+  routes: (api) => {
+    imageryRoutes(api);
+    gridRoutes(api);
+  },
   tasks: [detectionTask, previewTask, scheduleTask],
   hooks: {
     fields: {

@@ -164,6 +164,20 @@ test.each([
   }
 });
 
+test("a recent picture is stored at once, and an old one when it is first opened", async () => {
+  const field = await watch(
+    ["2024-05-01", "2024-06-01", "2024-07-01"].map((date) => evenScene(date)),
+  );
+  const [unopened, opened, recent] = (await field.images()).map(
+    (image) => image.colourPath,
+  );
+  await field.grid(opened);
+
+  catalogue.intercept = (request) => request.destroy();
+  expect(await field.grid(opened)).toEqual(await field.grid(recent));
+  expect((await field.manager.get(unopened)).body.code).toBe("feed_failed");
+});
+
 test("another farm can't read a field's grids", async () => {
   const field = await watch([evenScene("2024-07-01")]);
   const [{ indexPath }] = await field.images();

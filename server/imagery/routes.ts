@@ -2,21 +2,13 @@ import {
   type FieldImagery,
   fieldImagerySchema,
 } from "@fencerow/core/api/layers";
-import { encodeGrid, GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
-import {
-  backdropCreditSchema,
-  backdropQuerySchema,
-} from "@fencerow/core/imagery/backdrop";
-import { z } from "zod";
 import type { Context } from "../context";
-import { feedFailed, feedNotSetUp } from "../feeds/feedRefusals";
 import { fields } from "../fields/fields";
 import type { Api } from "../http/api";
 import { notFound } from "../http/refusals";
 import { idParams } from "../http/schemas";
 import { requireRecord } from "../records/source";
 import { runWrite } from "../records/write";
-import { makeBackdrop } from "./backdrop";
 import { requestDetection } from "./detection/tasks";
 import { listedImages } from "./listedImages";
 
@@ -51,13 +43,12 @@ const readImagery = async (
 };
 
 export const imageryRoutes = (api: Api): void => {
-  const { db, imagery } = api.context;
-  const config = { permission: "fields.read" } as const;
+  const { db } = api.context;
 
   api.get(
     "/fields/:id/imagery",
     {
-      config,
+      config: { permission: "fields.read" },
       schema: {
         summary: "List a field's satellite images",
         params: idParams,
@@ -88,65 +79,5 @@ export const imageryRoutes = (api: Api): void => {
         reply.code(202);
         return readImagery(write, field.id);
       }),
-  );
-
-  api.get(
-    "/fields/:id/imagery/:version/:layer",
-    {
-      config,
-      schema: {
-        summary: "One image's vegetation index or true colour, as a grid file",
-        params: idParams.extend({
-          version: z.string().regex(/^\w{1,40}$/),
-          layer: z.enum(["index", "colour"]),
-        }),
-      },
-    },
-    async ({ member, params }, reply) => {
-      const image = await db
-        .selectFrom("fieldImages")
-        .innerJoin("fields", "fields.id", "fieldId")
-        .select(`${params.layer}Grid as grid`)
-        .where("farmId", "=", member.farmId)
-        .where("fieldId", "=", params.id)
-        .where("version", "=", params.version)
-        .executeTakeFirst();
-      if (!image?.grid) throw notFound("image");
-      return reply.type(GRID_MEDIA_TYPE).send(image.grid);
-    },
-  );
-
-  api.get(
-    "/backdrop/credit",
-    {
-      config,
-      schema: {
-        summary: "The credit to show with a backdrop",
-        response: { 200: backdropCreditSchema },
-      },
-    },
-    () => ({ credit: imagery?.credit ?? null }),
-  );
-
-  api.get(
-    "/backdrop",
-    {
-      config,
-      schema: {
-        summary: "True colour for any map view, as a grid file",
-        querystring: backdropQuerySchema,
-      },
-    },
-    async ({ query: { bounds, date }, log }, reply) => {
-      if (!imagery) throw feedNotSetUp("imagery");
-      const grid = await makeBackdrop(imagery, bounds, date).catch((err) => {
-        log.warn({ err }, "A backdrop could not be read");
-        throw feedFailed("imagery");
-      });
-      if (!grid) throw notFound("image");
-      return reply
-        .type(GRID_MEDIA_TYPE)
-        .send(Buffer.from(encodeGrid(grid).buffer));
-    },
   );
 };

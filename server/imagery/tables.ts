@@ -14,8 +14,9 @@ export interface ImageRow {
   clearPct: number;
   cloudy: boolean;
   meanIndex: number | null;
-  /** Grid files. Null for a day whose scenes turned out to miss the field. */
+  /** A grid file. Null for a day whose scenes turned out to miss the field. */
   indexGrid: Uint8Array | null;
+  /** Null for an old or cloudy image until it is first opened. */
   colourGrid: Uint8Array | null;
 }
 

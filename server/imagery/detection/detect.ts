@@ -1,12 +1,12 @@
 import { setImmediate } from "node:timers/promises";
 import { firstDayToRead } from "@fencerow/core/imagery/alertRules";
-import { calendarDateIn } from "@fencerow/core/units/dates";
 import { group, min, sort, union } from "d3-array";
 import pLimit from "p-limit";
 import { FeedFault, FeedUnreachable } from "../feed";
 import { type History, historyOf, pastImages } from "./history";
 import { createImageWriter } from "./imageWriter";
-import { byDistrict, type Run, survey } from "./survey";
+import type { Run } from "./run";
+import { byDistrict, survey } from "./survey";
 import { answerWatches, dueWatches, type Watch } from "./watches";
 
 const FIELDS_AT_ONCE = 16;
@@ -18,10 +18,9 @@ const readHistories = async (run: Run, watches: Watch[]) => {
     (image) => image.fieldId,
   );
   const pastOf = ({ fieldId }: Watch) => past.get(fieldId) ?? [];
-  const today = calendarDateIn(run.clock.now(), run.farm.timeZone);
   const firstDayOf = (watch: Watch) =>
     min([
-      firstDayToRead(watch.seasonYear, today),
+      firstDayToRead(watch.seasonYear, run.today),
       // A corrected boundary keeps the dates of its earlier seasons.
       ...pastOf(watch)
         .filter((image) => image.boundaryNumber < watch.boundaryNumber)
@@ -29,7 +28,7 @@ const readHistories = async (run: Run, watches: Watch[]) => {
     ])!;
   const sites = await survey(run, watches, min(watches, firstDayOf)!);
   return sites.map((site) =>
-    historyOf(run.db, site, pastOf(site), firstDayOf(site)),
+    historyOf(run, site, pastOf(site), firstDayOf(site)),
   );
 };
 

@@ -6,6 +6,7 @@ import { FeedUnreachable } from "../feed";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import { type JudgedDay, judgeDay, sceneIdsOf } from "./judgeDay";
+import type { Run } from "./run";
 import type { Site } from "./survey";
 
 export type PastImage = Pick<
@@ -54,7 +55,7 @@ export interface History {
 
 /** Walks one field through its dates, keeping the last clear image at hand. */
 export const historyOf = (
-  db: Db,
+  { db, today }: Run,
   site: Site,
   past: PastImage[],
   firstDay: string,
@@ -88,6 +89,7 @@ export const historyOf = (
         site,
         date,
         await baselineFor(date),
+        today,
       );
       const { indexGrid, colourGrid, ...summary } = day.image;
       known.set(date, summary);

@@ -7,7 +7,7 @@ import { lockFarm } from "../../records/write";
 import { noteNewImagery } from "../listedImages";
 import type { ImageRow } from "../tables";
 import type { JudgedDay } from "./judgeDay";
-import type { Run } from "./survey";
+import type { Run } from "./run";
 
 const BATCH_BYTES = 8 * 2 ** 20;
 const BATCH_IMAGES = 500;

@@ -1,16 +1,17 @@
 import { createHash } from "node:crypto";
 import { encodeGrid } from "@fencerow/core/grid/gridFile";
+import { isFresh } from "@fencerow/core/imagery/alertRules";
 import {
   type Baseline,
   INDEX_BANDS,
   judgeImage,
 } from "@fencerow/core/imagery/fieldImage";
-import { COLOUR_BANDS, trueColour } from "@fencerow/core/imagery/trueColour";
 import { findDrops } from "@fencerow/core/imagery/zones";
 import type { Finding } from "../../alerts/raise";
 import type { Scene } from "../feed";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
+import { readColour } from "./colour";
 import type { Site } from "./survey";
 
 export interface JudgedDay {
@@ -21,16 +22,12 @@ export interface JudgedDay {
 export const sceneIdsOf = (scenes: readonly Scene[]): string =>
   JSON.stringify(scenes.map(({ id }) => id));
 
-const readColour = async ({ frame }: Site, scenes: Scene[]) => {
-  const bands = await readScenes(scenes, frame.colourWindow, COLOUR_BANDS);
-  return encodeGrid({ ...frame.colourLattice, values: trueColour(bands) });
-};
-
 /** Makes one field's layers for one day, and compares them with the last clear image. */
 export const judgeDay = async (
   site: Site,
   date: string,
   baseline: Baseline | null,
+  today: string,
 ): Promise<{ day: JudgedDay; lastClear: Baseline | null }> => {
   const { fieldId, seasonId, boundaryNumber, frame } = site;
   const scenes = site.scenes.get(date)!;
@@ -49,7 +46,11 @@ export const judgeDay = async (
     provisional: false,
     version: hash.digest("hex").slice(0, 16),
     indexGrid: seen ? indexGrid : null,
-    colourGrid: seen ? await readColour(site, scenes) : null,
+    // A picture costs four times what the index does, and few old or cloudy ones are ever opened.
+    colourGrid:
+      !summary.cloudy && isFresh(date, today)
+        ? await readColour(site, date)
+        : null,
   };
   if (summary.cloudy)
     return { day: { image, findings: [] }, lastClear: baseline };

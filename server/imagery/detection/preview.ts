@@ -1,16 +1,16 @@
 import { setImmediate } from "node:timers/promises";
-import { addCalendarDays, calendarDateIn } from "@fencerow/core/units/dates";
+import { addCalendarDays } from "@fencerow/core/units/dates";
 import { createImageWriter } from "./imageWriter";
 import { judgeDay } from "./judgeDay";
-import { byDistrict, type Run, survey } from "./survey";
+import type { Run } from "./run";
+import { byDistrict, survey } from "./survey";
 import { dueWatches } from "./watches";
 
 const DAYS_BACK = 45;
 
 /** Gives each newly drawn field its latest clear image, while detection works through the year from its start. */
 export const preview = async (run: Run): Promise<void> => {
-  const { db, clock, farm } = run;
-  const today = calendarDateIn(clock.now(), farm.timeZone);
+  const { db, farm, today } = run;
   const due = await dueWatches(db, farm.id);
   for (const watches of byDistrict(due.filter((watch) => !watch.checkedAt))) {
     const writer = createImageWriter(run);
@@ -22,7 +22,7 @@ export const preview = async (run: Run): Promise<void> => {
     for (const site of sites) {
       for (const date of [...site.scenes.keys()].sort().reverse()) {
         await setImmediate();
-        const { image } = (await judgeDay(site, date, null)).day;
+        const { image } = (await judgeDay(site, date, null, today)).day;
         await writer.add({
           image: { ...image, provisional: true },
           findings: [],

@@ -8,27 +8,15 @@ import {
   polygonBounds,
 } from "@fencerow/core/geometry/shapes";
 import { type FieldFrame, fieldFrame } from "@fencerow/core/imagery/fieldFrame";
-import type { Farm } from "@fencerow/core/records/farm";
 import {
   addCalendarDays,
   calendarDateIn,
   instantAt,
 } from "@fencerow/core/units/dates";
 import { group, groups } from "d3-array";
-import type { Context } from "../../context";
-import {
-  blameFeed,
-  FeedUnreachable,
-  type ImageryFeed,
-  type Scene,
-} from "../feed";
+import { blameFeed, FeedUnreachable, type Scene } from "../feed";
+import type { Run } from "./run";
 import { settlePixels, type Watch } from "./watches";
-
-/** What one farm's detection works with. */
-export interface Run extends Pick<Context, "db" | "clock" | "log"> {
-  feed: ImageryFeed;
-  farm: Pick<Farm, "id" | "timeZone">;
-}
 
 /** A field with the scenes found for it. */
 export interface Site extends Watch {
@@ -70,11 +58,12 @@ const newestLattice = async (scenes: Map<string, Scene[]>) => {
   return blameFeed(fault);
 };
 
-/** Searches once for a district, from a day to the end of today. Fields with no scene are left out. */
+/** Searches once for a district, both days included. Fields with no scene are left out. */
 export const survey = async (
-  { db, clock, feed, farm }: Run,
+  { db, feed, farm, today }: Run,
   watches: Watch[],
   firstDay: string,
+  lastDay: string = today,
 ): Promise<Site[]> => {
   const dateOf = (instant: Date) => calendarDateIn(instant, farm.timeZone);
   const midnight = (date: string) =>
@@ -88,7 +77,7 @@ export const survey = async (
         2 * SURROUNDINGS_M,
       ),
       from: midnight(firstDay),
-      to: midnight(addCalendarDays(dateOf(clock.now()), 1)),
+      to: midnight(addCalendarDays(lastDay, 1)),
     })
     .catch(blameFeed);
   const days = group(

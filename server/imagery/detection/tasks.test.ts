@@ -5,6 +5,7 @@ import { startImageryServer } from "../../test/imageryServer";
 import { evenScene, patchScene, pixelBlock } from "../../test/scenes";
 import { fieldValues } from "../../test/values";
 import { detect } from "./detect";
+import { startRun } from "./run";
 import { detectionTask, previewTask } from "./tasks";
 
 const { server, catalogue, feed, watch } = await startImageryServer();
@@ -109,7 +110,7 @@ test("a new field shows its latest image first, and still gets that date's alert
 
 test("a run that is cut short is carried on by the next", async () => {
   const field = await redrawnField([healthy, sick]);
-  const run = { ...server.context, feed, farm: field.manager.farm };
+  const run = await startRun(server.context, field.farmId);
   expect(await detect(run, 0)).toBe(false);
   expect(await field.images()).toHaveLength(1);
   expect(await detect(run, 0)).toBe(true);

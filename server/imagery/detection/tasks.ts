@@ -1,13 +1,12 @@
 import type { Field } from "@fencerow/core/records/field";
 import { HOUR_MS } from "@fencerow/core/units/dates";
 import { sql } from "kysely";
-import type { Context } from "../../context";
 import type { Db } from "../../database/tables";
 import { lockFarm } from "../../records/write";
 import { enqueue, type Task } from "../../tasks/task";
 import { detect } from "./detect";
 import { preview } from "./preview";
-import type { Run } from "./survey";
+import { startRun } from "./run";
 
 /** A long backlog is done in turns, so that other tasks and a shutdown don't wait for it. */
 const TURN_MS = 10_000;
@@ -15,18 +14,6 @@ const TURN_MS = 10_000;
 const PREVIEW_DELAY_MS = 500;
 const RECHECK_AFTER_MS = 23 * HOUR_MS;
 const AFTER_OTHER_TASKS = 10;
-
-const startRun = async (
-  { db, clock, log, imagery }: Context,
-  farmId: string,
-): Promise<Run | null> => {
-  const farm = await db
-    .selectFrom("farms")
-    .select(["id", "timeZone"])
-    .where("id", "=", farmId)
-    .executeTakeFirstOrThrow();
-  return imagery && { db, clock, log, farm, feed: imagery };
-};
 
 const queueDetection = (db: Db, farmId: string): Promise<void> =>
   enqueue(

@@ -5,7 +5,7 @@ import type { Db } from "../../database/tables";
 import { lockFarm } from "../../records/write";
 import { noteNewImagery } from "../listedImages";
 
-/** A field that detection is due for, as it stood when the run began. */
+/** A field as it stood when the run began. */
 export interface Watch {
   fieldId: string;
   seasonId: string;
@@ -18,12 +18,18 @@ export interface Watch {
   checkedAt: string | null;
 }
 
-export const dueWatches = (db: Db, farmId: string): Promise<Watch[]> =>
+const selectWatches = (db: Db) =>
   db
     .selectFrom("imageryWatches")
     .innerJoin("fields", "fields.id", "fieldId")
     .select(["fieldId", "seasonId", "seasonYear", "boundary"])
-    .select(["boundaryNumber", "pixels", "requests", "failed", "checkedAt"])
+    .select(["boundaryNumber", "pixels", "requests", "failed", "checkedAt"]);
+
+export const watchOf = (db: Db, fieldId: string): Promise<Watch | undefined> =>
+  selectWatches(db).where("fieldId", "=", fieldId).executeTakeFirst();
+
+export const dueWatches = (db: Db, farmId: string): Promise<Watch[]> =>
+  selectWatches(db)
     .where("imageryWatches.farmId", "=", farmId)
     .whereRef("answered", "<", "requests")
     .where("deletedAt", "is", null)

@@ -1,14 +1,12 @@
-import { promisify } from "node:util";
-import { inflate } from "node:zlib";
 import type { PixelLattice } from "@fencerow/core/imagery/sceneWindow";
 import {
   addDecoder,
-  BaseDecoder,
   GeoTIFF,
   type GeoTIFFImage,
   getDecoder,
   type TypedArray,
 } from "geotiff";
+import { DeflateDecoder } from "./deflate";
 import type { Download } from "./download";
 
 /** Holds every header of a cloud-optimised file. */
@@ -18,19 +16,7 @@ const MAX_LEVELS = 16;
 const DEFLATE = [8, 32946];
 const MASK_SUBFILE = 4;
 
-const inflateOffThread = promisify(inflate);
-
-class ZlibDecoder extends BaseDecoder {
-  override async decodeBlock(block: ArrayBuffer): Promise<ArrayBufferLike> {
-    const pixels = this.parameters.tileWidth * this.parameters.tileHeight;
-    const { buffer, byteOffset, length } = await inflateOffThread(block, {
-      chunkSize: 2 * pixels + 64,
-      maxOutputLength: 8 * pixels,
-    });
-    return buffer.slice(byteOffset, byteOffset + length);
-  }
-}
-addDecoder(DEFLATE, async () => ZlibDecoder);
+addDecoder(DEFLATE, async () => DeflateDecoder);
 
 /** The full image or one of its overviews. */
 export interface Level {
