@@ -10,3 +10,10 @@ export interface DatePickerProps {
   onPick: (value: Date) => void;
   onDismiss: () => void;
 }
+
+/** For pickers that limit the day but not the time. */
+export const keepWithin = (
+  picked: Date,
+  earliest = picked,
+  latest = picked,
+): Date => (picked < earliest ? earliest : picked > latest ? latest : picked);

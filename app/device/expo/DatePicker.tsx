@@ -5,7 +5,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { Sheet } from "../../components/Sheet";
-import type { DatePickerProps } from "../datePicker";
+import { type DatePickerProps, keepWithin } from "../datePicker";
 
 /** Android has no dialog for both, so the time is asked after the date. */
 const AndroidDialogs = ({
@@ -27,7 +27,7 @@ const AndroidDialogs = ({
       onValueChange: (_event, picked) =>
         part === "date" && mode === "datetime"
           ? ask("time", picked)
-          : onPick(picked),
+          : onPick(keepWithin(picked, earliest, latest)),
       onDismiss,
       onError: onDismiss,
     });

@@ -29,7 +29,7 @@ export const WebPage = ({
     <WebView
       key={generation}
       ref={view}
-      aria-label={title}
+      accessibilityLabel={title}
       source={source}
       onMessage={(event) => onMessage?.(event.nativeEvent.data)}
       // An address outside the list would be handed to the phone's browser instead of being refused.

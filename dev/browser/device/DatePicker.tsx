@@ -1,7 +1,10 @@
 import { ActionButton } from "@fencerow/app/components/ActionButton";
 import { Sheet } from "@fencerow/app/components/Sheet";
 import { palette, radius } from "@fencerow/app/constants/theme";
-import type { DatePickerProps } from "@fencerow/app/device/datePicker";
+import {
+  type DatePickerProps,
+  keepWithin,
+} from "@fencerow/app/device/datePicker";
 import {
   calendarDateIn,
   clockTimeIn,
@@ -29,17 +32,10 @@ export const DatePicker = ({
   const [date, setDate] = useState(calendarDateIn(value, timeZone));
   const [time, setTime] = useState(clockTimeIn(value, timeZone));
 
-  const pick = (): void => {
-    const typed = Date.parse(instantAt(date, time, timeZone));
+  const pick = (): void =>
     onPick(
-      new Date(
-        Math.max(
-          Number(earliest ?? -Infinity),
-          Math.min(Number(latest ?? Infinity), typed),
-        ),
-      ),
+      keepWithin(new Date(instantAt(date, time, timeZone)), earliest, latest),
     );
-  };
 
   return (
     <Sheet title={title} onClose={onDismiss}>

@@ -89,6 +89,10 @@ export const Desk = (): ReactElement => {
         <PhoneSwitches />
         <section>
           <h2>Around the server</h2>
+          <p>
+            The server asks for weather every 30 minutes and prices every 5, so
+            it is slow to miss those feeds.
+          </p>
           {state ? (
             <div className="toggles">
               {SERVER_SWITCHES.map(([key, name]) => (
