@@ -4,9 +4,10 @@ import { createFileCache } from "./fileCache";
 
 const MAX_BYTES = 300_000_000;
 
-/** For paths whose bytes never change. `read` and `prefetch` throw a `RequestError` when a download fails. */
+/** For paths whose bytes never change. All but `has` throw a `RequestError` when a download fails. */
 export interface Grids {
   read(serverPath: string): Promise<Uint8Array>;
+  readBase64(serverPath: string): Promise<string>;
   has(serverPath: string): Promise<boolean>;
   /** Gives the size in bytes. */
   prefetch(serverPath: string): Promise<number>;
@@ -18,6 +19,8 @@ export const createGrids = (scope: FarmScope): Grids => {
   return {
     read: async (path) =>
       scope.device.files.readBytes((await obtain(path)).path),
+    readBase64: async (path) =>
+      scope.device.files.readBase64((await obtain(path)).path),
     has: async (path) => (await cache.find(fileNameOf(path))) !== null,
     prefetch: async (path) => (await obtain(path)).size,
   };
