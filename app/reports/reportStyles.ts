@@ -40,7 +40,6 @@ main > :last-child { margin-bottom: 0 }
 body > footer { margin-top: 24px; font-size: 11px; color: ${palette.textFaint} }
 .keep, figure, tr { break-inside: avoid }
 .new-page { break-before: page }
-.new-page > :first-child, .new-page > :first-child > :first-child { margin-top: 0 }
 .faint { font-size: 11px; color: ${palette.textFaint} }
 .typed { white-space: pre-wrap; overflow-wrap: anywhere }
 .figures { display: flex; gap: 20px; margin-bottom: 12px; break-inside: avoid }

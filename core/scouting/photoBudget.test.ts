@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { fitPhoto, pdfRefusal, photoAllowance } from "./photoBudget";
+import { fitPhoto, photoAllowance } from "./photoBudget";
 
 const squarePhoto = (bytesPerPixel) => async (edge) => ({
   width: edge,
@@ -18,11 +18,3 @@ test.each([1, 10, 60, 300, 500])(
     expect(base64.length * 0.75).toBeLessThanOrEqual(250_000);
   },
 );
-
-test("a PDF is refused past 200 observations or 500 photos", () => {
-  expect(pdfRefusal({ observations: 200, photos: 500 })).toBeNull();
-  expect(pdfRefusal({ observations: 201, photos: 0 })?.message).toMatch(
-    /up to 200 observations and 500 photos/,
-  );
-  expect(pdfRefusal({ observations: 60, photos: 501 })).not.toBeNull();
-});

@@ -1,8 +1,4 @@
-import type { Refusal } from "../api/envelopes";
-
 export type PhotoSize = "standard" | "small";
-
-export const PDF_LIMITS = { observations: 200, photos: 500 };
 
 /** A phone's print view copes with 20 MB of HTML; this leaves it some room. */
 const HTML_BYTES = 18_000_000;
@@ -17,15 +13,6 @@ const PHOTO_BYTES: Record<PhotoSize, number> = {
 /** Foliage at the report's JPEG quality, per square of the long edge of a 4:3 photo. */
 const BYTES_PER_SQUARE_EDGE = 0.13;
 const SMALLEST_EDGE = 160;
-
-export const pdfRefusal = (counts: typeof PDF_LIMITS): Refusal | null =>
-  counts.observations > PDF_LIMITS.observations ||
-  counts.photos > PDF_LIMITS.photos
-    ? {
-        code: "report_too_long",
-        message: `A PDF holds up to ${PDF_LIMITS.observations} observations and ${PDF_LIMITS.photos} photos. Narrow the filters, untick some, or choose another format.`,
-      }
-    : null;
 
 /** The bytes that each photo may take, given what the rest of the page already does. */
 export const photoAllowance = (

@@ -72,6 +72,29 @@ describe("one observation", () => {
     expect(pdf.text).toContain("only from the sender's own jobs");
   });
 
+  test.each([
+    ["capitals", "WATERHEMP WHOLE WEST HEADLAND, MOW NOW. ".repeat(12)],
+    ["short lines", "Row 12: 4 of 20 plants\n".repeat(9).trim()],
+    ["Punjabi", "ਕਣਕ ਦੇ ਪੱਤੇ ਪੀਲੇ ".repeat(25)],
+  ])(
+    "stays on one Letter page with long names and a note in %s",
+    async (_, note) => {
+      const name =
+        "North half of the section behind the old elevator at Willow Creek, east side";
+      const farm = {
+        farmName: name,
+        fields: { mill: { id: "mill", name } },
+        members: { scout: { displayName: name } },
+      };
+      const pdf = await printed("long-names", [{ ...fromAlert, note }], {
+        units: "imperial",
+        farm,
+        pictures: false,
+      });
+      expect(pdf.pages).toHaveLength(1);
+    },
+  );
+
   test("with no imagery and no photos has the boundary alone, and says what is missing", async () => {
     const pdf = await printed("bare", [{ alertId: "drop", accuracyM: null }], {
       source: { imagery: async () => null },

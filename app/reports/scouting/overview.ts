@@ -129,7 +129,7 @@ export const entriesTable = (
           <td>${numberDisc(entry)}</td>
           <td class="tight">${CATEGORY_LABELS[entry.category]}</td>
           <td class="tight">${severityText(entry.severity)}</td>
-          <td class="tight">${format.day(entry.createdAt)}</td>
+          <td>${format.day(entry.createdAt)}</td>
           <td dir="auto">${noteOpening(entry.note)}</td>
         </tr>`,
     )}

@@ -5,6 +5,7 @@ import { PHOTO_GAP } from "./photos";
 export const LEGEND_WIDTH = 166;
 export const SIDE_GAP = 20;
 
+// The rows of `.entries` are blocks, because iOS splits a table row over two pages.
 export const SCOUTING_STYLES = `
 .disc { display: block; flex: none; width: 24px; border-radius: 50%; font-size: 11px; line-height: 24px; text-align: center; white-space: nowrap }
 .counts h3 { margin-bottom: 3px }
@@ -19,8 +20,12 @@ export const SCOUTING_STYLES = `
 .credit { margin-top: 2px; font-size: 9px; color: ${palette.textFaint} }
 .entries td:first-child { padding-top: 3px; padding-bottom: 3px }
 .entries { margin-top: 6px }
-.entries .tight { padding-right: 20px }
-.entries th:last-child { width: 100% }
+.entries, .entries > * { display: block }
+.entries tr { display: flex }
+.entries tr > * { flex: none; width: 72px }
+.entries tr > :first-child { width: 36px }
+.entries tr > :nth-child(3) { width: 126px }
+.entries tr > :last-child { flex: 1 }
 .counts + table .number:not(:last-child) { padding-right: 32px }
 section { margin-top: 18px }
 section + section { margin-top: 32px }

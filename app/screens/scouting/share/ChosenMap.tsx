@@ -5,7 +5,7 @@ import {
 } from "@fencerow/core/geometry/shapes";
 import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
 import type { Observation } from "@fencerow/core/records/observation";
-import { PDF_LIMITS } from "@fencerow/core/scouting/photoBudget";
+import { PDF_LIMITS } from "@fencerow/core/scouting/shareLimits";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { MapCorner } from "../../../components/map/MapCorner";
@@ -18,6 +18,8 @@ import { useRecordsById } from "../../../hooks/useRecords";
 import { useFieldBackdrop, useViewBackdrop } from "../../../layers/useBackdrop";
 
 const MOST_PINS = PDF_LIMITS.observations;
+/** More numbered discs than this would hide the ground on a phone. */
+const MOST_NUMBERED = 30;
 
 interface Props {
   /** These set the view, so that it holds still while rows are ticked. */
@@ -35,7 +37,7 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
     const ids = new Set(matching.map(({ fieldId }) => fieldId));
     const fields = [...ids].flatMap((id) => fieldsById[id] ?? []);
     const corners = fields.flatMap((field) => field.boundary.coordinates[0]!);
-    return { fields, frame: boundsOf(corners) };
+    return { fields, frame: boundsOf(corners.concat(matching.map(pointOf))) };
   }, [matching, fieldsById]);
   const onlyField = fields.length === 1 ? fields[0] : undefined;
   const ofField = useFieldBackdrop(onlyField);
@@ -57,7 +59,7 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
         id: observation.id,
         point: pointOf(observation),
         colour: severityColour(observation.severity),
-        label: String(index + 1),
+        label: pinned.length <= MOST_NUMBERED ? String(index + 1) : undefined,
         name: `${index + 1}: ${CATEGORY_LABELS[observation.category]}`,
       }))}
     >

@@ -1,9 +1,7 @@
 import { choicesOf } from "@fencerow/core/labels/labels";
 import type { Observation } from "@fencerow/core/records/observation";
-import {
-  pdfRefusal,
-  type PhotoSize,
-} from "@fencerow/core/scouting/photoBudget";
+import type { PhotoSize } from "@fencerow/core/scouting/photoBudget";
+import { shareRefusal } from "@fencerow/core/scouting/shareLimits";
 import { countPhotos } from "@fencerow/core/scouting/summary";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -34,10 +32,7 @@ export const ShareBar = ({
   );
   const order = { observations, form, photoSize };
   const photos = countPhotos(observations);
-  const refusal =
-    form === "pdf"
-      ? pdfRefusal({ observations: observations.length, photos })
-      : null;
+  const refusal = shareRefusal(form, observations);
   const disabled = observations.length === 0 || refusal !== null;
 
   return (
