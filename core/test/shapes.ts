@@ -1,4 +1,9 @@
-export const ring = (west, south, east, north) => [
+export const ring = (
+  west: number,
+  south: number,
+  east: number,
+  north: number,
+) => [
   [west, south],
   [east, south],
   [east, north],
@@ -6,7 +11,10 @@ export const ring = (west, south, east, north) => [
   [west, south],
 ];
 
-export const polygon = (...coordinates) => ({ type: "Polygon", coordinates });
+export const polygon = (...coordinates: number[][][]) => ({
+  type: "Polygon",
+  coordinates,
+});
 
 /** 79.738 ha in Manitoba. */
 export const squareField = polygon(ring(-98, 50, -97.99, 50.01));

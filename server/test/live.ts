@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import type { LiveEvent } from "@fencerow/core/api/live";
 import { WebSocket } from "ws";
 
 /** Opens `/live`, subscribes, and waits for the answer. */
@@ -10,7 +11,7 @@ export const openLive = async (
   const socket = new WebSocket(`${url.replace("http", "ws")}/live`, {
     headers: { authorization: `Bearer ${token}` },
   });
-  const events = [];
+  const events: LiveEvent[] = [];
   socket.on("message", (data) => events.push(JSON.parse(String(data))));
   const closed = new Promise<number>((resolve) =>
     socket.once("close", resolve),

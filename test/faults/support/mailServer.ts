@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
@@ -11,7 +12,7 @@ export const startMailServer = async () => {
     closeTimeout: 100,
     onData: async (message, { envelope }, done) => {
       mailbox.push({
-        from: envelope.mailFrom.address,
+        from: envelope.mailFrom ? envelope.mailFrom.address : "",
         to: envelope.rcptTo.map(({ address }) => address).join(),
         text: await text(message),
       });
@@ -23,8 +24,8 @@ export const startMailServer = async () => {
   const listener = smtp.listen(0, "127.0.0.1");
   await once(listener, "listening");
   return {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mailbox,
-    close: () => new Promise((resolve) => smtp.close(resolve)),
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 };

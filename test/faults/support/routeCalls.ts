@@ -1,6 +1,11 @@
+import type { FieldImagery } from "@fencerow/core/api/layers";
+import type { Field } from "@fencerow/core/records/field";
+import type { Job } from "@fencerow/core/records/job";
+import type { WritableKind } from "@fencerow/core/records/kinds";
 import { squareField } from "@fencerow/core/test/shapes";
-import { newEmail } from "@fencerow/server/test/accounts";
+import { newEmail, type TestMember } from "@fencerow/server/test/accounts";
 import { jobValues, sampleValues } from "@fencerow/server/test/machines";
+import type { TestServer } from "@fencerow/server/test/server";
 import {
   binValues,
   fieldValues,
@@ -22,25 +27,45 @@ interface Call {
   body?: object;
 }
 
+type Noun = "alert" | "machine" | "stray" | "bin" | "load" | "observation";
+
+export interface Stock extends Record<Noun, { id: string }> {
+  server: Pick<TestServer, "stranger" | "codeFor" | "join">;
+  manager: TestMember;
+  scout: TestMember;
+  field: Field;
+  job: Job;
+  images: FieldImagery["images"];
+  photoKey: string;
+}
+
 /** Who may use a route, and a call to it that is valid for `user` on a farm from `stockFarm`. */
 type Route = [
   who: string[] | "anyone" | "signedIn" | "device",
-  call?: (farm, user) => Call | Promise<Call>,
+  call?: (farm: Stock, user: TestMember) => Call | Promise<Call>,
 ];
 
-const form = (bytes: Uint8Array | string, filename: string) => {
+const form = (bytes: BlobPart, filename: string) => {
   const body = new FormData();
   body.set("file", new Blob([bytes]), filename);
   return { body };
 };
 
-const reads = (kind: string, who: string[], idOf): Record<string, Route> => ({
+const reads = (
+  kind: string,
+  who: string[],
+  idOf: (farm: Stock) => string,
+): Record<string, Route> => ({
   [`GET /${kind}`]: [who],
   [`GET /${kind}/{id}`]: [who, (farm) => ({ id: idOf(farm) })],
 });
 
-const writes = (kind: string, who: string[], values): Record<string, Route> => {
-  const spare = async (farm, user) =>
+const writes = (
+  kind: WritableKind,
+  who: string[],
+  values: (farm: Stock) => object,
+): Record<string, Route> => {
+  const spare = async (farm: Stock, user: TestMember) =>
     (await user.create(kind, values(farm))).id;
   return {
     [`POST /${kind}`]: [who, (farm) => ({ body: values(farm) })],
@@ -58,8 +83,8 @@ const writes = (kind: string, who: string[], values): Record<string, Route> => {
   };
 };
 
-const ofField = ({ field }) => ({ id: field.id });
-const spareMember = async ({ server, manager }) =>
+const ofField = ({ field }: Stock) => ({ id: field.id });
+const spareMember = async ({ server, manager }: Stock) =>
   (await server.join(manager, "scout")).member.id;
 
 /** Written from the access table in the docs and not from the server's, so that each checks the other. */
@@ -136,13 +161,13 @@ export const ROUTES: Record<string, Route> = {
   "POST /fields/{id}/imagery/refresh": [MANAGER, ofField],
   "GET /fields/{id}/imagery/{version}/{layer}": [
     ROLES,
-    ({ images }) => ({ path: images[0].indexPath }),
+    ({ images }) => ({ path: images[0]!.indexPath }),
   ],
   "GET /backdrop/credit": [ROLES],
   "GET /backdrop": [
     ROLES,
     ({ images }) => ({
-      path: `/backdrop?bounds=-98,50,-97.99,50.01&date=${images[0].date}`,
+      path: `/backdrop?bounds=-98,50,-97.99,50.01&date=${images[0]!.date}`,
     }),
   ],
   ...reads("alerts", ROLES, ({ alert }) => alert.id),
@@ -215,21 +240,25 @@ export const ROUTES: Record<string, Route> = {
   "GET /markets": [MANAGER],
 };
 
-export const validCall = async (route: string, farm, user = farm.manager) => {
-  const [method, pattern] = route.split(" ");
+export const validCall = async (
+  route: string,
+  farm: Stock,
+  user = farm.manager,
+) => {
+  const [method = "", pattern = ""] = route.split(" ");
   const {
-    id,
+    id = "",
     path = pattern.replace(/{\w+}/, id),
     body,
-  } = (await ROUTES[route][1]?.(farm, user)) ?? {};
+  } = (await ROUTES[route]![1]?.(farm, user)) ?? {};
   return [method, path, body] as const;
 };
 
 /** Each operation of a server's OpenAPI document, by names like "GET /fields/{id}". */
-export const operationsOf = async ({ stranger }) => {
+export const operationsOf = async ({ stranger }: Stock["server"]) => {
   const { paths } = await stranger.ok("GET", "/openapi.json");
   return Object.fromEntries(
-    Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries<object>(paths).flatMap(([path, methods]) =>
       Object.entries(methods).map(([method, operation]) => [
         `${method.toUpperCase()} ${path}`,
         operation,
