@@ -23,8 +23,12 @@ const indexed = <Item extends { id: string }>(
   items: readonly Item[],
 ): EntityState<Item, string> => {
   const entities: Record<string, Item> = {};
-  for (const item of items) entities[item.id] = item;
-  return Object.freeze({ ids: items.map(({ id }) => id), entities });
+  const ids: string[] = [];
+  for (const item of items) {
+    if (!entities[item.id]) ids.push(item.id);
+    entities[item.id] = item;
+  }
+  return Object.freeze({ ids, entities });
 };
 
 const recordSlice = <Kind extends RecordKind>(

@@ -17,6 +17,13 @@ const restartOffline = async (phone: Phone) => {
   await phone.farm().storage.idle();
 };
 
+const restartFrom = async (phone: Phone, stored: [string, string][]) => {
+  const { storage } = phone.disk;
+  await storage.remove(await storage.keys());
+  for (const [key, value] of stored) await storage.set(key, value);
+  await restartOffline(phone);
+};
+
 const countsBySeason = (phone: Phone) =>
   rollup(
     [
@@ -122,9 +129,7 @@ test("killed at any step of making room, the app never totals a season with a ga
   const stored = [...phone.disk.values];
 
   for (let steps = 1, result: unknown = KILLED; result === KILLED; steps++) {
-    await phone.disk.storage.remove(await phone.disk.storage.keys());
-    for (const [key, value] of stored) await phone.disk.storage.set(key, value);
-    await restartOffline(phone);
+    await restartFrom(phone, stored);
     phone.killAfterSteps(steps);
     result = await phone.unlessKilled(
       phone.writes().save("loads", randomUUID(), values),
@@ -136,6 +141,30 @@ test("killed at any step of making room, the app never totals a season with a ga
   }
   expect(phone.unsent()).toHaveLength(1);
   expect(partialYears(phone)).toEqual(new Set([2024]));
+});
+
+test("killed at any step of a pull that moves records between sheets, the app ends with each once", async () => {
+  const manager = await newLargeFarm(server, 2);
+  const phone = await phoneOf(server, manager);
+  const stored = [...phone.disk.values];
+  await server.context.pool.query(
+    "update observations set note = id || repeat('n', 9000) where farm_id = $1",
+    [manager.farm.id],
+  );
+
+  for (let steps = 1, result: unknown = KILLED; result === KILLED; steps++) {
+    await restartFrom(phone, stored);
+    phone.setSignal(true);
+    phone.killAfterSteps(steps);
+    result = await phone.unlessKilled(phone.sync());
+
+    await phone.restart();
+    await phone.sync();
+    await restartOffline(phone);
+    expect(
+      phone.records("observations").map(({ note }) => note.length),
+    ).toEqual(Array(45).fill(9036));
+  }
 });
 
 test("waiting work takes all the room there is, and the save that doesn't fit says so", async () => {

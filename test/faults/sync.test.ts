@@ -95,8 +95,11 @@ const faultsOf = (
   const winner = deeds.find((deed) => deed.mark === mark);
   const latest = owed.findLast(isWrite);
   const moves = (record.statusChanges ?? []) as { at: string }[];
-  const timesMade = (deed: Deed) =>
-    moves.filter(({ at }) => at === deed.mark).length;
+  // The server trims a time that is a moment ahead of its own. Deeds are a minute apart.
+  const timesMade = ({ mark }: Deed) =>
+    moves.filter(
+      ({ at }) => Math.abs(Date.parse(at) - Date.parse(mark)) < MINUTE_MS / 2,
+    ).length;
   return [
     owed.some(isRemoval) && "back from deletion",
     winner?.outcome === "refused" && "refused, yet saved",

@@ -4,13 +4,13 @@ import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { ChipMenu } from "../../components/ChipMenu";
 import { Notice } from "../../components/Notice";
+import { PartialSeasonsNotice } from "../../components/PartialSeasonsNotice";
 import { RecordList } from "../../components/RecordList";
 import { Screen } from "../../components/Screen";
-import { toast } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
-import { usePartialSeasons, useRecord } from "../../hooks/useRecords";
+import { useRecord } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../types/navigation";
 import { EventRow } from "./EventRow";
 import { useTimeline } from "./useTimeline";
@@ -30,7 +30,6 @@ export const TimelineScreen = ({
 }: ScreenProps<"Timeline">): ReactElement => {
   const field = useRecord("fields", route.params.fieldId);
   const { events, loadsMissing } = useTimeline(route.params.fieldId);
-  const partialSeasons = usePartialSeasons();
   const format = useFormat();
   const [shown, setShown] = useState<Shown>("all");
 
@@ -46,11 +45,6 @@ export const TimelineScreen = ({
           : [event];
       });
   }, [events, shown, format]);
-
-  const download = async (): Promise<void> => {
-    const refusal = await partialSeasons.fetchAll();
-    if (refusal) toast(refusal.message, "error");
-  };
 
   return (
     <Screen title="Timeline" scroll={false}>
@@ -84,14 +78,7 @@ export const TimelineScreen = ({
                 Loads are listed once there is signal.
               </Notice>
             )}
-            {partialSeasons.ids.size > 0 && (
-              <Notice
-                tone="watch"
-                action={{ label: "Download", onPress: download }}
-              >
-                Older seasons aren't all on this phone.
-              </Notice>
-            )}
+            <PartialSeasonsNotice />
           </>
         }
         empty={{

@@ -11,6 +11,7 @@ export interface FileCache {
   /** The file's path if it is kept. Finding it counts as using it. */
   find(name: string): Promise<string | null>;
   write(name: string, content: Uint8Array | string): Promise<string>;
+  remove(name: string): Promise<void>;
   /** Downloads the file if it isn't kept. */
   obtain(name: string, serverPath: string): Promise<KeptFile>;
 }
@@ -64,6 +65,10 @@ export const createFileCache = (
   return {
     find,
     write,
+    remove: async (name) => {
+      const path = `${folder}/${name}`;
+      if ((await readIndex()).delete(path)) await files.remove(path);
+    },
     obtain: (name, serverPath) =>
       shared(name, async () => {
         const path =

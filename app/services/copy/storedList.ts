@@ -5,6 +5,9 @@ import { packRecords, unpackRecords, type StoredSheet } from "./sheetFormat";
 /** A sheet takes no new record past this many characters, and none grows past twice as many. */
 const SHEET_LENGTH = 128_000;
 
+/** Few enough that the screen goes on answering while a long list is read. */
+const SHEETS_PER_READ = 8;
+
 interface Sheet<Item> {
   number: number;
   records: Map<string, Item>;
@@ -52,28 +55,12 @@ export class StoredList<Item extends { id: string }> {
 
   async read(allKeys: readonly string[]): Promise<void> {
     const keys = allKeys.filter((key) => key.startsWith(this.sheetPrefix));
-    const [bookmark = null, ...texts] = await this.storage.getMany([
-      this.bookmarkKey,
-      ...keys,
-    ]);
-    const seenIds = new Set<string>();
-    this.sheets = keys.map((key, index) => {
-      const text = texts[index] ?? "";
-      const { columns, dropped } = JSON.parse(text) as StoredSheet;
-      const sheet: Sheet<Item> = {
-        number: Number(key.slice(this.sheetPrefix.length)),
-        records: new Map(),
-        dropped: new Set(dropped),
-        length: text.length,
-      };
-      for (const record of unpackRecords(columns) as Item[]) {
-        // Killed while moving a record, the app leaves it in two sheets.
-        if (seenIds.has(record.id)) this.unwritten.add(sheet);
-        else sheet.records.set(record.id, record);
-        seenIds.add(record.id);
-      }
-      return sheet;
-    });
+    const bookmark = await this.storage.get(this.bookmarkKey);
+    while (keys.length > 0) {
+      const batch = keys.splice(0, SHEETS_PER_READ);
+      const texts = await this.storage.getMany(batch);
+      batch.forEach((key, index) => this.readSheet(key, texts[index] ?? ""));
+    }
     this.sheets.sort((a, b) => a.number - b.number);
     this.bookmark = JSON.parse(bookmark ?? "null") as Bookmark | null;
     this.storedBookmark = bookmark;
@@ -146,13 +133,29 @@ export class StoredList<Item extends { id: string }> {
     );
   }
 
+  /** From every sheet, because the app may have been killed while moving the record between two. */
   private take(id: string): Sheet<Item> | undefined {
-    const sheet = this.sheets.find(({ records }) => records.has(id));
-    if (!sheet) return undefined;
-    sheet.length -= JSON.stringify(sheet.records.get(id)).length;
-    sheet.records.delete(id);
-    this.unwritten.add(sheet);
-    return sheet;
+    const homes = this.sheets.filter(({ records }) => records.has(id));
+    for (const sheet of homes) {
+      sheet.length -= JSON.stringify(sheet.records.get(id)).length;
+      sheet.records.delete(id);
+      this.unwritten.add(sheet);
+    }
+    return homes[0];
+  }
+
+  private readSheet(key: string, text: string): void {
+    const { columns, dropped } = JSON.parse(text) as StoredSheet;
+    const records = new Map<string, Item>();
+    for (const record of unpackRecords(columns) as Item[]) {
+      records.set(record.id, record);
+    }
+    this.sheets.push({
+      number: Number(key.slice(this.sheetPrefix.length)),
+      records,
+      dropped: new Set(dropped),
+      length: text.length,
+    });
   }
 
   private openSheet(): Sheet<Item> {
