@@ -21,7 +21,7 @@ import type { Sketch } from "./useSketch";
 const ROOM_FOR_FORM = 440;
 const SMALLEST_SHARE_OF_SCREEN = 0.42;
 /** In a taller view than this a finger covers whole fields, so a tap zooms in. */
-const TALLEST_DRAWING_VIEW_DEG = 0.3;
+const TALLEST_DRAWING_VIEW_DEG = 0.2;
 const WORLD_VIEW_DEG = 140;
 const ZOOMED_MARGIN_M_PER_DEG = 2000;
 
@@ -46,20 +46,21 @@ export const SketchMap = ({
   const typing = useKeyboardHeight() > 0;
   const here = positionMark(position.fix);
 
-  const [frame, setFrame] = useState(() => {
-    const { points } = sketch.ring;
-    const known = points[0]
-      ? points
-      : neighbours.flatMap(({ boundary }) => boundary.coordinates[0] ?? []);
-    return known[0] && frameFor(known);
-  });
-  if (!frame && here && !sketch.ring.points[0])
-    setFrame(boundsOf([here.point]));
-
+  const { points } = sketch.ring;
+  const [frame, setFrame] = useState(() => points[0] && frameFor(points));
   const shown = view ?? frame;
   const viewDeg = shown ? shown[3] - shown[1] : WORLD_VIEW_DEG;
   const farOut = viewDeg > TALLEST_DRAWING_VIEW_DEG;
   const pictured = Boolean(backdrop.layer ?? kept.layer);
+
+  // The farm's fields or a first fix may come late, but never pull the map from under someone's work.
+  if (!frame && farOut && !points[0]) {
+    const known = neighbours.flatMap(
+      ({ boundary }) => boundary.coordinates[0]!,
+    );
+    if (known[0]) setFrame(frameFor(known));
+    else if (here) setFrame(frameFor([here.point]));
+  }
 
   const tap = (point: LonLat): void => {
     if (farOut) {

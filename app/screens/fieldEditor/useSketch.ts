@@ -34,7 +34,7 @@ export interface Sketch {
   endWalk(): void;
 }
 
-export const useSketch = ({ control }: FieldForm): Sketch => {
+export const useSketch = ({ control, getValues }: FieldForm): Sketch => {
   const { field, fieldState } = useController({ control, name: "boundary" });
   const walk = useController({ control, name: "midWalk" }).field;
   const [selected, setSelected] = useState<number | null>(null);
@@ -59,8 +59,9 @@ export const useSketch = ({ control }: FieldForm): Sketch => {
     field.onChange(step.boundary);
   };
   const change = (step: Partial<Step>): void => {
-    setHistory([...history, { boundary, midWalk }]);
-    show({ boundary, midWalk, ...step });
+    const before = { boundary: getValues("boundary"), midWalk };
+    setHistory((steps) => [...steps, before]);
+    show({ ...before, ...step });
   };
   const undo = (): void => {
     const last = history.at(-1);
@@ -69,7 +70,8 @@ export const useSketch = ({ control }: FieldForm): Sketch => {
   };
   const outlined = (outline: LonLat[]) => polygonOf([outline, ...holes]);
   const place = (added: LonLat[]): void => {
-    const outline = [...points];
+    // Two quick taps can both arrive before the next render.
+    const [outline] = ringsOf(getValues("boundary"));
     outline.splice(selected ?? points.length, 1, ...added);
     change({ boundary: outlined(outline) });
   };
