@@ -75,7 +75,8 @@ const workbench = await startWorkbench({
 const expo = spawnExpo(
   "dev",
   ["start", "--web", "--localhost", "--port", APP_PORT],
-  { EXPO_PUBLIC_WORKBENCH_URL: workbench.url },
+  // Lazy bundling would make the first PDF wait for its library.
+  { EXPO_PUBLIC_WORKBENCH_URL: workbench.url, EXPO_NO_METRO_LAZY: "1" },
 );
 expo.stdout.pipe(process.stdout);
 expo.on("exit", (code) => process.exit(code));

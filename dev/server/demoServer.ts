@@ -1,7 +1,4 @@
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-} from "@fencerow/server/database/admin";
+import { createDatabaseIfMissing } from "@fencerow/server/database/admin";
 import { newClient } from "@fencerow/server/database/connect";
 import { TEST_ACCOUNTS } from "../demo/accounts";
 import { seedDemoFarm } from "../demo/seedDemoFarm";
@@ -12,13 +9,14 @@ import {
   startDevServer,
 } from "./devServer";
 
-interface Contents {
-  /** The day that the demo farm is dated from, written once it is complete. */
-  startDay: Date | undefined;
-  emails: string[];
-}
+const isTestAccount = (address: string): boolean =>
+  Object.values(TEST_ACCOUNTS).some(({ email }) => email === address);
 
-const inspect = async (databaseUrl: string): Promise<Contents> => {
+/** `startDay` is the day that the demo farm is dated from, and is written only once the farm is complete. */
+const prepareDatabase = async (
+  databaseUrl: string,
+): Promise<{ startDay: Date | undefined; needsSeeding: boolean }> => {
+  await createDatabaseIfMissing(databaseUrl);
   const client = newClient(databaseUrl);
   await client.connect();
   const column = async (table: string, name: string) => {
@@ -26,40 +24,33 @@ const inspect = async (databaseUrl: string): Promise<Contents> => {
       "select where to_regclass($1) is not null",
       [table],
     );
-    return rowCount
-      ? (await client.query(`select ${name} from ${table}`)).rows.map(
-          (row) => row[name],
-        )
-      : [];
+    if (!rowCount) return [];
+    const { rows } = await client.query(`select ${name} from ${table}`);
+    return rows.map((row) => row[name]);
   };
+
   try {
-    return {
-      startDay: (await column("demo_farm", "start_day"))[0],
-      emails: await column("users", "email"),
-    };
+    const [startDay] = await column("demo_farm", "start_day");
+    const emails = await column("users", "email");
+    const needsSeeding = !startDay && emails.every(isTestAccount);
+    const wasInterrupted = needsSeeding && emails.length > 0;
+    if (wasInterrupted)
+      await client.query(
+        "truncate users, farms cascade; drop schema graphile_worker cascade",
+      );
+    return { startDay, needsSeeding };
   } finally {
     await client.end();
   }
 };
-
-const isTestAccount = (address: string): boolean =>
-  Object.values(TEST_ACCOUNTS).some(({ email }) => email === address);
 
 /** A dev server with the demo farm, which is seeded once and only into a database that nobody else uses. */
 export const startDemoServer = async (
   options: DevServerOptions,
   onSeeding?: () => void,
 ): Promise<DevServer> => {
-  const { databaseUrl } = options;
-  await createDatabaseIfMissing(databaseUrl);
-  const found = await inspect(databaseUrl);
-  let seeding = !found.startDay && found.emails.every(isTestAccount);
-  const wasInterrupted = seeding && found.emails.length > 0;
-  if (wasInterrupted) {
-    await dropDatabase(databaseUrl);
-    await createDatabaseIfMissing(databaseUrl);
-  }
-
+  const found = await prepareDatabase(options.databaseUrl);
+  let seeding = found.needsSeeding;
   const startDay = found.startDay ?? new Date();
   const server = await startDevServer({
     ...options,

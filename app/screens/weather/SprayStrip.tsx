@@ -70,7 +70,7 @@ export const SprayStrip = ({
 
 const styles = StyleSheet.create({
   strip: { gap: 3, paddingBottom: 4 },
-  hour: { minWidth: 54, gap: 2 },
+  hour: { minWidth: 58, gap: 2 },
   day: { fontWeight: "700", color: palette.text, textAlign: "center" },
   light: {
     height: 30,

@@ -90,8 +90,8 @@ export const Desk = (): ReactElement => {
         <section>
           <h2>Around the server</h2>
           <p>
-            The server asks for weather every 30 minutes and prices every 5, so
-            it is slow to miss those feeds.
+            Weather is cached for 30 minutes and prices for 5, so those two
+            switches take that long to show.
           </p>
           {state ? (
             <div className="toggles">
