@@ -7,7 +7,7 @@ export interface Peripheral {
   name: string;
 }
 
-export interface SerialListener {
+interface SerialListener {
   /** Packets split and join the device's lines anywhere. */
   onBytes: (bytes: Uint8Array) => void;
   /** The link dropped. Not called after `close`. */

@@ -30,7 +30,7 @@ export interface Files {
   uploadPart(path: string, mimeType: string): Promise<UploadPart>;
 }
 
-export interface PickedDocument {
+interface PickedDocument {
   name: string;
   /** In bytes. */
   size: number;

@@ -3,7 +3,7 @@ import { useDevice } from "./DeviceContext";
 import type { Fix } from "./location";
 
 /** `denied`: no permission. `off`: allowed, but the phone gives no fixes. */
-export type PositionStatus = "locating" | "located" | "denied" | "off";
+type PositionStatus = "locating" | "located" | "denied" | "off";
 
 export interface Position {
   status: PositionStatus;
