@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
   },
-  side: { flexGrow: 1, minWidth: TOUCH_TARGET },
+  side: { flex: 1, minWidth: 2 * TOUCH_TARGET },
   end: { flexDirection: "row", justifyContent: "flex-end" },
   farm: { paddingLeft: 12, paddingRight: 8, fontSize: typeScale.detail },
   subject: { flexShrink: 1, textAlign: "center" },
