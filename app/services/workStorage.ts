@@ -11,19 +11,15 @@ export interface WorkStorage {
 }
 
 export const createWorkStorage = (
-  { device, closed }: FarmScope,
+  { device }: FarmScope,
   storedCopy: StoredCopy,
 ): WorkStorage => {
   const inTurn = takeTurns();
-  const whileOpen = (write: () => Promise<void>): Promise<void> =>
-    closed.aborted
-      ? Promise.reject(new Error("This farm is no longer open."))
-      : inTurn(write);
 
   return {
     set: (key, value) =>
-      whileOpen(() => storedCopy.setWithRoom(key, JSON.stringify(value))),
-    remove: (keys) => whileOpen(() => device.storage.remove(keys)),
+      inTurn(() => storedCopy.setWithRoom(key, JSON.stringify(value))),
+    remove: (keys) => inTurn(() => device.storage.remove(keys)),
     idle: () => inTurn(storedCopy.idle),
   };
 };

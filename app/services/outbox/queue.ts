@@ -23,6 +23,12 @@ export const createQueue = (scope: FarmScope, storage: WorkStorage): Queue => {
   const prefix = scope.places.changePrefix;
   let lastOrder = 0;
 
+  // After a change of role another queue owns the same keys.
+  const keyOf = (order: number): string => {
+    if (scope.closed.aborted) throw new Error("This farm is no longer open.");
+    return prefix + order;
+  };
+
   return {
     restore: async () => {
       const found = await readUnder<Change>(scope.device.storage, prefix);
@@ -35,13 +41,13 @@ export const createQueue = (scope: FarmScope, storage: WorkStorage): Queue => {
     changes: () => selectChanges(scope.getState()),
     nextOrder: () => ++lastOrder,
     store: async (change) => {
-      await storage.set(prefix + change.order, change);
+      await storage.set(keyOf(change.order), change);
       scope.dispatch(changesStored([change]));
     },
     drop: async (changes) => {
       if (changes.length === 0) return;
       const orders = changes.map(({ order }) => order);
-      await storage.remove(orders.map((order) => prefix + order));
+      await storage.remove(orders.map(keyOf));
       scope.dispatch(changesDropped(orders));
     },
   };
