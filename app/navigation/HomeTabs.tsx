@@ -7,6 +7,7 @@ import { Screen } from "../components/Screen";
 import { palette, typeScale } from "../constants/theme";
 import { useMember } from "../hooks/useMembership";
 import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
+import { useYieldsAhead } from "../screens/yield/useLedger";
 import type { TabRoutes } from "../types/navigation";
 import { screens } from "./screens";
 
@@ -31,6 +32,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export const HomeTabs = (): ReactElement => {
   useScoutingLinks();
+  useYieldsAhead();
   return (
     <Tabs.Navigator
       screenOptions={{

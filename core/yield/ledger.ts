@@ -6,12 +6,12 @@ import type { HarvestJob } from "./cutting";
 import {
   type CropTerms,
   type FieldYield,
-  fieldYield,
   type Stray,
   type YieldSeason,
 } from "./fieldYield";
 import type { WeighedLoad } from "./weighing";
 import { groupBy } from "./groupBy";
+import { keptFieldYield } from "./keptRows";
 
 /** The lists that yields are worked out from. */
 export const YIELD_KINDS: RecordKind[] = [
@@ -90,7 +90,7 @@ export const createLedger = (records: FarmRecords): Ledger => {
     standardPct: standardMoisturePct(crop, records.standardMoisture),
   }));
   const rowOf = remember((season: YieldSeason) =>
-    fieldYield({
+    keptFieldYield({
       season,
       fieldName: fieldsById.get(season.fieldId)!.name,
       terms: termsOf(season.crop),

@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
-import { cut, ledgerOf } from "../test/harvests";
+import { cut, ledgerOf, recordsOf } from "../test/harvests";
 import { benchmarksOf } from "./benchmarks";
 import { calibrations } from "./calibration";
+import { createLedger } from "./ledger";
 import { sortLines } from "./sorting";
 import { yieldTable } from "./table";
 
@@ -67,6 +68,22 @@ test("moving a field to its next season, with a new crop and boundary, leaves th
     years: [2027, 2026, 2025, 2024],
     latestYear: 2026,
   });
+});
+
+test("a change to one field's job works out that row again, and no other", () => {
+  const records = recordsOf(thisYear);
+  const before = createLedger(records).rowsOf(2026);
+  const jobs = records.jobs.with(0, { ...records.jobs[0], machineT: 240 });
+  const after = createLedger({ ...records, jobs }).rowsOf(2026);
+  expect(after.filter((row) => !before.includes(row))).toMatchObject([
+    { fieldName: "Field 10", deviationPct: 0 },
+  ]);
+  const [drier] = createLedger({
+    ...records,
+    jobs,
+    standardMoisture: { corn: 20 },
+  }).rowsOf(2026);
+  expect(drier.weighing.dryT).toBe(240);
 });
 
 test("a deleted field stays only where it was harvested", () => {

@@ -15,7 +15,7 @@ export const CHART_NOTE = `One dot a field. On the line, scale and combine agree
 
 type ChartText = PlacedText & { colour: string };
 
-export interface ChartDot {
+interface ChartDot {
   row: FieldYield;
   x: number;
   y: number;

@@ -187,7 +187,8 @@ export const fieldReport = (
           </div>
         </div>`,
       methodNote(loads, sources),
-      loads.length > 0 && loadsTable(account, sources),
+      loads.length > 0 &&
+        html`<section class="keep">${loadsTable(account, sources)}</section>`,
     ],
   });
 };

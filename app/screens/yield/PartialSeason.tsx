@@ -23,7 +23,7 @@ export const PartialSeason = ({ year }: { year: number }): ReactElement => {
       <EmptyState
         icon="cloud-download-outline"
         title={`${year} is not all on this phone`}
-        message="Its loads were cleared to make room, so it can't be totalled. They are safe on the farm's server."
+        message="Some of its records were cleared to make room, so it can't be totalled. They are safe on the farm's server."
         action={{ label: "Download", onPress: () => void download() }}
       />
     </>

@@ -1,40 +1,32 @@
 import type { Load } from "@fencerow/core/records/load";
-import { groupBy } from "@fencerow/core/yield/groupBy";
-import {
-  createLedger,
-  type Ledger,
-  YIELD_KINDS,
-} from "@fencerow/core/yield/ledger";
-import { lruMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
-import { useFarm } from "../../hooks/useMembership";
-import {
-  useAllRecords,
-  useListsReady,
-  usePartialSeasons,
-} from "../../hooks/useRecords";
+import { type Ledger, YIELD_KINDS } from "@fencerow/core/yield/ledger";
+import { yieldTable } from "@fencerow/core/yield/table";
+import { useEffect } from "react";
+import { useStore } from "react-redux";
+import { useCan } from "../../hooks/useMembership";
+import { usePhoneState } from "../../hooks/usePhoneState";
+import { useListsReady } from "../../hooks/useRecords";
+import type { PhoneState } from "../../store/phoneStore";
+import { selectLedger, selectLoadsBySeason } from "../../store/yields";
 
-// Kept apart from the ledger, which is made anew each time a working combine reports.
-const groupBySeason = lruMemoize((loads: readonly Load[]) =>
-  groupBy(loads, (load) => load.seasonId),
-);
-
-// The table and the screens opened from it share one ledger, and so the rows that it has worked out.
-const ledgerOf = lruMemoize(createLedger, shallowEqual);
+export const useLedger = (): Ledger | null => usePhoneState(selectLedger);
 
 export const useLoadsBySeason = (): ReadonlyMap<string, readonly Load[]> =>
-  groupBySeason(useAllRecords("loads"));
+  usePhoneState(selectLoadsBySeason);
 
-/** The farm's harvests, waiting changes included. Null until every list that they need is on the phone. */
-export const useLedger = (): Ledger | null => {
-  const records = {
-    standardMoisture: useFarm().standardMoisture,
-    fields: useAllRecords("fields"),
-    seasons: useAllRecords("seasons"),
-    jobs: useAllRecords("jobs"),
-    strays: useAllRecords("strays"),
-    loadsBySeason: useLoadsBySeason(),
-    partialSeasonIds: usePartialSeasons().ids,
-  };
-  return useListsReady(...YIELD_KINDS) ? ledgerOf(records) : null;
+const AFTER_LAUNCH_MS = 300;
+
+/** Sums the latest harvest once the first screen is up, so that a large farm's table opens as fast as a small one's. */
+export const useYieldsAhead = (): void => {
+  const store = useStore<PhoneState>();
+  const ready = useListsReady(...YIELD_KINDS);
+  const wanted = useCan("harvest.read") && ready;
+  useEffect(() => {
+    if (!wanted) return;
+    const timer = setTimeout(() => {
+      const ledger = selectLedger(store.getState());
+      if (ledger?.latestYear) yieldTable(ledger, ledger.latestYear, "weighed");
+    }, AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, [store, wanted]);
 };

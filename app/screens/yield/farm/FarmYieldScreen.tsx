@@ -1,6 +1,8 @@
+import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import { calibrations } from "@fencerow/core/yield/calibration";
 import { yieldTable } from "@fencerow/core/yield/table";
 import { basisLabel } from "@fencerow/core/yield/words";
+import { sort } from "d3-array";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Text } from "react-native";
 import { AwaitingSync } from "../../../components/AwaitingSync";
@@ -50,7 +52,10 @@ export const FarmYieldScreen = ({
       );
     }
 
-    const factors = calibrations(table.lines.map(({ row }) => row));
+    const factors = sort(
+      calibrations(table.lines.map(({ row }) => row)),
+      ({ machineId }) => nameOrder(wording.machineName(machineId)),
+    );
     return (
       <>
         {compared.length > 1 && (

@@ -52,8 +52,8 @@ export const YieldRow = ({
   const facts = [
     format.area(row.season.areaHa),
     loadCount > 0 && format.count(loadCount, "load"),
-    ...rowNotes(line, table.basis, format),
   ].filter(Boolean);
+  const notes = rowNotes(line, table.basis, format);
   const spoken = [
     rowName(row),
     weighed && `weighed ${figure(weighed)} ${measure.unit}`,
@@ -61,6 +61,7 @@ export const YieldRow = ({
     row.deviationPct !== null &&
       `deviation ${deviationLabel(row, format)}, ${gradeLabel(row.grade)}`,
     ...facts,
+    ...notes,
     waiting && WAITING,
   ];
 
@@ -114,7 +115,9 @@ export const YieldRow = ({
       </View>
       <View style={[shared.spread, styles.fromTop]}>
         <Text style={[shared.caption, shared.fill]}>
-          {facts.join(" · ")}
+          {[facts.join(" · "), notes.join(" · ")]
+            .filter(Boolean)
+            .join(notes.length > 1 ? "\n" : " · ")}
           {waiting && <Text style={styles.waiting}> · {WAITING}</Text>}
         </Text>
         {row.grade && (
