@@ -37,7 +37,7 @@ export const html = (
   );
 
 /** The same tag under a name that keeps the formatter from re-indenting the document. */
-export const xml = html;
+export const xml: typeof html = (parts, ...values) => html(parts, ...values);
 
 /** For the app's own styles, drawings and base64 pictures. Never for what a user typed. */
 export const trusted = (source: string): Markup => new SafeMarkup([source]);

@@ -39,7 +39,6 @@ main > :last-child { margin-bottom: 0 }
 .masthead svg { flex: none; width: 44px; height: 44px }
 body > footer { margin-top: 24px; font-size: 11px; color: ${palette.textFaint} }
 .keep, figure, tr { break-inside: avoid }
-.new-page { break-before: page }
 .faint { font-size: 11px; color: ${palette.textFaint} }
 .typed { white-space: pre-wrap; overflow-wrap: anywhere }
 .figures { display: flex; gap: 20px; margin-bottom: 12px; break-inside: avoid }

@@ -6,6 +6,7 @@ import { FillBar } from "../components/FillBar";
 import { Sheet } from "../components/Sheet";
 import { shared } from "../constants/sharedStyles";
 import { useDevice } from "../device/DeviceContext";
+import { useKeepAwake } from "../device/useKeepAwake";
 import {
   type Export,
   type Previewable,
@@ -33,6 +34,7 @@ export const useExport = (): Exporter => {
   const [failure, setFailure] = useState<{ why: string; retry: () => void }>();
   const [previewed, setPreviewed] = useState<Previewable>();
 
+  useKeepAwake(progress !== undefined);
   useEffect(() => () => running.current?.abort(), []);
 
   const cancel = (): void => {

@@ -1,10 +1,10 @@
 import type { ObservationFilter } from "@fencerow/core/scouting/filter";
 import type { ReactElement } from "react";
+import { PartialSeasonsNotice } from "../../components/PartialSeasonsNotice";
 import { RecordList } from "../../components/RecordList";
 import { useRecords } from "../../hooks/useRecords";
 import { FilterChips } from "./FilterChips";
 import { ObservationCard } from "./ObservationCard";
-import { PartialSeasonsNotice } from "./PartialSeasonsNotice";
 import { useObservations } from "./useObservations";
 
 interface Props {
