@@ -1,7 +1,7 @@
 import type { Ground } from "./ground";
 
 /**
- * A chunk is 128 by 128 cells at one bit each, in two planes: worked at least once, then at least twice.
+ * A chunk is 256 by 256 cells at one bit each, in two planes: worked at least once, then at least twice.
  * A word holds 32 cells of a row, so a swath is laid with a few operations a row.
  */
 export type Chunk = Int32Array;
@@ -9,26 +9,27 @@ export type Chunk = Int32Array;
 /** Only worked ground has a chunk. */
 export type Chunks = Map<number, Chunk>;
 
-export const CHUNK_CELLS = 128;
-export const WORDS_PER_ROW = CHUNK_CELLS / 32;
-export const PLANE_WORDS = CHUNK_CELLS * WORDS_PER_ROW;
+export const CHUNK_CELLS = 256;
+export const PLANE_WORDS = (CHUNK_CELLS * CHUNK_CELLS) / 32;
 
 const KEYS_PER_ROW = 1 << 15;
 
 export const newChunk = (): Chunk => new Int32Array(2 * PLANE_WORDS);
 
 export const chunkKey = (column: number, row: number): number =>
-  (row >> 7) * KEYS_PER_ROW + (column >> 7);
+  (row >> 8) * KEYS_PER_ROW + (column >> 8);
 
-/** Where a cell's word lies in its chunk's first plane. */
+/** Where a cell's word lies in its chunk's first plane. The word for the row below comes next. */
 export const wordIndex = (column: number, row: number): number =>
-  (row & 127) * WORDS_PER_ROW + ((column & 127) >> 5);
+  (((column & 255) >> 5) << 8) | (row & 255);
+
+/** Every bit for a position before the word, and none for one past it. It has no branches, since it runs twice for each word laid. */
+const bitsFrom = (position: number): number =>
+  (-1 << (position & ~(position >> 31))) & ((position - 32) >> 31);
 
 /** The bits from `from` up to `to`, either of which may lie outside the word. */
 export const bitsBetween = (from: number, to: number): number =>
-  from >= 32 || to <= 0
-    ? 0
-    : (from <= 0 ? -1 : -1 << from) & (to >= 32 ? -1 : ~(-1 << to));
+  bitsFrom(from) & ~bitsFrom(to);
 
 export const countBits = (word: number): number => {
   const twos = word - ((word >>> 1) & 0x55555555);
@@ -49,9 +50,11 @@ export const clipToField = (chunks: Chunks, ground: Ground): void => {
   for (const [key, chunk] of chunks) {
     const top = Math.floor(key / KEYS_PER_ROW) * CHUNK_CELLS;
     const left = (key % KEYS_PER_ROW) * CHUNK_CELLS;
+    const right = left + CHUNK_CELLS;
     for (let row = top; row < top + CHUNK_CELLS; row++) {
       const spans = ground.spansAt(row);
-      for (let column = left; column < left + CHUNK_CELLS; column += 32) {
+      if (spans.length > 0 && spans[0]! <= left && spans[1]! >= right) continue;
+      for (let column = left; column < right; column += 32) {
         const inside = fieldBits(spans, column);
         if (inside === -1) continue;
         const word = wordIndex(column, row);
@@ -67,14 +70,21 @@ export interface CellCounts {
   overlapped: number;
 }
 
+const countPlane = (chunk: Chunk, first: number): number => {
+  let cells = 0;
+  for (let at = first, end = first + PLANE_WORDS; at < end; at++) {
+    const word = chunk[at]!;
+    if (word !== 0) cells += word === -1 ? 32 : countBits(word);
+  }
+  return cells;
+};
+
 export const countCells = (chunks: Chunks): CellCounts => {
   let covered = 0;
   let overlapped = 0;
   for (const chunk of chunks.values()) {
-    for (let word = 0; word < PLANE_WORDS; word++) {
-      covered += countBits(chunk[word]!);
-      overlapped += countBits(chunk[word + PLANE_WORDS]!);
-    }
+    covered += countPlane(chunk, 0);
+    overlapped += countPlane(chunk, PLANE_WORDS);
   }
   return { covered, overlapped };
 };

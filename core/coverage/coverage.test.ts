@@ -5,7 +5,7 @@ import { areaHa } from "../geometry/measure";
 import { MAX_GRID_CELLS, valueAt } from "../grid/grid";
 import { polygon, pondField, ring, squareField } from "../test/shapes";
 import { asTrack, drive, place, START_MS } from "../test/tracks";
-import { countCells, countUnion } from "./chunks";
+import { clipToField, countCells, countUnion } from "./chunks";
 import { coverageLayer } from "./coverageLayer";
 import { CELL_HA, groundOf } from "./ground";
 import { addToMeter, EMPTY_METER, readMeter } from "./meter";
@@ -28,6 +28,7 @@ const cover = (samples, changes = {}) => {
   const swaths = swathsOf(asTrack(samples), work);
   const chunks = new Map();
   laySwaths(work.ground, chunks, swaths);
+  clipToField(chunks, work.ground);
   const { covered, overlapped } = countCells(chunks);
   return {
     swaths,
@@ -133,12 +134,13 @@ describe("covered area", () => {
           const touched = new Map(
             [...stored].filter(([key]) => keys.includes(key)),
           );
-          ({ trail } = laySwaths(
+          trail = laySwaths(
             ground,
             touched,
             [swath],
             JSON.parse(JSON.stringify(trail)),
-          ));
+          );
+          clipToField(touched, ground);
           touched.forEach((chunk, key) => stored.set(key, chunk));
         }
         expect(countCells(stored)).toEqual(countCells(whole.chunks));

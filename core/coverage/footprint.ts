@@ -1,27 +1,49 @@
 import { CELL_M } from "./ground";
 import type { Swath } from "./swaths";
 
-/** The cells whose centres a convex shape holds: a `from, to` pair of columns for each row from `top`. */
+/**
+ * The cells whose centres a convex shape holds: a `from, to` pair of columns for each row from `top`.
+ * A job has a hundred thousand shapes, so a footprint is traced over again instead of being made anew.
+ */
 export interface Footprint {
   top: number;
+  bottom: number;
   left: number;
   right: number;
-  spans: number[];
+  spans: Int32Array;
 }
 
 const ARC_STEP = Math.PI / 12;
-const NO_CELLS: Footprint = { top: 0, left: 0, right: 0, spans: [] };
+const ARC_STEP_COSINE = Math.cos(ARC_STEP);
+
+export const newFootprint = (): Footprint => ({
+  top: 0,
+  bottom: 0,
+  left: 0,
+  right: 0,
+  spans: new Int32Array(),
+});
+
+export const cellsOf = ({ top, bottom, spans }: Footprint): number => {
+  let cells = 0;
+  for (let at = 0; at < 2 * (bottom - top); at += 2)
+    cells += spans[at + 1]! - spans[at]!;
+  return cells;
+};
 
 /** The first cell whose centre is at or past a position. */
 const cellFrom = (position: number): number => Math.ceil(position - 0.5) | 0;
 
 /** `corners` is x, y, x, y and so on, clockwise as seen with rows running down. */
-const fillConvex = (corners: number[]): Footprint => {
-  let left = cellFrom(corners[0]!);
-  let top = cellFrom(corners[1]!);
+const traceConvex = (footprint: Footprint, corners: number[]): void => {
+  let x1 = corners[corners.length - 2]!;
+  let y1 = corners[corners.length - 1]!;
+  let row1 = cellFrom(y1);
+  let left = cellFrom(x1);
   let right = left;
-  let bottom = top;
-  for (let index = 2; index < corners.length; index += 2) {
+  let top = row1;
+  let bottom = row1;
+  for (let index = 0; index < corners.length - 2; index += 2) {
     const column = cellFrom(corners[index]!);
     const row = cellFrom(corners[index + 1]!);
     left = Math.min(left, column);
@@ -29,33 +51,42 @@ const fillConvex = (corners: number[]): Footprint => {
     top = Math.min(top, row);
     bottom = Math.max(bottom, row);
   }
-  if (left === right || top === bottom) return NO_CELLS;
+  footprint.left = left;
+  footprint.right = right;
+  footprint.top = top;
+  footprint.bottom = bottom;
+  if (footprint.spans.length < 2 * (bottom - top))
+    footprint.spans = new Int32Array(4 * (bottom - top));
 
-  const spans = new Array<number>(2 * (bottom - top));
-  let x1 = corners[corners.length - 2]!;
-  let y1 = corners[corners.length - 1]!;
+  const { spans } = footprint;
   for (let index = 0; index < corners.length; index += 2) {
     const x2 = corners[index]!;
     const y2 = corners[index + 1]!;
-    const side = y2 > y1 ? 1 : 0;
-    const slope = (x2 - x1) / (y2 - y1);
-    const end = cellFrom(side ? y2 : y1);
-    for (let row = cellFrom(side ? y1 : y2); row < end; row++) {
-      spans[2 * (row - top) + side] = cellFrom(x1 + (row + 0.5 - y1) * slope);
+    const row2 = cellFrom(y2);
+    if (row1 !== row2) {
+      const first = Math.min(row1, row2);
+      const slope = (x2 - x1) / (y2 - y1);
+      const end = 2 * (Math.max(row1, row2) - top);
+      let x = x1 + (first + 0.5 - y1) * slope;
+      let at = 2 * (first - top) + (row2 > row1 ? 1 : 0);
+      for (; at < end; at += 2, x += slope) spans[at] = cellFrom(x);
     }
     x1 = x2;
     y1 = y2;
+    row1 = row2;
   }
-  return { top, left, right, spans };
 };
 
 /** A swath's flat-ended strip. The swath must have moved. */
-export const stripOf = ({ from, to, widthM, lengthM }: Swath): Footprint => {
+export const traceStrip = (
+  footprint: Footprint,
+  { from, to, widthM, lengthM }: Swath,
+): void => {
   const half = widthM / 2 / lengthM;
   const x = (to[1] - from[1]) * half;
   const y = (from[0] - to[0]) * half;
   // prettier-ignore
-  return fillConvex([
+  traceConvex(footprint, [
     from[0] + x, from[1] + y,
     to[0] + x, to[1] + y,
     to[0] - x, to[1] - y,
@@ -64,23 +95,35 @@ export const stripOf = ({ from, to, widthM, lengthM }: Swath): Footprint => {
 };
 
 /** The fan that the implement's outer half sweeps where two strips meet at an angle. */
-export const joinOf = (previous: Swath, swath: Swath): Footprint => {
-  const x1 = previous.to[0] - previous.from[0];
-  const y1 = previous.to[1] - previous.from[1];
-  const x2 = swath.to[0] - swath.from[0];
-  const y2 = swath.to[1] - swath.from[1];
-  const turn = Math.atan2(x1 * y2 - y1 * x2, x1 * x2 + y1 * y2);
-  if (turn === 0) return NO_CELLS;
+export const traceJoin = (
+  footprint: Footprint,
+  previous: Swath,
+  swath: Swath,
+): void => {
+  const x = swath.from[0];
+  const y = swath.from[1];
+  const halfM = Math.min(previous.widthM, swath.widthM) / 2;
+  // Both headings, each as long as the fan's radius.
+  const x1 = (x - previous.from[0]) * (halfM / previous.lengthM);
+  const y1 = (y - previous.from[1]) * (halfM / previous.lengthM);
+  const x2 = (swath.to[0] - x) * (halfM / swath.lengthM);
+  const y2 = (swath.to[1] - y) * (halfM / swath.lengthM);
+  const across = x1 * y2 - y1 * x2;
+  const along = x1 * x2 + y1 * y2;
+  const corners =
+    across > 0
+      ? [x + y2, y - x2, x, y, x + y1, y - x1]
+      : [x - y1, y + x1, x, y, x - y2, y + x2];
 
-  const heading = Math.atan2(y1, x1);
-  const start = turn > 0 ? heading - Math.PI / 2 : heading + Math.PI / 2 + turn;
-  const steps = Math.ceil(Math.abs(turn) / ARC_STEP);
-  const radius = Math.min(previous.widthM, swath.widthM) / 2 / CELL_M;
-  const [x, y] = swath.from;
-  const corners = [x, y];
-  for (let step = 0; step <= steps; step++) {
-    const angle = start + (Math.abs(turn) * step) / steps;
-    corners.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+  const radius = halfM / CELL_M;
+  if (along < radius * radius * ARC_STEP_COSINE) {
+    const turn = Math.abs(Math.atan2(across, along));
+    const start = Math.atan2(corners[5]! - y, corners[4]! - x);
+    const steps = Math.ceil(turn / ARC_STEP);
+    for (let step = 1; step < steps; step++) {
+      const angle = start + (turn * step) / steps;
+      corners.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+    }
   }
-  return fillConvex(corners);
+  traceConvex(footprint, corners);
 };

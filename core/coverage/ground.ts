@@ -24,6 +24,7 @@ const BAND_ROWS = 128;
 export interface Ground extends Lattice {
   /** The columns of one row that are in the field, as `from, to` pairs in one list. */
   spansAt: (row: number) => readonly number[];
+  holds: (column: number, row: number) => boolean;
   /** Whether a point, in cells, is in the field or no further than this from it. */
   isWithin: (point: Point, metres: number) => boolean;
 }
@@ -64,24 +65,29 @@ export const groundOf = (boundary: Polygon): Ground => {
     return (bands[band] ??= scanBand(band * BAND_ROWS))[row % BAND_ROWS]!;
   };
 
-  const isWithin = (point: Point, metres: number): boolean => {
+  const holds = (x: number, y: number): boolean => {
+    const spans = spansAt(Math.floor(y));
+    for (let at = 0; at < spans.length; at += 2) {
+      if (x < spans[at + 1]!) return x >= spans[at]!;
+    }
+    return false;
+  };
+  const isNearEdge = (point: Point, metres: number): boolean => {
     const [x, y] = point;
     const reach = metres / CELL_M;
     if (x < -reach || y < -reach || x > width + reach || y > height + reach)
       return false;
-    return (
-      spansAt(Math.floor(y)).findIndex((edge) => x < edge) % 2 === 1 ||
-      rings.some((ring) =>
-        ring.some(
-          (to, index) =>
-            index > 0 &&
-            distanceToSegment(point, ring[index - 1]!, to) <= reach,
-        ),
-      )
+    return rings.some((ring) =>
+      ring.some(
+        (to, index) =>
+          index > 0 && distanceToSegment(point, ring[index - 1]!, to) <= reach,
+      ),
     );
   };
+  const isWithin = (point: Point, metres: number): boolean =>
+    holds(point[0], point[1]) || isNearEdge(point, metres);
 
-  return { width, height, placing, spansAt, isWithin };
+  return { width, height, placing, spansAt, holds, isWithin };
 };
 
 /** A lattice small enough for a phone, whose cells are `step` by `step` of the ground's. */

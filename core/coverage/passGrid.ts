@@ -3,14 +3,18 @@ import {
   CHUNK_CELLS,
   chunkKey,
   type Chunks,
-  clipToField,
   countBits,
   newChunk,
   PLANE_WORDS,
   wordIndex,
-  WORDS_PER_ROW,
 } from "./chunks";
-import { type Footprint, joinOf, stripOf } from "./footprint";
+import {
+  cellsOf,
+  type Footprint,
+  newFootprint,
+  traceJoin,
+  traceStrip,
+} from "./footprint";
 import { CELL_M, type Ground } from "./ground";
 import { follows, type Swath } from "./swaths";
 
@@ -38,119 +42,123 @@ export const chunkKeysOf = (
   return [...keys];
 };
 
-const bitsOf = (
-  footprints: readonly Footprint[],
+/** A pass's recent footprints, in a ring. Those from `oldest` up to `newest` are its own ground. */
+interface Wake {
+  footprints: Footprint[];
+  oldest: number;
+  newest: number;
+}
+
+/** A power of two with room for a join and a strip of each swath in the trail. */
+const WAKE_SIZE = 64;
+
+const nextFootprint = (wake: Wake): Footprint =>
+  (wake.footprints[++wake.newest & (WAKE_SIZE - 1)] ??= newFootprint());
+
+/** Those of a word's bits that lie outside the pass's own ground. */
+const foreignBits = (
+  { footprints, oldest, newest }: Wake,
+  bits: number,
   column: number,
   row: number,
 ): number => {
-  let bits = 0;
-  for (const { top, spans } of footprints) {
+  for (let index = newest - 1; index >= oldest && bits !== 0; index--) {
+    const { top, bottom, spans } = footprints[index & (WAKE_SIZE - 1)]!;
+    if (row < top || row >= bottom) continue;
     const at = 2 * (row - top);
-    if (at >= 0 && at < spans.length) {
-      bits |= bitsBetween(spans[at]! - column, spans[at + 1]! - column);
-    }
+    bits &= ~bitsBetween(spans[at]! - column, spans[at + 1]! - column);
   }
   return bits;
 };
 
-interface Tally {
-  fresh: number;
-  again: number;
-}
-
-/** Goes down one column of words at a time, which stays within one chunk. */
+/**
+ * Lays the wake's newest footprint, and counts its cells that an earlier pass had worked.
+ * It goes down one column of words at a time, which stays within one chunk.
+ */
 const lay = (
   ground: Ground,
   chunks: Chunks,
-  { top, left, right, spans }: Footprint,
-  own: readonly Footprint[],
-  tally: Tally,
-): void => {
-  const bottom = Math.min(ground.height, top + (spans.length >> 1)) | 0;
-  const end = Math.min(ground.width, right) | 0;
-  for (let column = Math.max(0, left) & -32; column < end; column += 32) {
-    for (let row = Math.max(0, top) | 0; row < bottom;) {
+  { top, bottom, left, right, spans }: Footprint,
+  wake: Wake,
+): number => {
+  const endRow = Math.min(ground.height, bottom) | 0;
+  const endColumn = Math.min(ground.width, right) | 0;
+  let again = 0;
+  for (let column = Math.max(0, left) & -32; column < endColumn; column += 32) {
+    for (let row = Math.max(0, top); row < endRow;) {
       const key = chunkKey(column, row);
       let chunk = chunks.get(key);
       if (!chunk) chunks.set(key, (chunk = newChunk()));
-      const stop = Math.min(bottom, (row & -CHUNK_CELLS) + CHUNK_CELLS);
-      for (
-        let word = wordIndex(column, row);
-        row < stop;
-        row++, word += WORDS_PER_ROW
-      ) {
+      const stop = Math.min(endRow, (row & -CHUNK_CELLS) + CHUNK_CELLS);
+      for (let word = wordIndex(column, row); row < stop; row++, word++) {
         const at = 2 * (row - top);
         const bits = bitsBetween(spans[at]! - column, spans[at + 1]! - column);
-        const worked = chunk[word]! & bits;
-        if (worked !== 0) {
-          const overlap = worked & ~bitsOf(own, column, row);
-          chunk[word + PLANE_WORDS]! |= overlap;
-          tally.again += countBits(overlap);
-        }
-        tally.fresh += countBits(bits ^ worked);
-        chunk[word]! |= bits;
+        const worked = chunk[word]!;
+        chunk[word] = worked | bits;
+        if ((worked & bits) === 0) continue;
+        const overlap = foreignBits(wake, worked & bits, column, row);
+        chunk[word + PLANE_WORDS]! |= overlap;
+        again += countBits(overlap);
       }
     }
   }
+  return again;
 };
 
-export interface Laid {
-  /** The last swaths of the pass under way. Hand them to the next call to carry it on. */
-  trail: Swath[];
-  /** For each swath, the share of its ground that an earlier pass had worked. */
-  reworked: number[];
-}
+/** How many of a pass's last swaths make up one width of travel. */
+const swathsInLastWidth = (pass: readonly Swath[], atMost: number): number => {
+  const { widthM } = pass[pass.length - 1]!;
+  let count = 0;
+  for (let metres = 0; metres < widthM && count < atMost;)
+    metres += pass[pass.length - ++count]!.lengthM;
+  return count;
+};
 
 /**
- * Lays swaths, in time order, onto a job's chunks. Ground that a pass worked within the last
- * width of its own travel is the inside of a bend, not overlap.
+ * Lays swaths, in time order, onto a job's chunks, which are then to be clipped to the field.
+ * Ground that a pass worked within the last width of its own travel is the inside of a bend, not overlap.
+ * `onRework` hears what share of a swath's ground an earlier pass had worked.
+ * Returns the trail: the last swaths of the pass under way, with which the next call carries it on.
  */
 export const laySwaths = (
   ground: Ground,
   chunks: Chunks,
   swaths: readonly Swath[],
   earlierTrail: readonly Swath[] = [],
-): Laid => {
-  let trail: Swath[] = [];
-  let own: Footprint[] = [];
+  onRework?: (swath: Swath, share: number) => void,
+): Swath[] => {
+  const wake: Wake = { footprints: [], oldest: 0, newest: -1 };
+  let pass: Swath[] = [];
+  let trailLength = 0;
 
-  const advance = (swath: Swath, tally?: Tally): void => {
-    const previous = trail.at(-1);
+  const advance = (swath: Swath, isNew: boolean): void => {
+    const previous = pass.at(-1);
     if (!follows(swath, previous)) {
-      trail = [];
-      own = [];
+      pass = [];
+      trailLength = 0;
+      wake.oldest = wake.newest + 1;
     } else if (swath.lengthM === 0) {
-      trail[trail.length - 1] = { ...previous!, toMs: swath.toMs };
+      pass[pass.length - 1] = { ...previous!, toMs: swath.toMs };
     }
     if (swath.lengthM === 0) return;
 
-    for (const footprint of [
-      joinOf(trail.at(-1) ?? swath, swath),
-      stripOf(swath),
-    ]) {
-      if (tally) lay(ground, chunks, footprint, own, tally);
-      own.push(footprint);
-    }
-    trail.push(swath);
+    const join = nextFootprint(wake);
+    if (pass.length > 0) traceJoin(join, previous!, swath);
+    else join.bottom = join.top;
+    let again = isNew ? lay(ground, chunks, join, wake) : 0;
+    const strip = nextFootprint(wake);
+    traceStrip(strip, swath);
+    again += isNew ? lay(ground, chunks, strip, wake) : 0;
+    if (again > 0) onRework?.(swath, again / (cellsOf(join) + cellsOf(strip)));
 
-    let kept = 0;
-    for (
-      let metres = 0;
-      metres < swath.widthM && kept < Math.min(trail.length, MAX_TRAIL);
-    ) {
-      metres += trail[trail.length - ++kept]!.lengthM;
-    }
-    while (own.length > 2 * kept) own.shift();
+    pass.push(swath);
+    const own = swathsInLastWidth(pass, Math.min(trailLength + 1, MAX_TRAIL));
+    wake.oldest = Math.max(wake.oldest, wake.newest + 1 - 2 * own);
     // One more, from which the oldest join can be drawn again.
-    while (trail.length > kept + 1) trail.shift();
+    trailLength = Math.min(trailLength, own) + 1;
   };
 
-  for (const swath of earlierTrail) advance(swath);
-  const reworked = swaths.map((swath) => {
-    const tally = { fresh: 0, again: 0 };
-    advance(swath, tally);
-    return tally.again / (tally.fresh + tally.again || 1);
-  });
-  clipToField(chunks, ground);
-  return { trail, reworked };
+  for (const swath of earlierTrail) advance(swath, false);
+  for (const swath of swaths) advance(swath, true);
+  return pass.slice(-trailLength);
 };

@@ -1,8 +1,7 @@
 import { type Grid, NO_DATA } from "../grid/grid";
 import type { RateUnit } from "../records/sample";
 import { convertRate } from "../units/rates";
-import { fieldBits } from "./chunks";
-import { type Footprint, joinOf, stripOf } from "./footprint";
+import { newFootprint, traceJoin, traceStrip } from "./footprint";
 import { coarseLattice, type Ground } from "./ground";
 import { follows, type Swath } from "./swaths";
 
@@ -35,20 +34,18 @@ export const rateLayer = (
   const firstFrom = (fine: number): number =>
     Math.max(0, Math.ceil((fine - middle) / step));
 
-  const add = ({ top, spans }: Footprint, rate: number): void => {
-    for (
-      let row = firstFrom(top);
-      row * step + middle < top + spans.length / 2;
-      row++
-    ) {
+  const footprint = newFootprint();
+  const add = (rate: number): void => {
+    const { top, bottom, spans } = footprint;
+    for (let row = firstFrom(top); row * step + middle < bottom; row++) {
       const at = 2 * (row * step + middle - top);
-      const field = ground.spansAt(row * step + middle);
       for (
         let column = firstFrom(spans[at]!);
         column * step + middle < spans[at + 1]!;
         column++
       ) {
-        if ((fieldBits(field, column * step + middle) & 1) === 0) continue;
+        if (!ground.holds(column * step + middle, row * step + middle))
+          continue;
         sums[row * lattice.width + column]! += rate;
         counts[row * lattice.width + column]!++;
       }
@@ -59,14 +56,18 @@ export const rateLayer = (
   readings.forEach((reading, index) => {
     if (!follows(reading, readings[index - 1])) previous = undefined;
     if (reading.lengthM === 0) return;
-    if (previous) add(joinOf(previous, reading), reading.rate);
-    add(stripOf(reading), reading.rate);
+    if (previous) {
+      traceJoin(footprint, previous, reading);
+      add(reading.rate);
+    }
+    traceStrip(footprint, reading);
+    add(reading.rate);
     previous = reading;
   });
   return {
     ...lattice,
-    values: Float32Array.from(sums, (sum, cell) =>
-      counts[cell] ? sum / counts[cell] : NO_DATA,
+    values: new Float32Array(
+      sums.map((sum, cell) => (counts[cell] ? sum / counts[cell] : NO_DATA)),
     ),
   };
 };

@@ -3,7 +3,7 @@ import type { YieldMap } from "../api/layers";
 import type { Ground } from "./ground";
 import { laySwaths } from "./passGrid";
 import type { Reading } from "./rateLayer";
-import { follows } from "./swaths";
+import { follows, type Swath } from "./swaths";
 
 const MIN_SPEED_KPH = 1.8;
 const MAX_SPEED_CHANGE = 0.2;
@@ -37,14 +37,15 @@ const passEnds = (passes: readonly Reading[][]): Set<Reading> =>
 const recutReadings = (
   ground: Ground,
   passes: readonly Reading[][],
-): Set<Reading> => {
+): Set<Swath> => {
   const ordered = [...passes]
     .sort((a, b) => a[0]!.fromMs - b[0]!.fromMs)
     .flat();
-  const { reworked } = laySwaths(ground, new Map(), ordered);
-  return new Set(
-    ordered.filter((_, index) => reworked[index]! > MAX_RECUT_SHARE),
-  );
+  const recut = new Set<Swath>();
+  laySwaths(ground, new Map(), ordered, [], (reading, share) => {
+    if (share > MAX_RECUT_SHARE) recut.add(reading);
+  });
+  return recut;
 };
 
 /** Takes one job's readings after another's, each in time order. */

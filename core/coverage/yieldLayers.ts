@@ -2,7 +2,6 @@ import { blur2, mean, median } from "d3-array";
 import type { YieldMap } from "../api/layers";
 import { type Grid, NO_DATA } from "../grid/grid";
 import { widen } from "../grid/widen";
-import { fieldBits } from "./chunks";
 import { CELL_M, coarseLattice, type Ground } from "./ground";
 import { RATE_CELL_M, rateLayer, type Reading } from "./rateLayer";
 import { cleanReadings } from "./yieldCleaning";
@@ -11,6 +10,9 @@ import { cleanReadings } from "./yieldCleaning";
 const NEIGHBOURHOODS = [0.6, 1.5, 4, 12];
 const ENOUGH_WEIGHT = 0.15;
 
+const presenceIn = ({ values }: Grid): Float32Array =>
+  values.map((value) => (Number.isFinite(value) ? 1 : 0));
+
 /** Cut ground, with the slivers that GPS drift leaves between passes closed. */
 const cutMask = (
   ground: Ground,
@@ -18,18 +20,18 @@ const cutMask = (
   step: number,
   reach: number,
 ): Uint8Array => {
-  const cut = Uint8Array.from(raw.values, (value) =>
-    Number.isFinite(value) ? 1 : 0,
-  );
+  const cut = new Uint8Array(presenceIn(raw));
   const standing = widen(cut, raw, reach).map((near) => 1 - near);
-  return widen(standing, raw, reach).map((uncut, cell) => {
-    const spans = ground.spansAt(
-      Math.floor(cell / raw.width) * step + (step >> 1),
-    );
-    return uncut
-      ? 0
-      : fieldBits(spans, (cell % raw.width) * step + (step >> 1)) & 1;
-  });
+  const middleOf = (coarse: number): number => coarse * step + (step >> 1);
+  return widen(standing, raw, reach).map((uncut, cell) =>
+    !uncut &&
+    ground.holds(
+      middleOf(cell % raw.width),
+      middleOf(Math.floor(cell / raw.width)),
+    )
+      ? 1
+      : 0,
+  );
 };
 
 /** A distance-weighted mean of the kept readings round each cell, reaching wider where they are few. */
@@ -40,13 +42,13 @@ const fillFromNeighbours = (
 ): Float32Array => {
   const { width, height } = kept;
   const totals = new Float64Array(mask.length);
-  const wanted = Float64Array.from(mask, (cut) => cut * ENOUGH_WEIGHT);
+  const wanted = new Float64Array(mask).map((cut) => cut * ENOUGH_WEIGHT);
+  const present = presenceIn(kept);
+  const zeroed = kept.values.map((value) => value || 0);
   for (const widths of NEIGHBOURHOODS) {
     if (!wanted.some(Boolean)) break;
-    const weights = Float64Array.from(kept.values, (value) =>
-      Number.isFinite(value) ? 1 : 0,
-    );
-    const sums = Float64Array.from(kept.values, (value) => value || 0);
+    const weights = new Float64Array(present);
+    const sums = new Float64Array(zeroed);
     blur2({ data: weights, width, height }, widths * cellsPerWidth);
     blur2({ data: sums, width, height }, widths * cellsPerWidth);
     weights.forEach((weight, cell) => {

@@ -41,9 +41,9 @@ export const cellToLonLat = (
 const determinant = (placing: Placing): number =>
   placing[1] * placing[5] - placing[2] * placing[4];
 
-export const lonLatToCell = (placing: Placing, [lon, lat]: LonLat): Point => {
-  const east = lon - placing[0];
-  const north = lat - placing[3];
+export const lonLatToCell = (placing: Placing, point: LonLat): Point => {
+  const east = point[0] - placing[0];
+  const north = point[1] - placing[3];
   const scale = determinant(placing);
   return [
     (east * placing[5] - north * placing[2]) / scale,

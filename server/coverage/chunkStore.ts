@@ -3,12 +3,16 @@ import type { Chunks } from "@fencerow/core/coverage/chunks";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
 
+/** A chunk packs into a few hundred bytes, so zlib's usual 16 KB of output space would be wasted. */
+const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 1024 };
+
 /** With no `keys`, all the job's chunks. */
 export const readChunks = async (
   db: Db,
   jobId: string,
   keys?: number[],
 ): Promise<Chunks> => {
+  if (keys?.length === 0) return new Map();
   const rows = await db
     .selectFrom("coverageChunks")
     .select(["key", "cells"])
@@ -31,7 +35,7 @@ export const writeChunks = async (
   chunks: Chunks,
 ): Promise<void> => {
   const cells = [...chunks.values()].map((chunk) =>
-    deflateRawSync(chunk, { level: constants.Z_BEST_SPEED }),
+    deflateRawSync(chunk, PACKING),
   );
   await sql`
     insert into coverage_chunks (job_id, key, cells)

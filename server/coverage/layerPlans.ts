@@ -14,7 +14,7 @@ import { seasonOfRecord } from "../fields/seasonOfRecord";
 import { seasons } from "../fields/seasons";
 import { jobs } from "../jobs/jobs";
 import { type Reader, requireRecord } from "../records/source";
-import { readTrack } from "../telemetry/samples";
+import { readTrack } from "./track";
 import { readChunks } from "./chunkStore";
 import type { LayerPlan } from "./layerSets";
 import { digestOf } from "./updateCoverage";

@@ -21,14 +21,15 @@ const saveCut = async (db: Db, seasonId: string, cells: number) => {
     .execute();
 };
 
-/** Counts the ground that all of a season's harvest jobs have cut. */
+/** Counts the ground that all of a season's harvest jobs have cut. `atHand` spares reading those jobs' chunks. */
 export const recountSeasonCut = async (
   db: Db,
   seasonId: string,
+  atHand: Record<string, Chunks> = {},
 ): Promise<void> => {
   const cuts: Chunks[] = [];
   for (const { id } of await harvestJobs(db, seasonId))
-    cuts.push(await readChunks(db, id));
+    cuts.push(atHand[id] ?? (await readChunks(db, id)));
   await saveCut(db, seasonId, countUnion(cuts));
 };
 

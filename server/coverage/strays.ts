@@ -12,7 +12,8 @@ import { sql } from "kysely";
 import { v5 } from "uuid";
 import type { Db } from "../database/tables";
 import type { RecordSource } from "../records/source";
-import { type Period, readTrack, timestampOf } from "../telemetry/samples";
+import { type Period, timestampOf } from "../telemetry/samples";
+import { readTrack } from "./track";
 import { workingJobs } from "./workingJobs";
 
 /** Less than this is a header lowered just before Start was tapped. */

@@ -1,4 +1,8 @@
-import { type Chunks, countCells } from "@fencerow/core/coverage/chunks";
+import {
+  type Chunks,
+  clipToField,
+  countCells,
+} from "@fencerow/core/coverage/chunks";
 import { CELL_HA } from "@fencerow/core/coverage/ground";
 import {
   addToMeter,
@@ -6,16 +10,17 @@ import {
   readMeter,
 } from "@fencerow/core/coverage/meter";
 import { chunkKeysOf, laySwaths } from "@fencerow/core/coverage/passGrid";
-import { swathsOf } from "@fencerow/core/coverage/swaths";
+import { swathsOf, type TrackPoint } from "@fencerow/core/coverage/swaths";
 import { sha256 } from "../accounts/secrets";
 import type { Db } from "../database/tables";
-import { type Period, readTrack } from "../telemetry/samples";
+import type { Period } from "../telemetry/samples";
 import type { CoverageState } from "../telemetry/tables";
 import { readChunks, writeChunks } from "./chunkStore";
 import { growSeasonCut, recountSeasonCut } from "./seasonCut";
+import { followTrack } from "./track";
 import { periodsOf, type WorkingJob } from "./workingJobs";
 
-const NOTHING_YET = {
+const NOTHING_YET: Omit<CoverageState, "basis"> = {
   throughMs: 0,
   covered: 0,
   overlapped: 0,
@@ -101,19 +106,27 @@ export const updateCoverage = async (
   const periods = stored
     ? periodsOf(job, stored.throughMs, arrived?.toMs)
     : periodsOf(job);
-  const track = job.machineId
-    ? await readTrack(db, job.machineId, periods)
-    : [];
-  const swaths = swathsOf(track, job);
-
-  let before: Chunks = new Map();
-  if (!stored) {
+  if (!stored)
     await db.deleteFrom("coverageChunks").where("jobId", "=", job.id).execute();
-  } else if (swaths.length > 0) {
-    before = await readChunks(db, job.id, chunkKeysOf(job.ground, swaths));
-  }
-  const after = structuredClone(before);
-  const { trail } = laySwaths(job.ground, after, swaths, start.trail);
+
+  const before: Chunks = new Map();
+  const after: Chunks = new Map();
+  let { meter, trail } = start;
+  let track: TrackPoint[] = [];
+  await followTrack(db, job.machineId, periods, async (points) => {
+    track = track.slice(-1).concat(points);
+    const swaths = swathsOf(track, job);
+    const unread = stored
+      ? chunkKeysOf(job.ground, swaths).filter((key) => !after.has(key))
+      : [];
+    for (const [key, chunk] of await readChunks(db, job.id, unread)) {
+      before.set(key, chunk);
+      after.set(key, chunk.slice());
+    }
+    trail = laySwaths(job.ground, after, swaths, trail);
+    meter = addToMeter(meter, swaths);
+  });
+  clipToField(after, job.ground);
   if (after.size > 0) await writeChunks(db, job.id, after);
 
   const was = countCells(before);
@@ -124,11 +137,11 @@ export const updateCoverage = async (
     throughMs,
     covered: start.covered + now.covered - was.covered,
     overlapped: start.overlapped + now.overlapped - was.overlapped,
-    meter: addToMeter(start.meter, swaths),
+    meter,
     trail,
   });
 
   if (job.type !== "harvest") return;
-  if (!stored) await recountSeasonCut(db, job.seasonId);
+  if (!stored) await recountSeasonCut(db, job.seasonId, { [job.id]: after });
   else if (after.size > 0) await growSeasonCut(db, job, before, after);
 };

@@ -1,4 +1,3 @@
-import type { TrackPoint } from "@fencerow/core/coverage/swaths";
 import type { Sample, SampleInput } from "@fencerow/core/records/sample";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
@@ -44,31 +43,3 @@ export const newestSamples = async (
     ]),
   );
 };
-
-export const readTrack = (
-  db: Db,
-  machineId: string,
-  periods: readonly Period[],
-): Promise<TrackPoint[]> =>
-  db
-    .selectFrom("samples")
-    .select([
-      sql<number>`round(date_part('epoch', ts) * 1000)`.as("ms"),
-      "lat",
-      "lon",
-      "speedKph",
-      "activity",
-      "appliedRate",
-      "rateUnit",
-      "widthM",
-    ])
-    .where("machineId", "=", machineId)
-    .where(({ or, between }) =>
-      or(
-        periods.map(({ fromMs, toMs }) =>
-          between("ts", timestampOf(fromMs), timestampOf(toMs)),
-        ),
-      ),
-    )
-    .orderBy("ts")
-    .execute();
