@@ -99,6 +99,8 @@ export const jobSchema = z.object({
   ),
   startedAt: instantSchema.nullable(),
   completedAt: instantSchema.nullable(),
+  /** The width that the machine had for this job, once the job is over and the machine has been given another. */
+  keptWidthM: z.number().nullable(),
   coveredHa: z.number(),
   overlapHa: z.number(),
   workedHours: z.number(),

@@ -106,6 +106,29 @@ describe("a job's figures", () => {
     });
   });
 
+  test("stay as they were when a past job's machine gets a new header, and can still be corrected", async () => {
+    const { manager, field, combine, start, read } = await harvestFarm(server);
+    await combine.send([...drive(), ...drive({ startMs: after(100) })]);
+    const done = await moveJob(manager, await start(), "done", after(60));
+    const leftOpen = await start({}, after(100));
+    const refit = (widthM) =>
+      manager.ok("PATCH", `/machines/${combine.id}`, { widthM });
+    const correct = (widthM) =>
+      manager.ok("PATCH", `/jobs/${done.id}`, { widthM });
+    const tonnes = async () => [
+      (await read(done)).machineT,
+      (await read(leftOpen)).machineT,
+    ];
+
+    await refit(11);
+    expect(await tonnes()).toEqual([near(1), near(1.1)]);
+    await manager.ok("PATCH", `/fields/${field.id}`, { seasonYear: 2027 });
+    await refit(15);
+    expect(await tonnes()).toEqual([near(1), near(1.1)]);
+    expect((await correct(9)).machineT).toEqual(near(0.9));
+    expect((await correct(null)).machineT).toEqual(near(1));
+  });
+
   test("follow a corrected boundary, and not next season's", async () => {
     const { manager, field, combine, start, read } = await harvestFarm(server);
     const job = await start();

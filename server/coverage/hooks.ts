@@ -1,5 +1,7 @@
+import { DEFAULT_WIDTH_M } from "@fencerow/core/coverage/swaths";
 import { runningTimes } from "@fencerow/core/jobs/runningTimes";
 import type { Job } from "@fencerow/core/records/job";
+import type { Machine } from "@fencerow/core/records/machine";
 import { sameBoundary } from "@fencerow/core/seasons/seasonChange";
 import type { Db } from "../database/tables";
 import type { RecordHooks } from "../records/hooks";
@@ -36,6 +38,25 @@ export const followJobChange = async (
   }
 };
 
+/** A new header must not rewrite what the old one cut, in a job that is done or was left open in an earlier season. */
+const keepWidthOnPastJobs = (db: Db, { id, widthM }: Machine) =>
+  db
+    .updateTable("jobs")
+    .from("fields")
+    .set({ keptWidthM: widthM ?? DEFAULT_WIDTH_M })
+    .whereRef("fields.id", "=", "jobs.fieldId")
+    .where("machineId", "=", id)
+    .where("startedAt", "is not", null)
+    .where("keptWidthM", "is", null)
+    .where(({ eb, ref }) =>
+      eb("status", "=", "done").or(
+        "jobs.seasonId",
+        "!=",
+        ref("fields.seasonId"),
+      ),
+    )
+    .execute();
+
 export const coverageHooks: RecordHooks = {
   fields: {
     saved: async ({ db }, { seasonId, boundary }, before) => {
@@ -57,8 +78,9 @@ export const coverageHooks: RecordHooks = {
   },
   machines: {
     saved: async ({ db }, { id, widthM }, before) => {
-      if (before && widthM !== before.widthM)
-        await updateJobs(db, { machineId: id, widthM: null });
+      if (!before || widthM === before.widthM) return;
+      await keepWidthOnPastJobs(db, before);
+      await updateJobs(db, { machineId: id, widthM: null, keptWidthM: null });
     },
   },
   jobs: {

@@ -22,7 +22,7 @@ export interface WorkingJob
 }
 
 export type JobFilter = Partial<
-  Pick<Job, "id" | "type" | "machineId" | "seasonId" | "widthM">
+  Pick<Job, "id" | "type" | "machineId" | "seasonId" | "widthM" | "keptWidthM">
 >;
 
 /** With a period, only the jobs that samples in it could bear on. */
@@ -58,7 +58,7 @@ export const workingJobs = async (
     ])
     .select(["seasons.id as seasonId", "boundary", "crop"])
     .select(({ fn }) =>
-      fn.coalesce("jobs.widthM", "machines.widthM").as("widthM"),
+      fn.coalesce("jobs.widthM", "keptWidthM", "machines.widthM").as("widthM"),
     )
     .orderBy("jobs.id")
     .execute();

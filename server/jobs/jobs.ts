@@ -116,6 +116,7 @@ export const jobs: DeletableSource<"jobs"> = {
       ...input,
       ...stamp,
       seasonId: input.seasonId || before?.startedAt ? seasonId : null,
+      keptWidthM: machineId === before?.machineId ? before.keptWidthM : null,
     };
     if (before) {
       enforce(

@@ -19,6 +19,7 @@ create table jobs (
   status_changes jsonb not null default '[]',
   started_at timestamptz,
   completed_at timestamptz,
+  kept_width_m double precision,
 
   covered_ha double precision not null default 0,
   overlap_ha double precision not null default 0,

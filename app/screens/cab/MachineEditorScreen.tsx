@@ -89,7 +89,7 @@ export const MachineEditorScreen = ({
         name="widthM"
         label="Implement width"
         measure={format.measures.width}
-        hint={`For all its jobs, past ones too, that have no width of their own. Blank is ${format.width(DEFAULT_WIDTH_M)}.`}
+        hint={`Blank is ${format.width(DEFAULT_WIDTH_M)}. Finished jobs keep the width they had: edit a job to correct it.`}
       />
       <TextField
         nullable

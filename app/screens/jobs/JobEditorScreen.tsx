@@ -102,7 +102,10 @@ export const JobEditorScreen = ({
     null,
     (season) => `${seasonLabel(season)} · ${season.crop}`,
   );
-  const machineWidthM = useRecord("machines", machineId)?.widthM;
+  const machine = useRecord("machines", machineId);
+  const keptWidthM =
+    machineId === record?.machineId ? record?.keptWidthM : null;
+  const machineWidthM = keptWidthM ?? machine?.widthM;
   const units = RATE_UNITS_OF_JOB[type];
 
   const fitToType = (chosen: JobType): void => {

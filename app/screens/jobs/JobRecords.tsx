@@ -28,7 +28,10 @@ export const JobRecords = ({ job }: { job: Job }): ReactElement => {
   const machine = useRecord("machines", job.machineId);
   const operator = useRecord("members", job.operatorId);
   const { meanRate, meanRateUnit, targetRate, rateUnit } = job;
-  const widthM = job.widthM ?? (machine && (machine.widthM ?? DEFAULT_WIDTH_M));
+  const widthM =
+    job.widthM ??
+    job.keptWidthM ??
+    (machine && (machine.widthM ?? DEFAULT_WIDTH_M));
 
   return (
     <>

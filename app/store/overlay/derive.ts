@@ -84,6 +84,7 @@ export const DERIVE: {
     statusChanges: [],
     startedAt: null,
     completedAt: null,
+    keptWidthM: null,
     coveredHa: 0,
     overlapHa: 0,
     workedHours: 0,
