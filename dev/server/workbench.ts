@@ -2,14 +2,15 @@ import cors from "@fastify/cors";
 import serveFiles from "@fastify/static";
 import type { Paper } from "@fencerow/app/device/sharing";
 import type { Browser } from "@playwright/test";
-import Fastify from "fastify";
+import Fastify, { type FastifyInstance } from "fastify";
 import type { DevServer } from "./devServer";
 import { printToPdf } from "./print";
 import { type Relay, startRelay } from "./relay";
 import type { ServerSwitches, WorkbenchState } from "../workbenchState";
 
-interface WorkbenchOptions {
-  server: DevServer;
+export interface WorkbenchOptions {
+  /** With only an address there is no side panel. */
+  server: DevServer | { url: string };
   browser: () => Promise<Browser>;
   /** The app is either an exported folder for the workbench to serve, or served by Expo on another port. */
   app: { folder: string } | { port: string };
@@ -23,6 +24,21 @@ export interface Workbench {
 
 const LARGEST_REPORT_BYTES = 64 * 1024 * 1024;
 const LETTERS_SHOWN = 2;
+
+const servePanel = (http: FastifyInstance, server: DevServer): void => {
+  http.get("/workbench/places", () => server.places());
+  http.get("/workbench/state", async (): Promise<WorkbenchState> => ({
+    letters: server.mailbox.slice(-LETTERS_SHOWN).reverse(),
+    switches: server.switches,
+  }));
+  http.post<{ Body: Partial<ServerSwitches> }>(
+    "/workbench/switches",
+    async ({ body }, reply) => {
+      server.setSwitches(body);
+      return reply.code(204).send();
+    },
+  );
+};
 
 /** Serves what a browser can't do by itself: the side panel's data, the phone's signal and its printer. */
 export const startWorkbench = async ({
@@ -42,18 +58,7 @@ export const startWorkbench = async ({
     });
 
   http.get("/workbench/api-url", async () => relay.url);
-  http.get("/workbench/places", () => server.places());
-  http.get("/workbench/state", async (): Promise<WorkbenchState> => ({
-    letters: server.mailbox.slice(-LETTERS_SHOWN).reverse(),
-    switches: server.switches,
-  }));
-  http.post<{ Body: Partial<ServerSwitches> }>(
-    "/workbench/switches",
-    async ({ body }, reply) => {
-      server.setSwitches(body);
-      return reply.code(204).send();
-    },
-  );
+  if ("switches" in server) servePanel(http, server);
   http.post<{ Body: { on: boolean } }>(
     "/workbench/signal",
     async ({ body }, reply) => {

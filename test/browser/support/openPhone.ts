@@ -6,8 +6,10 @@ import {
   secretKey,
   SWITCHES_KEY,
 } from "../../../dev/browser/switchValues";
-import type { DevServer } from "../../../dev/server/devServer";
-import { startWorkbench } from "../../../dev/server/workbench";
+import {
+  startWorkbench,
+  type WorkbenchOptions,
+} from "../../../dev/server/workbench";
 import { EXPORTED_APP } from "./exportApp";
 import { phoneControls, type Position, withAccuracy } from "./phone";
 import { watchForProblems } from "./watchdog";
@@ -27,7 +29,11 @@ export const openPhone = async (
     browser,
     server,
     problems,
-  }: { browser: Browser; server: DevServer; problems: string[] },
+  }: {
+    browser: Browser;
+    server: WorkbenchOptions["server"];
+    problems: string[];
+  },
   token: string | undefined,
   { width = 390, deny = [], position, ...contextOptions }: PhoneOptions = {},
 ) => {
