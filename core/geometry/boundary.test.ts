@@ -44,6 +44,7 @@ test.each([
   ["swapped axes", [ring(41, -88, 41.01, -87.99)], /swapped/],
   ["too many points", [circle(10_001)], /10,000 points/],
   ["a stray point", [[...square, [0, 0]]], /15 km/],
+  ["a field across 180°", [ring(179.99, -17, -179.99, -16.99)], /180th/],
   ["too large", [metres("0,0 9000,0 9000,9000 0,9000")], /5,000 ha/],
   ["a hole over the edge", [square, metres("50,50 150,50 50,70")], /crosses/],
   ["a hole outside", [square, metres("200,0 250,0 200,70")], /outside/],

@@ -54,6 +54,9 @@ const extentProblem = (rings: readonly LonLat[][]): string | null => {
   if (outer.length < 3) return "A boundary needs at least 3 points.";
   if (outer.some(([, lat]) => Math.abs(lat) > MAX_LATITUDE))
     return "This boundary is at the pole. Check that longitude and latitude aren't swapped.";
+  const [west, , east] = boundsOf(outer);
+  if (west < -179 && east > 179)
+    return "A field can't cross the 180th meridian. Make each side a field of its own.";
   if (spanM(outer) > MAX_SPAN_M)
     return "A field can be 15 km (9.3 mi) across at most. Look for a stray point.";
   if (isLine(outer))

@@ -1,9 +1,7 @@
 import type { Clock } from "@fencerow/server/clock";
 import type { Services } from "@fencerow/server/context";
-import {
-  FeedUnreachable,
-  type ImageryFeed,
-} from "@fencerow/server/imagery/feed";
+import { FeedUnreachable } from "@fencerow/server/feeds/feedFaults";
+import type { ImageryFeed } from "@fencerow/server/imagery/feed";
 import type { Mail } from "@fencerow/server/mail/mailer";
 import { standInMarkets } from "../feeds/markets";
 import { standInRadar } from "../feeds/radar";

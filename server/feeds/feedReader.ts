@@ -1,4 +1,4 @@
-import { createDownload } from "../imagery/stac/download";
+import { createDownload } from "./download";
 
 /** Shorter than the app waits, so that a slow feed still leaves time to answer from the cache. */
 const FEED_TIMEOUT_MS = 8000;

@@ -35,15 +35,3 @@ export interface ImageryFeed {
   /** Each scene once, in any order. */
   search: (query: SceneQuery) => Promise<Scene[]>;
 }
-
-/** Trouble with the feed, which is reported. Any other error fails the task, which is then retried. */
-export class FeedFault extends Error {}
-
-/** The feed is down or too slow, so there is no use in asking it for the next scene. */
-export class FeedUnreachable extends FeedFault {}
-
-export const blameFeed = (cause: unknown): never => {
-  throw cause instanceof FeedFault
-    ? cause
-    : new FeedFault(String(cause), { cause });
-};

@@ -1,3 +1,4 @@
+import { contains } from "@fencerow/core/geometry/measure";
 import { polygonBounds } from "@fencerow/core/geometry/shapes";
 import { CLOUD, MAX_GRID_CELLS, valueAt } from "@fencerow/core/grid/grid";
 import { backdropPath } from "@fencerow/core/imagery/backdrop";
@@ -17,6 +18,7 @@ import {
   PATCH,
   pixelBlock,
   pixelCentre,
+  pixelCorner,
   TILE,
   TILE_FIELD,
   UNSEEN,
@@ -137,6 +139,32 @@ test("a scene from the next UTM zone lands on the field's own lattice", async ()
   );
   expect(along).toEqual(["0.8", "0.3", "0.3", "0.8"]);
 });
+
+test.each([
+  ["Western Australia", 32750, 117.9, -31.5],
+  ["Fiji, west of 180°", 32760, 179.995, -16.8],
+  ["Fiji, east of 180°", 32760, -179.999, -16.8],
+])(
+  "a drop in %s is found on the right ground",
+  async (_place, epsg, lon, lat) => {
+    const corners = ring(lon, lat, lon + 0.004, lat + 0.004);
+    const tile = windowOver({ epsg, west: 0, north: 0, cellM: 10 }, corners, {
+      marginM: 400,
+    });
+    const paint = (...pixel) => crop(PATCH.has(...pixel) ? 0.5 : 0.8);
+    const field = await watch(
+      [
+        paintScene("2024-07-01", () => crop(0.8), { tile }),
+        paintScene("2024-07-06", paint, { tile }),
+      ],
+      { boundary: polygon(corners) },
+    );
+    const alerts = await field.alerts();
+    expect(alerts).toMatchObject([{ areaHa: 0.5, severity: "high" }]);
+    expect(contains(alerts[0].zone, pixelCorner(55, 52, tile))).toBe(true);
+    expect(catalogue.requests.join()).not.toMatch(/180\.\d/);
+  },
+);
 
 test("an image is dated in the farm's time zone", async () => {
   const properties = { datetime: "2024-07-02T02:00:00Z" };

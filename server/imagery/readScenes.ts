@@ -7,7 +7,8 @@ import {
   type SceneWindow,
   windowOver,
 } from "@fencerow/core/imagery/sceneWindow";
-import { blameFeed, type Scene } from "./feed";
+import { blameFeed } from "../feeds/feedFaults";
+import type { Scene } from "./feed";
 
 const readScene = async <Wanted extends Band>(
   scene: Scene,

@@ -72,10 +72,18 @@ export const paintScene = (date: string, paint, options = {}) => {
     );
   }
   const { boundary } = pixelBlock(0, 0, tile.width, tile.height, tile);
+  const [, south, , north] = polygonBounds(boundary);
+  const lons = boundary.coordinates[0].map(([lon]) => lon);
   const item = {
     type: "Feature",
     id,
-    bbox: polygonBounds(boundary),
+    // By its left and right edges, as a catalogue gives a scene that lies across 180°.
+    bbox: [
+      Math.min(lons[0], lons[1]),
+      south,
+      Math.max(lons[2], lons[3]),
+      north,
+    ],
     geometry: boundary,
     properties: { datetime: `${date}T17:30:00Z`, ...properties },
     assets,

@@ -35,7 +35,19 @@ export const startStacServer = async (scenes = [], { pageSize = 10 } = {}) => {
       .map((scene) => scene.item)
       .filter(({ bbox, properties }) => {
         const time = Date.parse(properties.datetime);
-        return boundsMeet(bbox, bounds) && time >= from && time <= to;
+        const [west, south, east, north] = bbox;
+        const halves =
+          west > east
+            ? [
+                [west, south, 180, north],
+                [-180, south, east, north],
+              ]
+            : [bbox];
+        return (
+          halves.some((half) => boundsMeet(half, bounds)) &&
+          time >= from &&
+          time <= to
+        );
       });
     const end = start + pageSize;
     url.searchParams.set("start", String(end));

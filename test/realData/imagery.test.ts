@@ -4,7 +4,7 @@ import { json } from "node:stream/consumers";
 import { areaHa } from "@fencerow/core/geometry/measure";
 import { valueAt } from "@fencerow/core/grid/grid";
 import { polygon, ring } from "@fencerow/core/test/shapes";
-import { createDownload } from "@fencerow/server/imagery/stac/download";
+import { createDownload } from "@fencerow/server/feeds/download";
 import { searchItems } from "@fencerow/server/imagery/stac/search";
 import { startImageryServer } from "@fencerow/server/test/imageryServer";
 import { scenesInFolder } from "@fencerow/server/test/stacServer";

@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { firstDayToRead } from "@fencerow/core/imagery/alertRules";
 import { group, min, sort, union } from "d3-array";
 import pLimit from "p-limit";
-import { FeedFault, FeedUnreachable } from "../feed";
+import { FeedFault, FeedUnreachable } from "../../feeds/feedFaults";
 import { type History, historyOf, pastImages } from "./history";
 import { createImageWriter } from "./imageWriter";
 import type { Run } from "./run";

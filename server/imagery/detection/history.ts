@@ -2,7 +2,7 @@ import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import { type Baseline, INDEX_BANDS } from "@fencerow/core/imagery/fieldImage";
 import { max } from "d3-array";
 import type { Db } from "../../database/tables";
-import { FeedUnreachable } from "../feed";
+import { FeedUnreachable } from "../../feeds/feedFaults";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import { type JudgedDay, judgeDay, sceneIdsOf } from "./judgeDay";

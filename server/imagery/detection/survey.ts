@@ -14,7 +14,8 @@ import {
   instantAt,
 } from "@fencerow/core/units/dates";
 import { group, groups } from "d3-array";
-import { blameFeed, FeedUnreachable, type Scene } from "../feed";
+import { blameFeed, FeedUnreachable } from "../../feeds/feedFaults";
+import type { Scene } from "../feed";
 import type { Run } from "./run";
 import { settlePixels, type Watch } from "./watches";
 

@@ -2,7 +2,7 @@ import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import { MINUTE_MS } from "@fencerow/core/units/dates";
 import type { TypedArray } from "geotiff";
 import { LRUCache } from "lru-cache";
-import type { Download } from "./download";
+import type { Download } from "../../feeds/download";
 import type { BandFile } from "./items";
 import { type Level, openRasterFile, type RasterFile } from "./rasterFile";
 

@@ -7,7 +7,7 @@ import {
   type TypedArray,
 } from "geotiff";
 import { DeflateDecoder } from "./deflate";
-import type { Download } from "./download";
+import type { Download } from "../../feeds/download";
 
 /** Holds every header of a cloud-optimised file. */
 const HEAD_BYTES = 2 ** 16;

@@ -1,7 +1,7 @@
-import { boundsMeet } from "@fencerow/core/geometry/shapes";
+import { type Bounds, boundsMeet } from "@fencerow/core/geometry/shapes";
 import { z } from "zod";
 import type { SceneQuery } from "../feed";
-import type { Download } from "./download";
+import type { Download } from "../../feeds/download";
 import { type Item, parseItem, withoutSuperseded } from "./items";
 
 const PAGE_SIZE = 100;
@@ -59,6 +59,14 @@ const readPage = async (download: Download, { url, body }: PageRequest) => {
   return { ...page, url: reply.url };
 };
 
+/** A scene across the 180th meridian ends west of where it starts. This counts on past 180° from the side of `lon`. */
+const unwrapped = ([west, south, east, north]: Bounds, lon: number): Bounds => {
+  const turn = west > east ? 360 : 0;
+  return lon > 0
+    ? [west, south, east + turn, north]
+    : [west - turn, south, east, north];
+};
+
 /** Every page of a STAC item search. One malformed item doesn't lose the others. */
 export const searchItems = async (
   download: Download,
@@ -66,9 +74,10 @@ export const searchItems = async (
   collection: string,
   { bounds, from, to }: SceneQuery,
 ): Promise<Item[]> => {
+  const [west, south, east, north] = bounds;
   const terms = {
     collections: [collection],
-    bbox: bounds,
+    bbox: [Math.max(west, -180), south, Math.min(east, 180), north],
     datetime: `${from.toISOString()}/${to.toISOString()}`,
     limit: PAGE_SIZE,
   };
@@ -86,7 +95,7 @@ export const searchItems = async (
     for (const feature of features) {
       try {
         const item = parseItem(feature, url);
-        items.set(item.id, item);
+        items.set(item.id, { ...item, bounds: unwrapped(item.bounds, west) });
       } catch (fault) {
         itemFault = fault;
       }

@@ -5,7 +5,7 @@ import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
 import { writeGeoTiff } from "../../test/geoTiff";
 import { crop, paintScene, TILE, TILE_FIELD } from "../../test/scenes";
 import { startStacServer } from "../../test/stacServer";
-import { FeedUnreachable } from "../feed";
+import { FeedUnreachable } from "../../feeds/feedFaults";
 import { createStacFeed } from "./stacFeed";
 
 const QUERY = {

@@ -3,7 +3,7 @@ import { offsetAlreadyRemoved } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import type { ImageryFeed, Scene } from "../feed";
 import { type BandReader, createBandReader } from "./bandReader";
-import { createDownload } from "./download";
+import { createDownload } from "../../feeds/download";
 import type { Item } from "./items";
 import type { RasterFile } from "./rasterFile";
 import { searchItems } from "./search";

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { FeedUnreachable } from "../feed";
+import { FeedUnreachable } from "./feedFaults";
 
 const MAX_REPLY_BYTES = 64 * 2 ** 20;
 const MAX_REDIRECTS = 3;
