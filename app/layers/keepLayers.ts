@@ -129,7 +129,7 @@ export const keepLayers: SyncFollower = {
     let bytes = 0;
     for (const step of steps) {
       if (bytes >= BUDGET_BYTES || services.isOffline()) return;
-      const paths = (await step()).flatMap((path) => path ?? []);
+      const paths = [...new Set(await step())].flatMap((path) => path ?? []);
       for (const size of await Promise.all(paths.map(keep))) bytes += size;
     }
   },

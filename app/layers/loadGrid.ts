@@ -2,6 +2,7 @@ import type { Grid } from "@fencerow/core/grid/grid";
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import QuickLRU from "quick-lru";
 import type { FarmServices } from "../services/farmServices";
+import { noteGridText } from "./gridText";
 import { perFarm } from "./perFarm";
 
 const RECENT_GRIDS = 16;
@@ -22,9 +23,13 @@ export const loadGrid = async (
 ): Promise<Grid> => {
   const recent = recentOf(services);
   if (!recent.has(path)) {
-    const bytes = await services.grids.read(path);
+    const [bytes, text] = await Promise.all([
+      services.grids.read(path),
+      services.grids.readBase64(path),
+    ]);
     // Two readers get one object, since a grid is known by its identity.
     if (!recent.has(path)) recent.set(path, decodeGrid(bytes));
+    noteGridText(recent.get(path)!, text);
   }
   return recent.get(path)!;
 };

@@ -1,9 +1,13 @@
 import type { Bounds } from "@fencerow/core/geometry/shapes";
 import { TRUE_COLOUR } from "@fencerow/core/grid/scales";
-import { backdropPath } from "@fencerow/core/imagery/backdrop";
+import {
+  backdropCreditSchema,
+  backdropPath,
+} from "@fencerow/core/imagery/backdrop";
 import type { Field } from "@fencerow/core/records/field";
 import type { MapLayer } from "../components/map/pageLink";
 import { useFormat } from "../hooks/useFormat";
+import { useReply } from "../hooks/useReply";
 import { useServices } from "../hooks/useServices";
 import { latestClearImage, nearestClearImage } from "./images";
 import { useGrid } from "./useGrid";
@@ -12,29 +16,43 @@ import { useFieldImagery } from "./useLayerLists";
 interface Backdrop {
   /** Goes first in a map's `layers`. */
   layer: MapLayer | undefined;
+  /** Null while there is no picture to credit. */
+  credit: string | null;
   loading: boolean;
 }
 
-const useBackdropAt = (path: string | null | undefined): Backdrop => {
+const useBackdropAt = (
+  path: string | null | undefined,
+  credit: string | null = null,
+): Backdrop => {
   const { grid, loading } = useGrid(path);
-  return { layer: grid && { grid, scale: TRUE_COLOUR }, loading };
+  return {
+    layer: grid && { grid, scale: TRUE_COLOUR },
+    credit: grid ? credit : null,
+    loading,
+  };
 };
 
 /** A field's latest clear picture, which every sync keeps on the phone; or the one nearest a date. */
 export const useFieldBackdrop = (
   field: Field | undefined,
   date?: string,
-): Backdrop & { credit: string | null } => {
-  const { images = [], credit = null } = useFieldImagery(field).data ?? {};
+): Backdrop => {
+  const { images = [], credit } = useFieldImagery(field).data ?? {};
   const image = date
     ? nearestClearImage(images, date)
     : latestClearImage(images);
-  const backdrop = useBackdropAt(image?.colourPath);
-  return { ...backdrop, credit: backdrop.layer ? credit : null };
+  return useBackdropAt(image?.colourPath, credit);
 };
 
 /** The server's picture of whatever a map shows: give it the bounds from `onViewChange`. */
 export const useViewBackdrop = (view: Bounds | null | undefined): Backdrop => {
   const today = useFormat().calendarDate(useServices().now());
-  return useBackdropAt(view && backdropPath(view, today));
+  // A server with no imagery feed has no credit, and is not asked for pictures.
+  const feed = useReply(view ? "/backdrop/credit" : null, backdropCreditSchema);
+  const backdrop = useBackdropAt(
+    view && feed.data?.credit ? backdropPath(view, today) : null,
+    feed.data?.credit,
+  );
+  return { ...backdrop, loading: feed.loading || backdrop.loading };
 };

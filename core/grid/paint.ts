@@ -11,7 +11,7 @@ export interface Pixels {
   data: Uint8ClampedArray<ArrayBuffer>;
 }
 
-export const HATCH_COLOURS = { ground: "#eceff1", line: "#78858f" } as const;
+export const HATCH_COLOURS = { ground: "#c9cfd4", line: "#6b7780" } as const;
 
 const RAMP_STEPS = 256;
 const CLEAR = 0;

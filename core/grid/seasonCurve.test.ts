@@ -37,3 +37,17 @@ test("last season's crop is shown whole when it was planted earlier in the year"
   expect(dates(current)).toEqual(["2026-12-01"]);
   expect(dates(previous)).toEqual(["2025-06-01"]);
 });
+
+test("last year's bare months after today are left off, and its growing ones kept", () => {
+  const bare = (date) => ({ ...image(date), meanIndex: 0.15 });
+  const { previous } = seasonCurve(
+    [
+      image("2025-08-01"),
+      bare("2025-08-20"),
+      bare("2025-11-01"),
+      image("2026-05-01"),
+    ],
+    { year: 2026 },
+  );
+  expect(dates(previous)).toEqual(["2025-08-01", "2025-08-20"]);
+});

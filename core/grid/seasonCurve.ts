@@ -4,6 +4,8 @@ import { addCalendarDays, calendarDaysBetween } from "../units/dates";
 
 const YEAR_DAYS = 365;
 const DAYS_BEFORE_PLANTING = 30;
+const DAYS_AHEAD = 30;
+const GROWING_FROM_INDEX = 0.35;
 
 export interface CurvePoint {
   date: string;
@@ -55,11 +57,22 @@ export const seasonCurve = (
       ? []
       : { date, day: calendarDaysBetween(start, date), index: meanIndex },
   );
+  const current = points.filter(({ day }) => day >= 0);
+  const previous = points
+    .filter(({ day }) => day < 0 && day >= -YEAR_DAYS)
+    .map((point) => ({ ...point, day: point.day + YEAR_DAYS }));
+  // Months of last year's stubble would squeeze the part that matters.
+  const lastOfInterest =
+    max(
+      [
+        ...current,
+        ...previous.filter(({ index }) => index >= GROWING_FROM_INDEX),
+      ],
+      ({ day }) => day,
+    ) ?? YEAR_DAYS;
   return {
     start,
-    current: points.filter(({ day }) => day >= 0),
-    previous: points
-      .filter(({ day }) => day < 0 && day >= -YEAR_DAYS)
-      .map((point) => ({ ...point, day: point.day + YEAR_DAYS })),
+    current,
+    previous: previous.filter(({ day }) => day <= lastOfInterest + DAYS_AHEAD),
   };
 };

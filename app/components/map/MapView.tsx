@@ -22,9 +22,14 @@ import { palette } from "../../constants/theme";
 import { useDevice } from "../../device/DeviceContext";
 import type { WebPageHandle } from "../../device/webPage";
 import { useFarm } from "../../hooks/useMembership";
-import { createPageLink, type MapContent, type MapLayer } from "./pageLink";
+import {
+  createPageLink,
+  type MapContent,
+  type MapLayer,
+  type PageLink,
+} from "./pageLink";
 
-export interface MapHandle {
+export interface MapHandle extends Pick<PageLink, "ready"> {
   fit(bounds: Bounds): void;
   /** With no zoom it keeps the present one, or comes down to field level from far out. */
   centre(point: LonLat, zoom?: number): void;
@@ -84,7 +89,7 @@ export const MapView = (props: MapViewProps): ReactElement => {
   const { units } = useFarm();
   const page = useRef<WebPageHandle>(null);
   // A new link each time the page says that it is ready, since a reloaded page has lost everything.
-  const [link, setLink] = useState<{ show(content: MapContent): void }>();
+  const [link, setLink] = useState<PageLink>();
 
   const send = useCallback(
     (message: ToPage) => page.current?.post(JSON.stringify(message)),
@@ -96,8 +101,9 @@ export const MapView = (props: MapViewProps): ReactElement => {
     () => ({
       fit: (bounds) => send({ type: "fit", bounds }),
       centre: (point, zoom) => send({ type: "centre", point, zoom }),
+      ready: (grid) => link?.ready(grid),
     }),
-    [send],
+    [send, link],
   );
 
   const frame = props.frame?.every(Number.isFinite)
@@ -112,7 +118,7 @@ export const MapView = (props: MapViewProps): ReactElement => {
   const receive = async (message: FromPage): Promise<void> => {
     switch (message.type) {
       case "ready":
-        return setLink({ show: createPageLink(send) });
+        return setLink(createPageLink(send));
       case "tap":
         return props.onTap?.(message.point);
       case "longPress":

@@ -1,8 +1,7 @@
 import type { Grid } from "@fencerow/core/grid/grid";
-import { encodeGrid } from "@fencerow/core/grid/gridFile";
 import type { Scene, SceneLayer, ToPage } from "@fencerow/map/protocol";
-import { fromByteArray } from "base64-js";
 import isEqual from "fast-deep-equal";
+import { gridText } from "../../layers/gridText";
 
 /** A grid is known by its identity, so pass the same object for as long as it is the same grid. */
 export interface MapLayer extends Omit<SceneLayer, "gridId"> {
@@ -13,13 +12,17 @@ export interface MapContent extends Omit<Scene, "layers"> {
   layers: readonly MapLayer[];
 }
 
+export interface PageLink {
+  show(content: MapContent): void;
+  /** Sends a grid ahead of its being shown. */
+  ready(grid: Grid): void;
+}
+
 /** About 24 MB in the page, with their pictures. */
 const CELLS_KEPT_IN_PAGE = 3_000_000;
 
 /** Keeps one loaded page up to date. Each grid crosses once, and only the parts that changed are sent. */
-export const createPageLink = (
-  send: (message: ToPage) => void,
-): ((content: MapContent) => void) => {
+export const createPageLink = (send: (message: ToPage) => void): PageLink => {
   // In the order of last use.
   const gridIds = new Map<Grid, number>();
   let lastId = 0;
@@ -31,7 +34,7 @@ export const createPageLink = (
     if (id === undefined) {
       id = ++lastId;
       cells += grid.values.length;
-      send({ type: "grid", id, file: fromByteArray(encodeGrid(grid)) });
+      send({ type: "grid", id, file: gridText(grid) });
     }
     gridIds.delete(grid);
     gridIds.set(grid, id);
@@ -51,7 +54,7 @@ export const createPageLink = (
     }
   };
 
-  return (content) => {
+  const show: PageLink["show"] = (content) => {
     const scene: Scene = {
       ...content,
       layers: content.layers.map(({ grid, ...layer }) => ({
@@ -67,4 +70,6 @@ export const createPageLink = (
       send({ type: "scene", changes: Object.fromEntries(changes) });
     forgetOldest(content.layers);
   };
+
+  return { show, ready: idOf };
 };

@@ -7,19 +7,20 @@ import { Sheet } from "../../components/Sheet";
 import { shared } from "../../constants/sharedStyles";
 import { palette } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
-import type { ScaledLayer } from "../../layers/fieldLayer";
-import { joinWords, layerCaption } from "../../layers/layerWords";
-import { areaClasses, wholeFieldText } from "../../layers/readings";
+import type { AreaClass } from "../../layers/coverageClasses";
+
+interface Props {
+  caption: string;
+  classes: AreaClass[];
+  onClose: () => void;
+}
 
 export const ClassAreasSheet = ({
-  layer,
+  caption,
+  classes,
   onClose,
-}: {
-  layer: ScaledLayer;
-  onClose: () => void;
-}): ReactElement => {
+}: Props): ReactElement => {
   const format = useFormat();
-  const classes = areaClasses(layer, format);
   const totalHa = sum(classes, ({ areaHa }) => areaHa);
 
   return (
@@ -28,12 +29,7 @@ export const ClassAreasSheet = ({
       onClose={onClose}
       actions={<ActionButton look="text" label="Close" onPress={onClose} />}
     >
-      <Text style={shared.detail}>
-        {joinWords(
-          layerCaption(layer, format),
-          `field ${wholeFieldText(layer, format)}`,
-        )}
-      </Text>
+      <Text style={shared.detail}>{caption}</Text>
       <View role="list" style={shared.stack}>
         {classes.map(({ label, colour, areaHa }) => {
           const pct = totalHa > 0 ? (areaHa / totalHa) * 100 : 0;

@@ -40,6 +40,7 @@ import { useFieldBackdrop, useViewBackdrop } from "../../layers/useBackdrop";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
 import { useLingering } from "./useLingering";
+import { useReadiedLayers } from "./useReadiedLayers";
 
 interface Props extends Pick<
   MapViewProps,
@@ -98,6 +99,8 @@ export const FieldLayerMap = ({
       : sources.imagery.data?.state === "searching");
   const surroundings = useViewBackdrop(showsBareGround ? view : null);
 
+  useReadiedLayers(map, sources, shown.at(-1)!);
+
   const drawing = Boolean(passed.ring);
   const pins = useMemo(
     () =>
@@ -122,7 +125,11 @@ export const FieldLayerMap = ({
       {...passed}
       ref={map}
       frame={frame}
-      credit={sources.images.length > 0 ? sources.imagery.data?.credit : null}
+      credit={
+        sources.images.length > 0
+          ? sources.imagery.data?.credit
+          : surroundings.credit
+      }
       comparing={shown.length > 1}
       layers={[
         surroundings.layer,

@@ -102,6 +102,13 @@ const FieldMap = ({
               )}
             </LayerControls>
           }
+          readingKind={
+            drawing.region
+              ? "region"
+              : drawing.ring
+                ? "corners"
+                : spot && "spot"
+          }
           reading={
             drawing.ring ? (
               <RegionCard

@@ -40,8 +40,8 @@ export const LayerControls = ({
   return (
     <View style={styles.band}>
       <View style={styles.keys}>
-        {shown.map((layer, side) => (
-          <LayerKey key={side} layer={layer} narrow={comparing} />
+        {shown.map((_, side) => (
+          <LayerKey key={side} shown={shown} side={side} />
         ))}
         {!comparing && option}
       </View>

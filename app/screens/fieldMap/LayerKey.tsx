@@ -8,19 +8,23 @@ import { palette, TOUCH_TARGET } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { coverageClasses, coverageKey } from "../../layers/coverageClasses";
 import type { ScaledLayer } from "../../layers/fieldLayer";
-import { layerCaption, layerNote } from "../../layers/layerWords";
+import { joinWords, layerCaption, layerNote } from "../../layers/layerWords";
+import { areaClasses, wholeFieldText } from "../../layers/readings";
 import { ClassAreasSheet } from "./ClassAreasSheet";
 
+// Not one `layer`: React's development build logs changed props three levels deep, which would list every cell.
 interface Props {
-  layer: ScaledLayer;
-  /** One side of a comparison, which is named elsewhere. */
-  narrow?: boolean;
+  shown: ScaledLayer[];
+  side: number;
 }
 
 /** A layer's name, date and legend. It opens to the area in each class. */
-export const LayerKey = ({ layer, narrow }: Props): ReactElement => {
+export const LayerKey = ({ shown, side }: Props): ReactElement => {
   const format = useFormat();
   const [open, setOpen] = useState(false);
+  const layer = shown[side]!;
+  // The sides of a comparison are named on their tabs.
+  const narrow = shown.length > 1;
   const { kind, grid, scale, measure, areas } = layer;
   const caption = layerCaption(layer, format);
   const note = layerNote(layer, format);
@@ -62,7 +66,16 @@ export const LayerKey = ({ layer, narrow }: Props): ReactElement => {
       >
         {content}
       </Pressable>
-      {open && <ClassAreasSheet layer={layer} onClose={() => setOpen(false)} />}
+      {open && (
+        <ClassAreasSheet
+          caption={joinWords(
+            caption,
+            `${kind === "coverage" ? "" : "mean "}${wholeFieldText(layer, format)}`,
+          )}
+          classes={areaClasses(layer, format)}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   ) : (
     <View style={styles.key}>{content}</View>

@@ -10,35 +10,36 @@ import { space } from "../../constants/theme";
 
 interface Props {
   controls: ReactNode;
-  /** The answer to a tap or a region. It is scrolled into sight when it appears. */
+  /** The answer to a tap or a region. */
   reading: ReactNode;
+  /** The reading is scrolled into sight when this changes. */
+  readingKind: "spot" | "corners" | "region" | null;
   children: ReactNode;
 }
 
 export const MapPanel = ({
   controls,
   reading,
+  readingKind,
   children,
 }: Props): ReactElement => {
   const panel = useRef<ScrollView>(null);
   const room = useRef(0);
-  const revealedHeight = useRef(0);
+  const revealed = useRef<Props["readingKind"]>(null);
 
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    // A change of layer only moves the reading, and must not scroll the controls from under the thumb.
-    if (layout.height <= revealedHeight.current) return;
-    revealedHeight.current = layout.height;
+    // Once only: a change of layer moves the reading too, and must not scroll the controls from under the thumb.
+    if (revealed.current === readingKind) return;
+    revealed.current = readingKind;
     const spare = Math.max(0, room.current - layout.height - space.between);
     panel.current?.scrollTo({ y: Math.max(0, layout.y - spare) });
   };
 
-  const hasReading = Boolean(reading);
   useEffect(() => {
-    if (!hasReading) {
-      revealedHeight.current = 0;
-      panel.current?.scrollTo({ y: 0 });
-    }
-  }, [hasReading]);
+    if (readingKind) return;
+    revealed.current = null;
+    panel.current?.scrollTo({ y: 0 });
+  }, [readingKind]);
 
   return (
     <ScrollView
@@ -46,8 +47,8 @@ export const MapPanel = ({
       onLayout={({ nativeEvent }) => (room.current = nativeEvent.layout.height)}
     >
       {controls}
-      {hasReading && (
-        <View style={styles.reading} onLayout={reveal}>
+      {readingKind && (
+        <View key={readingKind} style={styles.reading} onLayout={reveal}>
           {reading}
         </View>
       )}

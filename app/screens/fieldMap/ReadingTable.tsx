@@ -105,7 +105,9 @@ export const ReadingTable = ({
       {rows.map((selection, index) => (
         <ReadingRow
           key={
-            selection.kind === rows[index - 1]?.kind ? "twin" : selection.kind
+            rows.find(({ kind }) => kind === selection.kind) === selection
+              ? selection.kind
+              : index
           }
           sources={sources}
           selection={selection}

@@ -81,7 +81,7 @@ export const useFarmLayers = (
         ({ image }) => detailed.current.get(image.colourPath) ?? [],
       );
   return {
-    credit: known[0]?.credit ?? null,
+    credit: known[0]?.credit ?? backdrop.credit,
     layers: [
       backdrop.layer,
       ...pictures.map((grid) => ({ grid, scale: TRUE_COLOUR })),
