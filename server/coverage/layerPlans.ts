@@ -8,59 +8,48 @@ import {
 } from "@fencerow/core/coverage/rateLayer";
 import { swathsOf } from "@fencerow/core/coverage/swaths";
 import { yieldLayers } from "@fencerow/core/coverage/yieldLayers";
+import type { Grid } from "@fencerow/core/grid/grid";
 import type { RateUnit } from "@fencerow/core/records/sample";
 import type { Db } from "../database/tables";
-import { seasonOfRecord } from "../fields/seasonOfRecord";
-import { seasons } from "../fields/seasons";
-import { jobs } from "../jobs/jobs";
-import { type Reader, requireRecord } from "../records/source";
-import { readTrack } from "./track";
 import { readChunks } from "./chunkStore";
-import type { LayerPlan } from "./layerSets";
+import { readTrack } from "./track";
 import { digestOf } from "./updateCoverage";
 import { periodsOf, type WorkingJob, workingJobs } from "./workingJobs";
+
+export interface Summaries {
+  /** Null until a sample has worked for the job. */
+  job: JobLayers | null;
+  season: YieldMap;
+}
+
+export interface LayerOwner<Kind extends keyof Summaries = keyof Summaries> {
+  kind: Kind;
+  id: string;
+}
+
+/** How to draw one version of a job's or a season's layers. */
+interface LayerPlan<Summary> {
+  version: string;
+  draw: () => Promise<{ summary: Summary; grids: Record<string, Grid | null> }>;
+}
 
 const readingsOf = async (
   db: Db,
   job: WorkingJob,
   unit: RateUnit,
 ): Promise<Reading[]> =>
-  job.machineId
-    ? readingsIn(
-        swathsOf(await readTrack(db, job.machineId, periodsOf(job)), job),
-        unit,
-        job.crop,
-      )
-    : [];
+  readingsIn(
+    swathsOf(await readTrack(db, job.machineId, periodsOf(job)), job),
+    unit,
+    job.crop,
+  );
 
-/** The layers as a manager sees them, whoever asks. */
-export const planJobLayers = async (
-  reader: Reader,
+const planJobLayers = async (
+  db: Db,
   id: string,
-): Promise<LayerPlan<JobLayers>> => {
-  const { db } = reader;
-  const record = await requireRecord(reader, jobs, id);
+): Promise<LayerPlan<JobLayers> | null> => {
   const [job] = await workingJobs(db, { id });
-  if (!job?.layersVersion) {
-    const { areaHa } = await requireRecord(
-      reader,
-      seasons,
-      await seasonOfRecord(reader, record),
-    );
-    const summary = {
-      coveredHa: 0,
-      overlapHa: 0,
-      skippedHa: 0,
-      untouchedHa: areaHa,
-      coveragePath: null,
-      ratePath: null,
-      rateUnit: null,
-    };
-    return {
-      version: digestOf(summary),
-      draw: async () => ({ summary, grids: {} }),
-    };
-  }
+  if (!job?.layersVersion) return null;
 
   const folder = `/jobs/${id}/layers/${job.layersVersion}`;
   return {
@@ -92,12 +81,10 @@ export const planJobLayers = async (
   };
 };
 
-export const planYieldMap = async (
-  reader: Reader,
+const planYieldMap = async (
+  db: Db,
   seasonId: string,
 ): Promise<LayerPlan<YieldMap>> => {
-  const { db } = reader;
-  const { boundary } = await requireRecord(reader, seasons, seasonId);
   const harvests = (
     await workingJobs(db, { seasonId, type: "harvest" })
   ).filter((job) => job.layersVersion);
@@ -106,6 +93,11 @@ export const planYieldMap = async (
   return {
     version,
     draw: async () => {
+      const { boundary } = await db
+        .selectFrom("seasons")
+        .select("boundary")
+        .where("id", "=", seasonId)
+        .executeTakeFirstOrThrow();
       const readings: Reading[][] = [];
       for (const job of harvests)
         readings.push(await readingsOf(db, job, "t/ha"));
@@ -124,3 +116,9 @@ export const planYieldMap = async (
     },
   };
 };
+
+export const planLayers = (
+  db: Db,
+  { kind, id }: LayerOwner,
+): Promise<LayerPlan<unknown> | null> =>
+  kind === "job" ? planJobLayers(db, id) : planYieldMap(db, id);

@@ -1,15 +1,21 @@
-import { jobLayersSchema, yieldMapSchema } from "@fencerow/core/api/layers";
+import {
+  type JobLayers,
+  jobLayersSchema,
+  yieldMapSchema,
+} from "@fencerow/core/api/layers";
 import { GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
+import type { Job } from "@fencerow/core/records/job";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
+import { seasonOfRecord } from "../fields/seasonOfRecord";
 import { seasons } from "../fields/seasons";
 import type { Api } from "../http/api";
-import { forbidden } from "../http/refusals";
+import { forbidden, notFound } from "../http/refusals";
 import { idParams } from "../http/schemas";
 import { jobs, seesRates } from "../jobs/jobs";
-import { requireRecord } from "../records/source";
-import { planJobLayers, planYieldMap } from "./layerPlans";
-import { layerSummary, readLayerFile } from "./layerSets";
+import { type Reader, requireRecord } from "../records/source";
+import { startLayerDrawer } from "./layerDrawer";
+import { readLayerFile } from "./layerSets";
 
 const fileParams = (names: [string, string]) =>
   idParams.extend({
@@ -17,14 +23,34 @@ const fileParams = (names: [string, string]) =>
     name: z.enum(names),
   });
 
+const untouchedLayers = async (
+  reader: Reader,
+  job: Job,
+): Promise<JobLayers> => {
+  const seasonId = await seasonOfRecord(reader, job);
+  const { areaHa } = await requireRecord(reader, seasons, seasonId);
+  return {
+    coveredHa: 0,
+    overlapHa: 0,
+    skippedHa: 0,
+    untouchedHa: areaHa,
+    coveragePath: null,
+    ratePath: null,
+    rateUnit: null,
+  };
+};
+
 export const serveLayers = (api: Api): void => {
   const { db } = api.context;
+  const { summaryOf, stop } = startLayerDrawer(api.context);
+  api.addHook("onClose", stop);
 
   const sendFile = async (
     reply: FastifyReply,
     { id, ...file }: z.infer<ReturnType<typeof fileParams>>,
   ) => {
     const bytes = await readLayerFile(db, { ownerId: id, ...file });
+    if (!bytes) throw notFound("layer");
     return reply.type(GRID_MEDIA_TYPE).send(bytes);
   };
 
@@ -40,9 +66,9 @@ export const serveLayers = (api: Api): void => {
     },
     async ({ member, params: { id } }) => {
       const job = await requireRecord({ db, member }, jobs, id);
-      const layers = await layerSummary(db, id, (db) =>
-        planJobLayers({ db, member }, id),
-      );
+      const layers =
+        (await summaryOf({ kind: "job", id })) ??
+        (await untouchedLayers({ db, member }, job));
       return seesRates(member, job)
         ? layers
         : { ...layers, ratePath: null, rateUnit: null };
@@ -75,8 +101,10 @@ export const serveLayers = (api: Api): void => {
         response: { 200: yieldMapSchema },
       },
     },
-    ({ member, params: { id } }) =>
-      layerSummary(db, id, (db) => planYieldMap({ db, member }, id)),
+    async ({ member, params: { id } }) => {
+      await requireRecord({ db, member }, seasons, id);
+      return summaryOf({ kind: "season", id });
+    },
   );
 
   api.get(

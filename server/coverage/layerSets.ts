@@ -4,13 +4,7 @@ import type { Grid } from "@fencerow/core/grid/grid";
 import { encodeGrid } from "@fencerow/core/grid/gridFile";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
-import { notFound } from "../http/refusals";
-
-/** How to draw one version of a job's or a season's layers. */
-export interface LayerPlan<Summary> {
-  version: string;
-  draw: () => Promise<{ summary: Summary; grids: Record<string, Grid | null> }>;
-}
+import { type LayerOwner, planLayers } from "./layerPlans";
 
 const keep = async (
   db: Db,
@@ -46,41 +40,51 @@ const keep = async (
     )`.execute(db);
 };
 
-/** Draws each version once. `planIn` reads from one snapshot, so the grids are those of the version. */
-export const layerSummary = async <Summary>(
+export const keptSummary = async (
   db: Db,
   ownerId: string,
-  planIn: (snapshot: Db) => Promise<LayerPlan<Summary>>,
-): Promise<Summary> => {
-  const { version, summary, grids } = await db
+  version: string,
+): Promise<unknown> => {
+  const kept = await db
+    .selectFrom("layerSets")
+    .select("summary")
+    .where(({ and }) => and({ ownerId, version }))
+    .executeTakeFirst();
+  return kept?.summary;
+};
+
+/** Draws each version once and gives its summary. It reads from one snapshot, so the grids are those of the version. */
+export const drawLayers = async (
+  db: Db,
+  owner: LayerOwner,
+): Promise<unknown> => {
+  const layers = await db
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (snapshot) => {
-      const { version, draw } = await planIn(snapshot);
-      const kept = await snapshot
-        .selectFrom("layerSets")
-        .select("summary")
-        .where(({ and }) => and({ ownerId, version }))
-        .executeTakeFirst();
+      const plan = await planLayers(snapshot, owner);
+      if (!plan) return null;
+      const { version, draw } = plan;
+      const summary = await keptSummary(snapshot, owner.id, version);
       return {
         version,
-        ...(kept
-          ? { summary: kept.summary as Summary, grids: null }
-          : await draw()),
+        ...(summary ? { summary, grids: null } : await draw()),
       };
     });
-  if (grids) await keep(db, { ownerId, version }, summary, grids);
+  if (!layers) return null;
+  const { version, summary, grids } = layers;
+  if (grids) await keep(db, { ownerId: owner.id, version }, summary, grids);
   return summary;
 };
 
 export const readLayerFile = async (
   db: Db,
   file: { ownerId: string; version: string; name: string },
-): Promise<Buffer> => {
-  const { bytes } = await db
+): Promise<Buffer | undefined> => {
+  const kept = await db
     .selectFrom("layerFiles")
     .select("bytes")
     .where(({ and }) => and(file))
-    .executeTakeFirstOrThrow(() => notFound("layer"));
-  return promisify(inflateRaw)(bytes);
+    .executeTakeFirst();
+  return kept && promisify(inflateRaw)(kept.bytes);
 };

@@ -1,0 +1,21 @@
+import { Piscina } from "piscina";
+
+/**
+ * Runs a module's `handle` away from the event loop, so that pixel work holds up no request or live sample.
+ * A thread starts when it is first needed.
+ */
+export const threadsFor = <Task, Result>(
+  module: URL,
+  maxThreads: number,
+  settings: object = {},
+): Piscina<Task, Result> =>
+  new Piscina({
+    filename: new URL("entry.js", import.meta.url).href,
+    workerData: { ...settings, module: module.href },
+    execArgv: [],
+    minThreads: 0,
+    maxThreads,
+    idleTimeout: Infinity,
+    // Otherwise an idle thread is blocked, and its timers and connections with it.
+    atomics: "disabled",
+  });
