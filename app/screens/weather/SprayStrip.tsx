@@ -43,7 +43,7 @@ export const SprayStrip = ({
             <Text style={[shared.caption, styles.day]}>
               {before && format.weekday(before.at) === weekday ? " " : weekday}
             </Text>
-            <Text style={[shared.caption, shared.centred]}>
+            <Text style={[shared.caption, styles.time]}>
               {format.time(hour.at)}
             </Text>
             <View
@@ -70,8 +70,9 @@ export const SprayStrip = ({
 
 const styles = StyleSheet.create({
   strip: { gap: 3, paddingBottom: 4 },
-  hour: { minWidth: 58, gap: 2 },
+  hour: { minWidth: 54, gap: 2 },
   day: { fontWeight: "700", color: palette.text, textAlign: "center" },
+  time: { paddingHorizontal: 3, textAlign: "center" },
   light: {
     height: 30,
     alignItems: "center",

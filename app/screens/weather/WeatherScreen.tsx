@@ -28,7 +28,10 @@ export const WeatherScreen = ({
   if (!field) return <MissingRecord what="field" />;
 
   return (
-    <Screen title={`${field.name} weather`} refresh={{ refreshing, onRefresh }}>
+    <Screen title="Weather" refresh={{ refreshing, onRefresh }}>
+      <Text role="heading" style={shared.headline}>
+        {field.name}
+      </Text>
       {weather ? (
         <>
           {weather.stale && (
