@@ -24,9 +24,6 @@ export const useDraft = <Value>(name: string): Draft<Value> => {
   );
 };
 
-export const useHasDraft = (name: string): boolean =>
-  usePhoneState((state) => state.kept[draftName(name)] !== undefined);
-
 export const usePreference = <Value>(
   name: string,
   fallback: Value,

@@ -4,7 +4,7 @@ import { VERSION_KEY } from "./storageKeys";
 type StoredData = Pick<Device, "storage" | "files">;
 
 /** The app may be killed part-way through a step, so a step must be safe to run twice. */
-export type StoreMigration = (store: StoredData) => Promise<void>;
+type StoreMigration = (store: StoredData) => Promise<void>;
 
 /** The step at index n takes a store from version n + 1 to n + 2. */
 const MIGRATIONS: readonly StoreMigration[] = [];

@@ -4,6 +4,7 @@ import type { Device } from "@fencerow/app/device/device";
 import { startTestServer } from "@fencerow/server/test/server";
 import { observationValues } from "@fencerow/server/test/values";
 import { afterAll, expect, test, vi } from "vitest";
+import { openAlert } from "./support/openAlert";
 import { farmWithPhone } from "./support/phone";
 
 const server = await startTestServer();
@@ -22,11 +23,7 @@ test("started with no screen, the app sends waiting work and tells of a new aler
     );
   await phone.restart();
   phone.setSignal(true);
-  await server.context.pool.query(
-    `insert into alerts (id, farm_id, field_id, zone, image_date, baseline_date, area_ha, whole_field, index_drop, severity, status, created_at, edited_at)
-     values (gen_random_uuid(), $1, $2, $3, current_date, current_date - 5, 0.5, false, 0.18, 'medium', 'open', now(), now())`,
-    [manager.farm.id, field.id, field.boundary],
-  );
+  await openAlert(server, field);
 
   const show = vi.fn();
   const coldStart = () =>

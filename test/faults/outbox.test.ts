@@ -10,6 +10,7 @@ import {
 } from "@fencerow/server/test/values";
 import { afterAll, describe, expect, test } from "vitest";
 import type { Fault } from "./support/faultyLink";
+import { openAlert } from "./support/openAlert";
 import { farmWithPhone, phoneOf } from "./support/phone";
 
 const server = await startTestServer();
@@ -127,6 +128,24 @@ describe("sending", () => {
         kinds.map(async (kind) => new Set(await manager.list(kind))),
       ),
     ).toEqual(shown);
+  });
+
+  test("an observation made with no signal marks its alert scouted and clears the field's badge", async () => {
+    const { field, phone } = await farmWithPhone(server);
+    const alertId = await openAlert(server, field);
+    await phone.sync();
+    expect(phone.records("fields")).toMatchObject([{ healthStatus: "alert" }]);
+
+    phone.setSignal(false);
+    await phone
+      .writes()
+      .save(
+        "observations",
+        randomUUID(),
+        observationValues(field.id, { alertId }),
+      );
+    expect(phone.records("alerts")).toMatchObject([{ status: "scouted" }]);
+    expect(phone.records("fields")).toMatchObject([{ healthStatus: "ok" }]);
   });
 
   test("saving an untouched form sends nothing", async () => {

@@ -11,6 +11,7 @@ import { Card } from "../../components/Card";
 import { Icon, type IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Pill } from "../../components/Pill";
+import { ALERT_TONES } from "../../constants/severityTones";
 import { palette, type Tone } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useRecord, useWaitingIds } from "../../hooks/useRecords";
@@ -100,7 +101,7 @@ const AlertEntry = ({ refId }: TimelineEvent): ReactElement | undefined => {
       <Entry
         refId={refId}
         icon="alert-outline"
-        tone={alert.status === "open" ? "alert" : "neutral"}
+        tone={alert.status === "open" ? ALERT_TONES[alert.severity] : "neutral"}
         title={`${ALERT_SEVERITY_LABELS[alert.severity]} alert`}
         facts={[
           format.day(alert.imageDate),

@@ -16,7 +16,7 @@ export interface Freshness {
   version?: string | null;
 }
 
-export interface KeptReply<Data> {
+interface KeptReply<Data> {
   data: Data;
   fetchedAt: number;
   version?: string | null;

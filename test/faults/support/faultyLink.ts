@@ -18,7 +18,7 @@ export type Fault =
   | 500;
 
 /** It may take its time, to hold a request back. */
-export type FaultPlan = (
+type FaultPlan = (
   method: string,
   path: string,
 ) => Fault | null | Promise<Fault | null>;
