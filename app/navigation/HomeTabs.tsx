@@ -1,23 +1,37 @@
 import type { Role } from "@fencerow/core/records/member";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
-import { Screen } from "../components/Screen";
 import { palette, typeScale } from "../constants/theme";
 import { useMember } from "../hooks/useMembership";
+import { InCabScreen } from "../screens/cab/InCabScreen";
+import { FieldsScreen } from "../screens/fields/FieldsScreen";
+import { HarvestScreen } from "../screens/harvest/HarvestScreen";
+import { JobListScreen } from "../screens/jobs/JobListScreen";
+import { MoreScreen } from "../screens/more/MoreScreen";
+import { ScoutingScreen } from "../screens/scouting/ScoutingScreen";
 import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
 import { useYieldsAhead } from "../screens/yield/useLedger";
 import type { TabRoutes } from "../types/navigation";
-import { screens } from "./screens";
 
-const TABS: Record<keyof TabRoutes, { title: string; icon: IconName }> = {
-  Fields: { title: "Fields", icon: "texture-box" },
-  Jobs: { title: "Jobs", icon: "clipboard-check-outline" },
-  InCab: { title: "In-Cab", icon: "tractor" },
-  Harvest: { title: "Harvest", icon: "barley" },
-  Scouting: { title: "Scouting", icon: "binoculars" },
-  More: { title: "More", icon: "dots-horizontal" },
+interface Tab {
+  title: string;
+  icon: IconName;
+  screen: ComponentType;
+}
+
+const TABS: Record<keyof TabRoutes, Tab> = {
+  Fields: { title: "Fields", icon: "texture-box", screen: FieldsScreen },
+  Jobs: {
+    title: "Jobs",
+    icon: "clipboard-check-outline",
+    screen: JobListScreen,
+  },
+  InCab: { title: "In-Cab", icon: "tractor", screen: InCabScreen },
+  Harvest: { title: "Harvest", icon: "barley", screen: HarvestScreen },
+  Scouting: { title: "Scouting", icon: "binoculars", screen: ScoutingScreen },
+  More: { title: "More", icon: "dots-horizontal", screen: MoreScreen },
 };
 
 const TABS_OF_ROLE: Record<Role, (keyof TabRoutes)[]> = {
@@ -52,7 +66,7 @@ export const HomeTabs = (): ReactElement => {
         <Tabs.Screen
           key={name}
           name={name}
-          component={screens[name] ?? Screen}
+          component={TABS[name].screen}
           options={{
             title: TABS[name].title,
             tabBarAccessibilityLabel: TABS[name].title,

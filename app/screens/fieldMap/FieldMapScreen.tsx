@@ -10,8 +10,7 @@ import { useRecord } from "../../hooks/useRecords";
 import { withScales } from "../../layers/fieldLayer";
 import { useFieldSources } from "../../layers/useFieldSources";
 import { useLayer } from "../../layers/useLayer";
-import type { ScreenProps } from "../../types/navigation";
-import type { MapRoutes } from "../../types/routes/map";
+import type { ScreenProps, StackRoutes } from "../../types/navigation";
 import { FieldLayerMap } from "./FieldLayerMap";
 import { LayerControls } from "./LayerControls";
 import { MapPanel } from "./MapPanel";
@@ -29,7 +28,7 @@ const FieldMap = ({
   opening,
 }: {
   field: Field;
-  opening: MapRoutes["FieldMap"];
+  opening: StackRoutes["FieldMap"];
 }): ReactElement => {
   const sources = useFieldSources(field);
   const { selections, side, change, chooseSide, toggleCompare } = useSelections(

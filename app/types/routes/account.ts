@@ -1,6 +1,0 @@
-export type AccountRoutes = {
-  UnsentWork: undefined;
-  Team: undefined;
-  FarmSettings: undefined;
-  Timeline: { fieldId: string };
-};

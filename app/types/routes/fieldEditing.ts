@@ -1,4 +1,0 @@
-export type FieldEditingRoutes = {
-  FieldEditor: { fieldId?: string };
-  ImportBoundaries: undefined;
-};
