@@ -2,6 +2,7 @@ import type { FieldImage } from "@fencerow/core/api/layers";
 import { convertRate } from "@fencerow/core/units/rates";
 import { useEffect, useRef } from "react";
 import { useFormat } from "../hooks/useFormat";
+import { useListsReady } from "../hooks/useRecords";
 import { useServices } from "../hooks/useServices";
 import { useOffline } from "../hooks/useSyncState";
 import { changeOf, type FieldLayer } from "./fieldLayer";
@@ -37,8 +38,12 @@ const useWantedLayer = (
   const main = useGrid(path);
   const earlier = useGrid(baseline?.indexPath);
 
+  const awaitsJobs = !useListsReady("jobs") && list !== sources.imagery;
   const loading =
-    (list.loading && !list.data) || main.loading || earlier.loading;
+    awaitsJobs ||
+    (list.loading && !list.data) ||
+    main.loading ||
+    earlier.loading;
   const loaded = loading ? undefined : main.grid;
   const grid =
     kind === "change"

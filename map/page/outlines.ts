@@ -5,6 +5,9 @@ import { addMark, COLOURS, type Show, toRings } from "./parts";
 
 const LABEL = { letterPx: 6, linePx: 13, widestPx: 56 };
 
+// Past this many in sight, names would hide the fields, and only those with a flag are kept.
+const MOST_NAMES = 50;
+
 const labelSize = (text: string): L.Point => {
   const length = text.length * LABEL.letterPx;
   return L.point(
@@ -49,9 +52,21 @@ export const addOutlines = (map: L.Map): Show<"outlines"> => {
   const placeLabels = (): void => {
     labels.clearLayers();
     const view = map.getBounds().pad(0.2);
+    const inSight = named.filter(({ centre }) => view.contains(centre));
+    const wanted =
+      inSight.length > MOST_NAMES
+        ? inSight.filter(({ flag }) => flag)
+        : inSight;
     const taken: L.Bounds[] = [];
-    for (const { id, label, flag, colour, centre, muted, pressable } of named) {
-      if (!view.contains(centre)) continue;
+    for (const {
+      id,
+      label,
+      flag,
+      colour,
+      centre,
+      muted,
+      pressable,
+    } of wanted) {
       const middle = map.latLngToContainerPoint(centre);
       const half = labelSize(label).divideBy(2);
       const box = L.bounds(middle.subtract(half), middle.add(half));

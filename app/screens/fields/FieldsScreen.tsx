@@ -157,6 +157,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     paddingHorizontal: space.page,
     paddingTop: space.between,
+    marginBottom: space.tight,
   },
   aboveMap: { marginBottom: space.between },
   views: { minWidth: 160 },
