@@ -1,4 +1,5 @@
 import { JOB_TYPE_LABELS } from "@fencerow/core/labels/labels";
+import { joinWords } from "@fencerow/core/labels/text";
 import type { Job } from "@fencerow/core/records/job";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -19,14 +20,12 @@ export const JobCard = ({ job }: { job: Job }): ReactElement => {
   const { now } = useServices();
   const { fieldName, grain, progress } = useJobPlace(job);
   const machine = useRecord("machines", job.machineId);
-  const material = [
+  const material = joinWords(
     job.product ?? grain,
     job.targetRate &&
       job.rateUnit &&
       format.rate(job.targetRate, job.rateUnit, grain),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 
   return (
     <Card

@@ -1,8 +1,9 @@
 import { can } from "@fencerow/core/access/roles";
 import type { Field } from "@fencerow/core/records/field";
 import type { Job } from "@fencerow/core/records/job";
-import { calendarDateIn, DAY_MS } from "@fencerow/core/units/dates";
+import { calendarDateIn } from "@fencerow/core/units/dates";
 import { group } from "d3-array";
+import { subDays } from "date-fns/subDays";
 import { isFailure } from "../services/failures";
 import type { FarmServices } from "../services/farmServices";
 import type { SyncFollower } from "../services/followers";
@@ -19,7 +20,7 @@ import { perFarm } from "./perFarm";
 /** Two thirds of the grid cache. The rest is for what the user has opened, which a sync must not push out. */
 const BUDGET_BYTES = 200_000_000;
 
-const SCOUTED_KEPT_MS = 30 * DAY_MS;
+const SCOUTED_KEPT_DAYS = 30;
 
 type Paths = (string | null | undefined)[];
 
@@ -80,7 +81,7 @@ export const keepLayers: SyncFollower = {
   run: async (services) => {
     // A scouted alert's images go into the report of its observation.
     const recent = calendarDateIn(
-      services.now() - SCOUTED_KEPT_MS,
+      subDays(services.now(), SCOUTED_KEPT_DAYS),
       services.membership().farm.timeZone,
     );
     const alertsOf = group(

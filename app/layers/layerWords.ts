@@ -1,6 +1,7 @@
 import type { FieldImagery } from "@fencerow/core/api/layers";
 import { CLOUD } from "@fencerow/core/grid/grid";
 import { JOB_TYPE_LABELS, seasonLabel } from "@fencerow/core/labels/labels";
+import { joinWords } from "@fencerow/core/labels/text";
 import type { Format } from "@fencerow/core/units/format";
 import { type FieldLayer, meanOf } from "./fieldLayer";
 import { jobDay } from "./jobLayers";
@@ -65,10 +66,6 @@ export const whyEmpty = (
     ? NO_IMAGE[imagery.state]
     : "Images follow once this field has reached the server.";
 };
-
-export const joinWords = (
-  ...parts: (string | null | undefined | false)[]
-): string => parts.filter(Boolean).join(" · ");
 
 /** Applied rate, L/ha · Glyphosate, 9 Jun 2026 */
 export const layerCaption = (layer: FieldLayer, format: Format): string =>

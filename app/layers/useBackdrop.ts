@@ -6,9 +6,8 @@ import {
 } from "@fencerow/core/imagery/backdrop";
 import type { Field } from "@fencerow/core/records/field";
 import type { MapLayer } from "../components/map/pageLink";
-import { useFormat } from "../hooks/useFormat";
 import { useReply } from "../hooks/useReply";
-import { useServices } from "../hooks/useServices";
+import { useToday } from "../hooks/useToday";
 import { latestClearImage, nearestClearImage } from "./images";
 import { useGrid } from "./useGrid";
 import { useFieldImagery } from "./useLayerLists";
@@ -47,7 +46,7 @@ export const useFieldBackdrop = (
 
 /** The server's picture of whatever a map shows: give it the bounds from `onViewChange`. */
 export const useViewBackdrop = (view: Bounds | null | undefined): Backdrop => {
-  const today = useFormat().calendarDate(useServices().now());
+  const today = useToday();
   // A server with no imagery feed has no credit, and is not asked for pictures.
   const feed = useReply(view ? "/backdrop/credit" : null, backdropCreditSchema);
   const backdrop = useBackdropAt(

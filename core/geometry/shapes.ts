@@ -19,6 +19,11 @@ export const polygonSchema: z.ZodType<Polygon, Polygon> = z.object({
   coordinates: z.array(z.array(z.tuple([z.number(), z.number()]))),
 });
 
+export const pointOf = ({ lon, lat }: { lon: number; lat: number }): LonLat => [
+  lon,
+  lat,
+];
+
 export const boundsOf = (points: readonly LonLat[]): Bounds => {
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [lon, lat] of points) {
@@ -32,6 +37,17 @@ export const boundsOf = (points: readonly LonLat[]): Bounds => {
 
 export const polygonBounds = (polygon: Polygon): Bounds =>
   boundsOf(polygon.coordinates[0] ?? []);
+
+/** Takes in several fields, and any further points. */
+export const boundsAround = (
+  fields: readonly { boundary: Polygon | null }[],
+  points: readonly LonLat[] = [],
+): Bounds =>
+  boundsOf(
+    fields
+      .flatMap(({ boundary }) => boundary?.coordinates[0] ?? [])
+      .concat(points),
+  );
 
 export const centreOf = ([west, south, east, north]: Bounds): LonLat => [
   (west + east) / 2,
@@ -47,3 +63,6 @@ export const cornersOf = ([west, south, east, north]: Bounds): LonLat[] => [
 
 export const boundsMeet = (a: Bounds, b: Bounds): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+export const boundsHold = (bounds: Bounds, point: LonLat): boolean =>
+  boundsMeet(bounds, [...point, ...point]);

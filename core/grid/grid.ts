@@ -1,6 +1,12 @@
 import { areaHa, M2_PER_HA } from "../geometry/measure";
 import { forEachSpan } from "../geometry/scanline";
-import type { Bounds, LonLat, Point, Polygon } from "../geometry/shapes";
+import {
+  type Bounds,
+  cornersOf,
+  type LonLat,
+  type Point,
+  type Polygon,
+} from "../geometry/shapes";
 
 /** No grid sent to a phone is larger. */
 export const MAX_GRID_CELLS = 250_000;
@@ -60,19 +66,15 @@ export const valueAt = (grid: Grid, point: LonLat): number => {
     : NO_DATA;
 };
 
-export const cellAreaM2 = ({ width, height, placing }: Lattice): number => {
-  const corners: Point[] = [
-    [0, 0],
-    [width, 0],
-    [width, height],
-    [0, height],
-  ];
-  const outline = corners.map((corner) => cellToLonLat(placing, corner));
-  return (
-    (areaHa({ type: "Polygon", coordinates: [outline] }) * M2_PER_HA) /
-    (width * height)
+export const latticeCorners = ({ width, height, placing }: Lattice): LonLat[] =>
+  cornersOf([0, 0, width, height]).map((corner) =>
+    cellToLonLat(placing, corner),
   );
-};
+
+export const cellAreaM2 = (lattice: Lattice): number =>
+  (areaHa({ type: "Polygon", coordinates: [latticeCorners(lattice)] }) *
+    M2_PER_HA) /
+  (lattice.width * lattice.height);
 
 /** 1 for each cell whose centre is inside the polygon. */
 export const polygonMask = (lattice: Lattice, polygon: Polygon): Uint8Array => {
@@ -89,11 +91,9 @@ export const polygonMask = (lattice: Lattice, polygon: Polygon): Uint8Array => {
 
 export const coversBounds = (
   { width, height, placing }: Lattice,
-  [west, south, east, north]: Bounds,
+  bounds: Bounds,
 ): boolean =>
-  [west, east].every((lon) =>
-    [south, north].every((lat) => {
-      const [column, row] = lonLatToCell(placing, [lon, lat]);
-      return column >= 0 && row >= 0 && column <= width && row <= height;
-    }),
-  );
+  cornersOf(bounds).every((corner) => {
+    const [column, row] = lonLatToCell(placing, corner);
+    return column >= 0 && row >= 0 && column <= width && row <= height;
+  });

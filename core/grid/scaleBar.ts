@@ -1,4 +1,5 @@
 import type { UnitSystem } from "../records/farm";
+import { M_PER_FT, KM_PER_MI } from "../units/conversions";
 
 const UNITS = {
   metric: {
@@ -6,8 +7,8 @@ const UNITS = {
     long: { name: "km", metres: 1000 },
   },
   imperial: {
-    short: { name: "ft", metres: 0.3048 },
-    long: { name: "mi", metres: 1609.344 },
+    short: { name: "ft", metres: M_PER_FT },
+    long: { name: "mi", metres: KM_PER_MI * 1000 },
   },
 };
 

@@ -1,5 +1,5 @@
 import { contains, type Course, courseBetween } from "../geometry/measure";
-import type { LonLat, Polygon } from "../geometry/shapes";
+import { type LonLat, pointOf, type Polygon } from "../geometry/shapes";
 
 export interface Destination {
   point: LonLat;
@@ -21,7 +21,7 @@ export const guidanceTo = (
   { point, zone }: Destination,
   fix: { lat: number; lon: number; accuracyM: number | null },
 ): Guidance => {
-  const position: LonLat = [fix.lon, fix.lat];
+  const position = pointOf(fix);
   const course = courseBetween(position, point);
   const there = zone ? contains(zone, position) : course.distanceM <= ARRIVAL_M;
   return {

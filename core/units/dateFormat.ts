@@ -1,12 +1,10 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { minutesToHours } from "date-fns/minutesToHours";
 import {
   calendarDateIn,
   calendarDaysBetween,
   clockTimeIn,
-  DAY_MS,
-  HOUR_MS,
   type Instant,
-  MINUTE_MS,
-  toMillis,
 } from "./dates";
 
 /** Each takes an instant, shown in the farm's zone, or a calendar date, which is the same day everywhere. */
@@ -65,17 +63,17 @@ const NEAR_DAYS: Record<number, string> = {
 };
 
 const age: DateFormat["age"] = (instant, now) => {
-  const elapsed = toMillis(now) - toMillis(instant);
-  if (elapsed < MINUTE_MS) return "just now";
-  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
-  if (elapsed < 2 * DAY_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
-  return `${Math.floor(elapsed / DAY_MS)} days ago`;
+  const minutes = differenceInMinutes(now, instant);
+  if (minutes < 1) return "just now";
+  if (minutes < 60) return `${minutes} min ago`;
+  const hours = minutesToHours(minutes);
+  return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
 };
 
 const duration: DateFormat["duration"] = (hours) => {
   const minutes = Math.round(hours * 60);
   if (minutes < 60) return `${minutes} min`;
-  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ""}`;
+  return `${minutesToHours(minutes)} h${minutes % 60 ? ` ${minutes % 60} min` : ""}`;
 };
 
 export const createDateFormat = (

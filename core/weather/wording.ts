@@ -1,3 +1,4 @@
+import { BLANK, orBlank } from "../labels/text";
 import { compassPoint } from "../units/compass";
 import type { Format } from "../units/format";
 import type { ForecastDay, ForecastHour, Sky } from "./forecast";
@@ -29,17 +30,12 @@ export const OBSTACLE_LABELS: Record<SprayObstacle, string> = {
   no_data: "No data",
 };
 
-export const orDash = (
-  value: number | null,
-  show: (value: number) => string,
-): string => (value === null ? "–" : show(value));
-
 /** "NW 9.0 km/h" */
 export const describeWind = (
   { windKph, windFromDeg }: Pick<ForecastHour, "windKph" | "windFromDeg">,
   format: Format,
 ): string =>
-  orDash(windKph, (kph) =>
+  orBlank(windKph, (kph) =>
     windFromDeg === null
       ? format.speed(kph)
       : `${compassPoint(windFromDeg)} ${format.speed(kph)}`,
@@ -51,7 +47,7 @@ export const describeTemperatures = (
   format: Format,
 ): string =>
   lowC === null || highC === null
-    ? "–"
+    ? BLANK
     : `${format.figure(lowC, format.measures.temperature)} to ${format.temperature(highC)}`;
 
 export const describeSprayRule = ({

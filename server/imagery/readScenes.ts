@@ -1,5 +1,4 @@
-import type { Point } from "@fencerow/core/geometry/shapes";
-import { cellToLonLat } from "@fencerow/core/grid/grid";
+import { latticeCorners } from "@fencerow/core/grid/grid";
 import type { Band, Bands } from "@fencerow/core/imagery/bands";
 import { fillGaps, hasGaps, resample } from "@fencerow/core/imagery/mosaic";
 import {
@@ -19,18 +18,11 @@ const readScene = async <Wanted extends Band>(
   if (pixels.epsg === window.epsg) return scene.read(window, bands);
 
   const target = placeWindow(window);
-  const { width, height, cellM } = window;
-  const corners: Point[] = [
-    [0, 0],
-    [width, 0],
-    [0, height],
-    [width, height],
-  ];
-  const own = windowOver(
-    { ...pixels, cellM },
-    corners.map((corner) => cellToLonLat(target.placing, corner)),
-    { marginM: 2 * cellM, maxCells: Infinity },
-  );
+  const { cellM } = window;
+  const own = windowOver({ ...pixels, cellM }, latticeCorners(target), {
+    marginM: 2 * cellM,
+    maxCells: Infinity,
+  });
   return resample(await scene.read(own, bands), placeWindow(own), target);
 };
 

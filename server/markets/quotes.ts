@@ -4,7 +4,8 @@ import {
   type Markets,
   SPARKLINE_DAYS,
 } from "@fencerow/core/markets/quotes";
-import { DAY_MS, MINUTE_MS } from "@fencerow/core/units/dates";
+import { MINUTE_MS } from "@fencerow/core/units/dates";
+import { subDays, isAfter, addHours } from "date-fns";
 import type { Context } from "../context";
 import { feedFailed, feedNotSetUp } from "../feeds/feedRefusals";
 import type { MarketsFeed } from "./feed";
@@ -14,9 +15,7 @@ const FRESH_FOR_MS = 5 * MINUTE_MS;
 const fetchQuotes = async (feed: MarketsFeed, now: Date) => {
   const quotes = await feed.quotes();
   // Stored, it would stay the latest price until that day came.
-  const early = quotes.find(
-    ({ asOf }) => Date.parse(asOf) > now.getTime() + DAY_MS,
-  );
+  const early = quotes.find(({ asOf }) => isAfter(asOf, addHours(now, 24)));
   if (early) throw new Error(`${early.symbol} is dated ${early.asOf}.`);
   return lastOfEachDay(quotes).map((quote) => ({
     ...quote,
@@ -58,11 +57,7 @@ export const refreshQuotes = async ({
     .execute();
   await db
     .deleteFrom("dailyQuotes")
-    .where(
-      "fetchedAt",
-      "<",
-      new Date(now.getTime() - SPARKLINE_DAYS * DAY_MS).toISOString(),
-    )
+    .where("fetchedAt", "<", subDays(now, SPARKLINE_DAYS).toISOString())
     .execute();
   return true;
 };

@@ -1,4 +1,4 @@
-import type { LonLat } from "@fencerow/core/geometry/shapes";
+import { type LonLat, pointOf } from "@fencerow/core/geometry/shapes";
 import { type ReactElement, useEffect, useState } from "react";
 import type { Position } from "../../device/usePosition";
 import { IconAction } from "../IconAction";
@@ -24,7 +24,7 @@ export const LocateButton = ({
   useEffect(() => {
     if (!waiting || status === "locating") return;
     setWaiting(false);
-    if (fix) onFound([fix.lon, fix.lat]);
+    if (fix) onFound(pointOf(fix));
     else if (status !== "located") toast(PROBLEMS[status], "info");
   }, [waiting, status, fix, onFound]);
 

@@ -1,10 +1,11 @@
+import { pointOf } from "@fencerow/core/geometry/shapes";
 import type { HealthAlert } from "@fencerow/core/records/alert";
 import type { Scene, Zone } from "@fencerow/map/protocol";
 import { palette } from "../../constants/theme";
 import type { Fix } from "../../device/location";
 
 export const positionMark = (fix: Fix | null): Scene["position"] =>
-  fix && { point: [fix.lon, fix.lat], accuracyM: fix.accuracyM };
+  fix && { point: pointOf(fix), accuracyM: fix.accuracyM };
 
 export const zoneMark = ({
   zone,

@@ -1,5 +1,5 @@
 import { courseBetween } from "@fencerow/core/geometry/measure";
-import type { LonLat } from "@fencerow/core/geometry/shapes";
+import { pointOf } from "@fencerow/core/geometry/shapes";
 import type { Job } from "@fencerow/core/records/job";
 import type { Sample } from "@fencerow/core/records/sample";
 import { isOnline, SAMPLE_INTERVAL_MS } from "@fencerow/core/telemetry/online";
@@ -10,8 +10,6 @@ import { useNow } from "../../hooks/useNow";
 
 // Less than this between two samples is the GPS wandering, not a direction.
 const LEAST_MOVE_M = 2;
-
-const pointOf = ({ lon, lat }: Sample): LonLat => [lon, lat];
 
 /** The machine of a running job. Samples carry no heading, so it is the way that the machine last moved. */
 export const useMachineMark = (job: Job | undefined): Scene["machine"] => {

@@ -1,10 +1,17 @@
-import type { Bounds, LonLat, Polygon } from "@fencerow/core/geometry/shapes";
+import {
+  type Bounds,
+  boundsHold,
+  type LonLat,
+  pointOf,
+  type Polygon,
+} from "@fencerow/core/geometry/shapes";
 import type { Grid } from "@fencerow/core/grid/grid";
+import { joinWords } from "@fencerow/core/labels/text";
 import type { Format } from "@fencerow/core/units/format";
 import { severityColour } from "../../constants/severityTones";
 import { palette } from "../../constants/theme";
 import type { ScaledLayer } from "../../layers/fieldLayer";
-import { joinWords, layerCaption } from "../../layers/layerWords";
+import { layerCaption } from "../../layers/layerWords";
 import { alertsOnMap } from "../../layers/picks";
 import { regionAreaOf } from "../../layers/readings";
 import type { FieldSources } from "../../layers/useFieldSources";
@@ -56,12 +63,10 @@ export const fieldMapReport = ({
   const { field } = sources;
   const page = bodySize(format.units);
   const zones = alertsOnMap(sources.alerts, shown).map(({ zone }) => zone);
-  const inView = ([lon, lat]: LonLat): boolean =>
-    !view ||
-    (lon >= view[0] && lat >= view[1] && lon <= view[2] && lat <= view[3]);
+  const inView = (point: LonLat): boolean => !view || boundsHold(view, point);
   const observed = sources.observations
     .map(({ lon, lat, severity }) => ({
-      point: [lon, lat] as LonLat,
+      point: pointOf({ lon, lat }),
       label: String(severity),
       colour: severityColour(severity),
     }))

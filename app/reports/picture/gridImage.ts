@@ -7,6 +7,7 @@ import { resample } from "@fencerow/core/grid/derive";
 import {
   cellToLonLat,
   type Grid,
+  latticeCorners,
   lonLatToCell,
 } from "@fencerow/core/grid/grid";
 import type { ColourScale } from "@fencerow/core/grid/scales";
@@ -57,15 +58,8 @@ const partInFrame = (
 };
 
 /** The upright rectangle inside a slightly turned grid, so that a backdrop ends in straight edges. */
-export const uprightRectangle = (
-  { width, height, placing }: Grid,
-  frame: Frame,
-): Markup => {
-  const corners = [0, width].flatMap((column) =>
-    [0, height].map((row) =>
-      frame.toPixel(cellToLonLat(placing, [column, row])),
-    ),
-  );
+export const uprightRectangle = (grid: Grid, frame: Frame): Markup => {
+  const corners = latticeCorners(grid).map(frame.toPixel);
   const [, left = 0, right = 0] = sort(corners.map(([x]) => Math.round(x)));
   const [, top = 0, bottom = 0] = sort(corners.map(([, y]) => Math.round(y)));
   return xml`<rect x="${left}" y="${top}" width="${right - left}" height="${bottom - top}"/>`;

@@ -1,6 +1,6 @@
 import {
   type Bounds,
-  boundsOf,
+  boundsAround,
   type Polygon,
 } from "@fencerow/core/geometry/shapes";
 import type { Grid } from "@fencerow/core/grid/grid";
@@ -51,7 +51,10 @@ export const mapPicture = ({
 }: MapPictureParts): Markup => {
   const frame = frameAround(
     view ??
-      boundsOf([...boundary.coordinates[0]!, ...pins.map((pin) => pin.point)]),
+      boundsAround(
+        [{ boundary }],
+        pins.map((pin) => pin.point),
+      ),
     { width, height },
     view ? 0 : bare ? 8 : 22,
   );

@@ -1,5 +1,9 @@
 import { padBounds } from "@fencerow/core/geometry/localPlane";
-import { type LonLat, polygonBounds } from "@fencerow/core/geometry/shapes";
+import {
+  boundsHold,
+  pointOf,
+  polygonBounds,
+} from "@fencerow/core/geometry/shapes";
 import { INDEX_SCALE } from "@fencerow/core/grid/scales";
 import type { Entry, Section } from "@fencerow/core/scouting/summary";
 import type { Format } from "@fencerow/core/units/format";
@@ -35,14 +39,10 @@ export const fieldMap = (
   format: Format,
   size: { width: number; height: number; maxCells: number },
 ): FieldMap => {
-  const [west, south, east, north] = padBounds(
-    polygonBounds(ground.boundary),
-    MAP_REACH_M,
-  );
-  const isNear = ({ lon, lat }: Entry): boolean =>
-    lon >= west && lon <= east && lat >= south && lat <= north;
+  const reach = padBounds(polygonBounds(ground.boundary), MAP_REACH_M);
+  const isNear = (entry: Entry): boolean => boundsHold(reach, pointOf(entry));
   const pins = entries.filter(isNear).map((entry) => ({
-    point: [entry.lon, entry.lat] as LonLat,
+    point: pointOf(entry),
     label: String(entry.number),
     colour: severityColour(entry.severity),
   }));

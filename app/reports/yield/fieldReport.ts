@@ -1,6 +1,7 @@
 import type { Polygon } from "@fencerow/core/geometry/shapes";
 import type { Grid } from "@fencerow/core/grid/grid";
 import { seasonLabel } from "@fencerow/core/labels/labels";
+import { joinWords, orBlank } from "@fencerow/core/labels/text";
 import { KG_PER_T } from "@fencerow/core/units/conversions";
 import type { Format } from "@fencerow/core/units/format";
 import { causeInWords } from "@fencerow/core/yield/causeWords";
@@ -20,7 +21,6 @@ import { CHART_NOTE } from "./chartLayout";
 import { chartPicture } from "./chartPicture";
 import {
   benchmarkBars,
-  BLANK,
   fieldHeadlines,
   gradeLabel,
   gradeTone,
@@ -105,7 +105,7 @@ const loadsTable = (
 ): Markup => {
   const { weight } = format.measures;
   const moisture = (pct: number | null): string =>
-    pct === null ? BLANK : format.percent(pct, 1);
+    orBlank(pct, (value) => format.percent(value, 1));
   return html`<h2>Loads</h2>
     <table class="close">
       <thead>
@@ -157,15 +157,13 @@ export const fieldReport = (
 
   return reportPage({
     title: `${row.fieldName} yield ${seasonLabel(row.season)}`,
-    subtitle: [
+    subtitle: joinWords(
       farmName,
       account.table.crop,
       format.area(row.season.areaHa),
       dates,
       basisLabel(row.terms, basis, format),
-    ]
-      .filter(Boolean)
-      .join(" · "),
+    ),
     format,
     madeAt: now(),
     styles: YIELD_STYLES,

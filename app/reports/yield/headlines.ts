@@ -1,4 +1,5 @@
 import { seasonLabel } from "@fencerow/core/labels/labels";
+import { BLANK, orBlank } from "@fencerow/core/labels/text";
 import { cropName } from "@fencerow/core/units/crops";
 import type { Format } from "@fencerow/core/units/format";
 import type { FieldAccount } from "@fencerow/core/yield/fieldAccount";
@@ -14,8 +15,6 @@ import type { Tone } from "../../constants/theme";
 
 // The screens and the PDFs both take their headline figures from here, so the two can't differ.
 
-export const BLANK = "–";
-
 const GRADE_TONES: Record<Grade, Tone> = {
   good: "good",
   check: "watch",
@@ -28,7 +27,7 @@ export const gradeTone = (grade: Grade | null): Tone =>
 export const DEVIATION_NOTE = `Deviation is weighed less machine, as a share of machine. Once a field is finished, up to ${GOOD_UP_TO_PCT}% is good, up to ${CHECK_UP_TO_PCT}% wants a check, and more is off.`;
 
 export const deviationLabel = (row: FieldYield, format: Format): string =>
-  row.deviationPct === null ? BLANK : format.signedPercent(row.deviationPct);
+  orBlank(row.deviationPct, format.signedPercent);
 
 interface Headline {
   value: string;

@@ -1,3 +1,4 @@
+import { BLANK } from "@fencerow/core/labels/text";
 import type { Load } from "@fencerow/core/records/load";
 import type { Format } from "@fencerow/core/units/format";
 import type { CropTable, TableLine } from "@fencerow/core/yield/table";
@@ -7,7 +8,6 @@ import { type Report, reportPage } from "../page";
 import { CHART_NOTE } from "./chartLayout";
 import { chartPicture } from "./chartPicture";
 import {
-  BLANK,
   cropHeadlines,
   cropNote,
   deviationLabel,

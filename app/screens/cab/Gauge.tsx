@@ -1,3 +1,4 @@
+import { BLANK } from "@fencerow/core/labels/text";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -58,7 +59,7 @@ export const Gauge = ({
           !current && styles.greyed,
         ]}
       >
-        {figure ?? "–"}
+        {figure ?? BLANK}
       </Text>
       <Text maxFontSizeMultiplier={1.3} style={shared.detail}>
         {unit}

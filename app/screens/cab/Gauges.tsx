@@ -1,3 +1,4 @@
+import { orBlank } from "@fencerow/core/labels/text";
 import type { Job } from "@fencerow/core/records/job";
 import { convertRate } from "@fencerow/core/units/rates";
 import { scaleLinear } from "d3-scale";
@@ -92,7 +93,7 @@ export const Gauges = ({
             )}
           </View>
           <Text style={[shared.display, !current && styles.greyed]}>
-            {fuelPct === null ? "–" : format.percent(fuelPct)}
+            {orBlank(fuelPct, format.percent)}
           </Text>
         </View>
         <FillBar

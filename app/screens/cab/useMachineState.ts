@@ -1,7 +1,9 @@
-import { contains } from "@fencerow/core/geometry/measure";
+import { pointOf } from "@fencerow/core/geometry/shapes";
 import { ACTIVITY_LABELS } from "@fencerow/core/labels/labels";
 import type { Sample } from "@fencerow/core/records/sample";
+import { fieldAt } from "@fencerow/core/scouting/placing";
 import { isOnline } from "@fencerow/core/telemetry/online";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat";
 import { useLiveLink, useLiveSample } from "../../hooks/useLive";
@@ -28,17 +30,13 @@ export const useMachineState = (machineId: string): MachineState => {
   const nowMs = useNow();
   const fields = useRecords("fields");
   const field = useMemo(
-    () =>
-      sample &&
-      fields.find(({ boundary }) =>
-        contains(boundary, [sample.lon, sample.lat]),
-      ),
+    () => sample && fieldAt(fields, pointOf(sample)),
     [fields, sample],
   );
   const online = isOnline(sample?.ts ?? null, nowMs);
   const ageOf = (ts: string): string =>
     online
-      ? `${Math.max(0, Math.round((nowMs - Date.parse(ts)) / 1000))} s ago`
+      ? `${Math.max(0, differenceInSeconds(nowMs, ts, { roundingMethod: "round" }))} s ago`
       : format.age(ts, nowMs);
 
   return {

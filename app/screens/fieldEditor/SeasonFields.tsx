@@ -7,7 +7,7 @@ import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
 import { space } from "../../constants/theme";
 import { useRecords } from "../../hooks/useRecords";
-import { useThisYear } from "./useThisYear";
+import { useThisYear } from "../../hooks/useToday";
 
 const YEARS_AHEAD = 2;
 const YEARS_BACK = 30;

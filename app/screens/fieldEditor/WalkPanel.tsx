@@ -1,4 +1,4 @@
-import type { LonLat } from "@fencerow/core/geometry/shapes";
+import { type LonLat, pointOf } from "@fencerow/core/geometry/shapes";
 import { isGoodFix, isStep } from "@fencerow/core/geometry/walk";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
@@ -62,7 +62,7 @@ export const WalkPanel = ({
     onStep(point);
   });
   useEffect(() => {
-    if (!paused && fix && isGoodFix(fix.accuracyM)) record([fix.lon, fix.lat]);
+    if (!paused && fix && isGoodFix(fix.accuracyM)) record(pointOf(fix));
   }, [paused, fix]);
 
   return (

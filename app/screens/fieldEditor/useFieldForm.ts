@@ -9,7 +9,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { type Resolver, useForm, type UseFormReturn } from "react-hook-form";
 import { useDraft } from "../../hooks/useKept";
-import { useThisYear } from "./useThisYear";
+import { useThisYear } from "../../hooks/useToday";
 
 export interface FieldValues extends FieldInput {
   /** The outline is a GPS track that hasn't been thinned yet. */

@@ -1,7 +1,7 @@
 import { contains } from "@fencerow/core/geometry/measure";
 import {
   type Bounds,
-  boundsOf,
+  boundsAround,
   type LonLat,
   polygonBounds,
 } from "@fencerow/core/geometry/shapes";
@@ -173,11 +173,7 @@ export const FieldLayerMap = ({
         {tools}
         <LocateButton
           position={position}
-          onFound={(point) =>
-            map.current?.fit(
-              boundsOf([point, ...field.boundary.coordinates[0]!]),
-            )
-          }
+          onFound={(point) => map.current?.fit(boundsAround([field], [point]))}
         />
       </MapCorner>
     </MapView>

@@ -1,3 +1,4 @@
+import { joinWords } from "@fencerow/core/labels/text";
 import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../../components/Icon";
@@ -8,7 +9,7 @@ import { palette, TOUCH_TARGET } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { coverageClasses, coverageKey } from "../../layers/coverageClasses";
 import type { ScaledLayer } from "../../layers/fieldLayer";
-import { joinWords, layerCaption, layerNote } from "../../layers/layerWords";
+import { layerCaption, layerNote } from "../../layers/layerWords";
 import { areaClasses, wholeFieldText } from "../../layers/readings";
 import { ClassAreasSheet } from "./ClassAreasSheet";
 

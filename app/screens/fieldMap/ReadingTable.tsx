@@ -1,3 +1,4 @@
+import { joinWords } from "@fencerow/core/labels/text";
 import isEqual from "fast-deep-equal";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -5,7 +6,7 @@ import { shared } from "../../constants/sharedStyles";
 import { palette } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import type { FieldLayer } from "../../layers/fieldLayer";
-import { joinWords, layerSubject } from "../../layers/layerWords";
+import { layerSubject } from "../../layers/layerWords";
 import { offeredLayers, picksFor } from "../../layers/picks";
 import { LAYER_LABELS, type LayerSelection } from "../../layers/selection";
 import type { FieldSources } from "../../layers/useFieldSources";

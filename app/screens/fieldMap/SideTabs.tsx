@@ -1,10 +1,11 @@
+import { joinWords } from "@fencerow/core/labels/text";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Segments } from "../../components/Segments";
 import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import type { FieldLayer } from "../../layers/fieldLayer";
-import { joinWords, layerSubject } from "../../layers/layerWords";
+import { layerSubject } from "../../layers/layerWords";
 import { LAYER_LABELS } from "../../layers/selection";
 
 const SIDE_NAMES = ["Left", "Right"];

@@ -1,4 +1,4 @@
-import { type Bounds, boundsOf } from "@fencerow/core/geometry/shapes";
+import { type Bounds, boundsAround } from "@fencerow/core/geometry/shapes";
 import { INDEX_SCALE } from "@fencerow/core/grid/scales";
 import { HEALTH_LABELS } from "@fencerow/core/labels/labels";
 import type { HealthAlert } from "@fencerow/core/records/alert";
@@ -45,10 +45,7 @@ export const FarmMap = ({ fields, alerts }: Props): ReactElement => {
   const map = useRef<MapHandle>(null);
   const position = usePosition({ enabled: useIsFocused() });
   const [view, setView] = useState<Bounds>();
-  const frame = useMemo(
-    () => boundsOf(fields.flatMap(({ boundary }) => boundary.coordinates[0]!)),
-    [fields],
-  );
+  const frame = useMemo(() => boundsAround(fields), [fields]);
 
   return (
     <>

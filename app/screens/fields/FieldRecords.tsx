@@ -9,7 +9,7 @@ import { Pill } from "../../components/Pill";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
 import { useCan } from "../../hooks/useMembership";
-import { useServices } from "../../hooks/useServices";
+import { useToday } from "../../hooks/useToday";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
 import { AlertCard } from "../scouting/AlertCard";
@@ -33,11 +33,7 @@ export const FieldRecords = memo(
     const stack = useStack();
     const format = useFormat();
     const seesYield = useCan("harvest.read");
-    const gap = imageGapNote(
-      field,
-      format.calendarDate(useServices().now()),
-      format,
-    );
+    const gap = imageGapNote(field, useToday(), format);
     const recentJobs = jobs
       .filter(({ status }) => status !== "cancelled")
       .slice(0, RECENT_JOBS);

@@ -1,4 +1,5 @@
 import { LOAD_SOURCE_LABELS } from "@fencerow/core/labels/labels";
+import { BLANK } from "@fencerow/core/labels/text";
 import type { CapturedWeights, Weight } from "@fencerow/core/scale/capture";
 import { type ReactElement, useRef } from "react";
 import { useWatch } from "react-hook-form";
@@ -69,7 +70,7 @@ export const LoadWeights = ({ form }: { form: LoadForm }): ReactElement => {
             {hasNet ? `Net · ${LOAD_SOURCE_LABELS[source]}` : "Net"}
           </Text>
           <Text style={[shared.headline, shared.figures]}>
-            {hasNet ? format.weight(grossKg - tareKg) : "–"}
+            {hasNet ? format.weight(grossKg - tareKg) : BLANK}
           </Text>
         </View>
       </Card>

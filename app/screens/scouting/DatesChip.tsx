@@ -5,7 +5,7 @@ import { Chip } from "../../components/Chip";
 import { ChoiceSheet } from "../../components/ChoiceSheet";
 import { useDevice } from "../../device/DeviceContext";
 import { useFormat } from "../../hooks/useFormat";
-import { useServices } from "../../hooks/useServices";
+import { useToday } from "../../hooks/useToday";
 
 type Dates = Pick<ObservationFilter, "from" | "to">;
 
@@ -18,7 +18,7 @@ interface Props extends Dates {
 export const DatesChip = ({ from, to, onChange }: Props): ReactElement => {
   const { DatePicker } = useDevice();
   const format = useFormat();
-  const today = format.calendarDate(useServices().now());
+  const today = useToday();
   const [menuOpen, setMenuOpen] = useState(false);
   const [picking, setPicking] = useState<{ first?: string }>();
 

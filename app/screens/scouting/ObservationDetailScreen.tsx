@@ -1,5 +1,5 @@
 import { canEditObservation } from "@fencerow/core/access/roles";
-import { boundsOf, type LonLat } from "@fencerow/core/geometry/shapes";
+import { boundsAround, pointOf } from "@fencerow/core/geometry/shapes";
 import { summarise } from "@fencerow/core/scouting/summary";
 import {
   entryFacts,
@@ -46,7 +46,7 @@ export const ObservationDetailScreen = ({
   if (!entry) return <MissingRecord what="observation" />;
 
   const { fieldId, severity, note, photoKeys, alert } = entry;
-  const point: LonLat = [entry.lon, entry.lat];
+  const point = pointOf(entry);
   const name = entryTitle(entry);
   return (
     <Screen
@@ -100,7 +100,7 @@ export const ObservationDetailScreen = ({
         style={styles.map}
         field={source.fields[fieldId]}
         alert={alert ?? undefined}
-        frame={boundsOf([...entry.ground.boundary.coordinates[0]!, point])}
+        frame={boundsAround([entry.ground], [point])}
         pins={[
           { id: observationId, point, name, colour: severityColour(severity) },
         ]}

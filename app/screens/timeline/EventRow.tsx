@@ -6,6 +6,7 @@ import {
   JOB_TYPE_LABELS,
   SEVERITY_LABELS,
 } from "@fencerow/core/labels/labels";
+import { joinWords } from "@fencerow/core/labels/text";
 import type { ReactElement } from "react";
 import { Card } from "../../components/Card";
 import { Icon, type IconName } from "../../components/Icon";
@@ -30,7 +31,7 @@ const Entry = ({ refId, facts, onPress, ...row }: EntryProps): ReactElement => (
   <Card onPress={onPress}>
     <ListRow
       {...row}
-      detail={facts.filter(Boolean).join(" · ")}
+      detail={joinWords(...facts)}
       trailing={
         useWaitingIds().has(refId) ? (
           <Pill label="Unsent" tone="neutral" />

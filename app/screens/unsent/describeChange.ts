@@ -3,6 +3,7 @@ import {
   CATEGORY_LABELS,
   JOB_TYPE_LABELS,
 } from "@fencerow/core/labels/labels";
+import { joinWords } from "@fencerow/core/labels/text";
 import type { JobStatus } from "@fencerow/core/records/job";
 import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
 import type { Format } from "@fencerow/core/units/format";
@@ -108,7 +109,7 @@ export const describeChange = (
   return {
     icon: KINDS[change.kind].icon,
     title: titleOf(change),
-    detail: [facts.filter(Boolean).join(" · "), format.dayTime(change.editedAt)]
+    detail: [joinWords(...facts), format.dayTime(change.editedAt)]
       .filter(Boolean)
       .join("\n"),
   };

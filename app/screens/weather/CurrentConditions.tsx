@@ -1,9 +1,6 @@
+import { orBlank } from "@fencerow/core/labels/text";
 import type { CurrentWeather } from "@fencerow/core/weather/forecast";
-import {
-  describeWind,
-  orDash,
-  SKY_LABELS,
-} from "@fencerow/core/weather/wording";
+import { describeWind, SKY_LABELS } from "@fencerow/core/weather/wording";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { Card } from "../../components/Card";
@@ -33,7 +30,7 @@ export const CurrentConditions = ({
           </Text>
         </View>
         <Text style={shared.display}>
-          {orDash(current.temperatureC, format.temperature)}
+          {orBlank(current.temperatureC, format.temperature)}
         </Text>
       </View>
       <FactRow label="Wind" value={describeWind(current, format)} />

@@ -1,4 +1,5 @@
-import { describeTemperatures, orDash } from "@fencerow/core/weather/wording";
+import { orBlank } from "@fencerow/core/labels/text";
+import { describeTemperatures } from "@fencerow/core/weather/wording";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { Card } from "../../components/Card";
@@ -40,8 +41,8 @@ export const DayForecast = ({
         <View style={shared.fill}>
           <Text style={shared.body}>{describeTemperatures(day, format)}</Text>
           <Text style={shared.detail}>
-            Wind to {orDash(day.windKph, format.speed)} · rain chance{" "}
-            {orDash(day.rainChancePct, format.percent)}
+            Wind to {orBlank(day.windKph, format.speed)} · rain chance{" "}
+            {orBlank(day.rainChancePct, format.percent)}
           </Text>
         </View>
       </View>

@@ -1,5 +1,5 @@
+import { orBlank } from "@fencerow/core/labels/text";
 import type { Sky } from "@fencerow/core/weather/forecast";
-import { orDash } from "@fencerow/core/weather/wording";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Card } from "../../components/Card";
@@ -37,12 +37,12 @@ export const ForecastTable = ({
   const cellsOf = (row: ForecastRow): string[] => [
     row.temperaturesC
       .map((celsius) =>
-        orDash(celsius, (value) => figure(value, measures.temperature)),
+        orBlank(celsius, (value) => figure(value, measures.temperature)),
       )
       .join("/"),
-    orDash(row.windKph, (kph) => figure(kph, measures.speed)),
-    orDash(row.rainChancePct, percent),
-    orDash(row.rainMm, (mm) => figure(mm, measures.rain)),
+    orBlank(row.windKph, (kph) => figure(kph, measures.speed)),
+    orBlank(row.rainChancePct, percent),
+    orBlank(row.rainMm, (mm) => figure(mm, measures.rain)),
   ];
 
   return (

@@ -1,8 +1,8 @@
+import { orBlank } from "@fencerow/core/labels/text";
 import type { Field } from "@fencerow/core/records/field";
 import {
   describeSprayOutlook,
   describeWind,
-  orDash,
 } from "@fencerow/core/weather/wording";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
@@ -39,7 +39,7 @@ export const WeatherCard = ({
       {weather ? (
         <View style={shared.fill}>
           <Text style={shared.strong}>
-            {orDash(weather.current.temperatureC, format.temperature)} · wind{" "}
+            {orBlank(weather.current.temperatureC, format.temperature)} · wind{" "}
             {describeWind(weather.current, format)}
           </Text>
           <Text style={shared.detail}>

@@ -1,5 +1,5 @@
 import type { Field } from "@fencerow/core/records/field";
-import { HOUR_MS } from "@fencerow/core/units/dates";
+import { subHours } from "date-fns";
 import { sql } from "kysely";
 import type { Db } from "../../database/tables";
 import { lockFarm } from "../../records/write";
@@ -12,7 +12,7 @@ import { startRun } from "./run";
 const TURN_MS = 10_000;
 /** Where detection takes less than this, a preview would only repeat its work. */
 const PREVIEW_DELAY_MS = 500;
-const RECHECK_AFTER_MS = 23 * HOUR_MS;
+const RECHECK_AFTER_HOURS = 23;
 const AFTER_OTHER_TASKS = 10;
 
 const queueDetection = (db: Db, farmId: string): Promise<void> =>
@@ -50,7 +50,7 @@ export const scheduleTask: Task = {
   cron: "17 * * * *",
   run: async ({ db, clock, imagery }) => {
     if (!imagery) return;
-    const since = new Date(clock.now().getTime() - RECHECK_AFTER_MS);
+    const since = subHours(clock.now(), RECHECK_AFTER_HOURS);
     const isDue = sql<boolean>`(failed or checked_at is null or checked_at < ${since})`;
     const farms = await db
       .selectFrom("imageryWatches")

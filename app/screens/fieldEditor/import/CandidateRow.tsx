@@ -1,3 +1,4 @@
+import { joinWords } from "@fencerow/core/labels/text";
 import type { ReactElement } from "react";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
@@ -15,13 +16,11 @@ export const CandidateRow = ({ candidate, onPress }: Props): ReactElement => {
   const format = useFormat();
   const { name, boundary, areaHa, problem, doubt, ticked } = candidate;
   const holes = (boundary?.coordinates.length ?? 0) - 1;
-  const detail = [
+  const detail = joinWords(
     areaHa && format.area(areaHa),
     holes > 0 && format.count(holes, "hole"),
     problem ?? doubt,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   return (
     <Card>
       {boundary ? (

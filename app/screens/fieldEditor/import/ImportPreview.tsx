@@ -1,5 +1,5 @@
 import type { ImportedShape } from "@fencerow/core/api/boundaries";
-import { boundsOf } from "@fencerow/core/geometry/shapes";
+import { boundsAround } from "@fencerow/core/geometry/shapes";
 import { fieldInputSchema } from "@fencerow/core/records/field";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { sum } from "d3-array";
@@ -21,7 +21,7 @@ import { shared } from "../../../constants/sharedStyles";
 import { useFormat } from "../../../hooks/useFormat";
 import { SeasonFields } from "../SeasonFields";
 import { useGround } from "../useGround";
-import { useThisYear } from "../useThisYear";
+import { useThisYear } from "../../../hooks/useToday";
 import { CandidateRow } from "./CandidateRow";
 import { useCandidates } from "./useCandidates";
 
@@ -43,13 +43,7 @@ export const ImportPreview = ({
     resolver: zodResolver(seasonSchema),
     defaultValues: { seasonYear: useThisYear() },
   });
-  const frame = useMemo(
-    () =>
-      boundsOf(
-        shapes.flatMap(({ boundary }) => boundary?.coordinates[0] ?? []),
-      ),
-    [shapes],
-  );
+  const frame = useMemo(() => boundsAround(shapes), [shapes]);
   const chosen = candidates.filter(({ ticked }) => ticked);
   const unusable = candidates.filter(({ boundary }) => !boundary).length;
 

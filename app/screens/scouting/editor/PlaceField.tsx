@@ -1,8 +1,8 @@
 import { contains } from "@fencerow/core/geometry/measure";
 import {
-  boundsOf,
+  boundsAround,
   type LonLat,
-  polygonBounds,
+  pointOf,
 } from "@fencerow/core/geometry/shapes";
 import { USABLE_ACCURACY_M } from "@fencerow/core/scouting/guidance";
 import { fieldAt, isBetterFix } from "@fencerow/core/scouting/placing";
@@ -79,7 +79,7 @@ export const PlaceField = ({
   };
   const placeAtFix = (fix: Fix, since: number, byUser: boolean): void => {
     setFollowing({ since, fix });
-    place([fix.lon, fix.lat], fix.accuracyM ?? USABLE_ACCURACY_M, byUser);
+    place(pointOf(fix), fix.accuracyM ?? USABLE_ACCURACY_M, byUser);
   };
   const consider = useEffectEvent((fix: Fix) => {
     if (following && isBetterFix(fix, following.fix, following.since)) {
@@ -90,10 +90,7 @@ export const PlaceField = ({
   useEffect(() => void (fix && consider(fix)), [fix]);
 
   const frame = useMemo(
-    () =>
-      field
-        ? polygonBounds(field.boundary)
-        : boundsOf(fields.flatMap((each) => each.boundary.coordinates[0]!)),
+    () => boundsAround(field ? [field] : fields),
     [field, fields],
   );
   const outside = point && field && !contains(field.boundary, point);

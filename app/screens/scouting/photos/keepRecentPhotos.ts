@@ -1,6 +1,6 @@
 import { newestFirst } from "@fencerow/core/scouting/filter";
-import { DAY_MS } from "@fencerow/core/units/dates";
-import { RequestError } from "../../../services/failures";
+import { subDays } from "date-fns/subDays";
+import { isFailure } from "../../../services/failures";
 import type { SyncFollower } from "../../../services/followers";
 
 const RECENT_DAYS = 14;
@@ -10,7 +10,7 @@ const MOST_PHOTOS = 100;
 export const keepRecentPhotos: SyncFollower = {
   kinds: ["observations"],
   run: async (services) => {
-    const since = new Date(services.now() - RECENT_DAYS * DAY_MS).toISOString();
+    const since = subDays(services.now(), RECENT_DAYS).toISOString();
     const keys = services
       .records("observations")
       .filter((observation) => observation.createdAt >= since)
@@ -20,8 +20,7 @@ export const keepRecentPhotos: SyncFollower = {
     for (const key of keys) {
       await services.photos.prefetch(key).catch((error: unknown) => {
         // A photo is listed before it is uploaded, and must not hold up the rest.
-        if (!(error instanceof RequestError && error.kind === "refused"))
-          throw error;
+        if (!isFailure(error, "refused")) throw error;
       });
     }
   },

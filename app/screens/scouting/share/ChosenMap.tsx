@@ -1,7 +1,7 @@
 import {
   type Bounds,
-  boundsOf,
-  type LonLat,
+  boundsAround,
+  pointOf,
 } from "@fencerow/core/geometry/shapes";
 import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
 import type { Observation } from "@fencerow/core/records/observation";
@@ -27,8 +27,6 @@ interface Props {
   chosen: readonly Observation[];
 }
 
-const pointOf = ({ lon, lat }: Observation): LonLat => [lon, lat];
-
 export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
   const fieldsById = useRecordsById("fields");
   const alerts = useRecordsById("alerts");
@@ -36,8 +34,7 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
   const { fields, frame } = useMemo(() => {
     const ids = new Set(matching.map(({ fieldId }) => fieldId));
     const fields = [...ids].flatMap((id) => fieldsById[id] ?? []);
-    const corners = fields.flatMap((field) => field.boundary.coordinates[0]!);
-    return { fields, frame: boundsOf(corners.concat(matching.map(pointOf))) };
+    return { fields, frame: boundsAround(fields, matching.map(pointOf)) };
   }, [matching, fieldsById]);
   const onlyField = fields.length === 1 ? fields[0] : undefined;
   const ofField = useFieldBackdrop(onlyField);

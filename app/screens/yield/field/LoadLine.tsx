@@ -1,3 +1,4 @@
+import { joinWords } from "@fencerow/core/labels/text";
 import type { Load } from "@fencerow/core/records/load";
 import type { ReactElement } from "react";
 import { ListRow } from "../../../components/ListRow";
@@ -25,7 +26,7 @@ export const LoadLine = ({
   return (
     <ListRow
       title={format.weight(load.netKg) + moisture}
-      detail={facts.filter(Boolean).join(" · ")}
+      detail={joinWords(...facts)}
       onPress={() => stack.navigate("LoadEditor", { loadId: load.id })}
     />
   );

@@ -1,4 +1,5 @@
 import { JOB_STATUS_LABELS } from "@fencerow/core/labels/labels";
+import { joinWords } from "@fencerow/core/labels/text";
 import { type HarvestJob, sentReadings } from "@fencerow/core/yield/cutting";
 import type { FieldYield } from "@fencerow/core/yield/fieldYield";
 import type { Wording } from "@fencerow/core/yield/words";
@@ -18,15 +19,13 @@ export const MonitorsCard = ({
   const stack = useStack();
   const describe = (job: HarvestJob): string => {
     const sent = sentReadings(job) ? "From its device" : "No readings";
-    return [
+    return joinWords(
       job.startedAt && format.day(job.startedAt),
       JOB_STATUS_LABELS[job.status],
       job.monitorTotalT === null
         ? sent
         : `Typed: ${format.mass(job.monitorTotalT)}`,
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    );
   };
 
   return (

@@ -1,3 +1,4 @@
+import { BLANK } from "@fencerow/core/labels/text";
 import type { Format } from "@fencerow/core/units/format";
 import type { CropTable, TableLine } from "@fencerow/core/yield/table";
 import { GRADE_LABELS, rowName } from "@fencerow/core/yield/words";
@@ -12,7 +13,6 @@ import {
 import { shared } from "../../../constants/sharedStyles";
 import { palette, radius, space, tones } from "../../../constants/theme";
 import {
-  BLANK,
   deviationLabel,
   gradeLabel,
   gradeTone,
