@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ActionButton } from "./ActionButton";
 import type { ChoiceProps } from "./choice";
 import { Sheet } from "./Sheet";
 import { TickRow } from "./TickRow";
@@ -12,11 +11,7 @@ export const ChoiceSheet = <Value,>({
   onChange,
   onClose,
 }: ChoiceProps<Value> & { onClose: () => void }): ReactElement => (
-  <Sheet
-    title={label}
-    onClose={onClose}
-    actions={<ActionButton look="text" label="Cancel" onPress={onClose} />}
-  >
+  <Sheet title={label} closeLabel="Cancel" onClose={onClose}>
     <View role="radiogroup" aria-label={label}>
       {choices.map((choice, index) => (
         <TickRow

@@ -26,19 +26,17 @@ export const ConfirmSheet = ({
 }: Props): ReactElement => (
   <Sheet
     title={title}
+    closeLabel={cancelLabel}
     onClose={onClose}
     actions={
-      <>
-        <ActionButton look="text" label={cancelLabel} onPress={onClose} />
-        <ActionButton
-          label={confirmLabel}
-          destructive={destructive}
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
-        />
-      </>
+      <ActionButton
+        label={confirmLabel}
+        destructive={destructive}
+        onPress={() => {
+          onClose();
+          onConfirm();
+        }}
+      />
     }
   >
     <Text style={shared.body}>{message}</Text>

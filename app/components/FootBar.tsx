@@ -10,13 +10,13 @@ export const FootBar = ({
 }: {
   children: ReactNode;
 }): ReactElement => (
-  <View style={styles.bar}>
+  <View style={styles.buttons}>
     <InFootBar value>{children}</InFootBar>
   </View>
 );
 
 const styles = StyleSheet.create({
-  bar: {
+  buttons: {
     flexDirection: "row",
     flexWrap: "wrap",
     gap: space.between,

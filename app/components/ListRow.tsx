@@ -43,17 +43,17 @@ export const ListRow = ({
       role="button"
       {...access}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.line, pressed && shared.pressed]}
+      style={({ pressed }) => [styles.entry, pressed && shared.pressed]}
     >
       {content}
     </Pressable>
   ) : (
-    <View style={styles.line}>{content}</View>
+    <View style={styles.entry}>{content}</View>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {
+  entry: {
     minHeight: TOUCH_TARGET,
     paddingVertical: 2,
     gap: 12,

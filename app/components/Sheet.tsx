@@ -3,12 +3,15 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { shared } from "../constants/sharedStyles";
 import { radius, space } from "../constants/theme";
+import { ActionButton } from "./ActionButton";
 import { useKeyboardHeight } from "./useKeyboardHeight";
 
 interface Props {
   title: string;
   onClose: () => void;
-  /** Buttons for the foot. */
+  /** A button at the foot that only closes, such as "Cancel". */
+  closeLabel?: string;
+  /** Further buttons for the foot. */
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -17,6 +20,7 @@ interface Props {
 export const Sheet = ({
   title,
   onClose,
+  closeLabel,
   actions,
   children,
 }: Props): ReactElement => {
@@ -38,8 +42,15 @@ export const Sheet = ({
           >
             {children}
           </ScrollView>
-          {actions && (
+          {(closeLabel || actions) && (
             <View style={[shared.wrap, styles.inset, styles.foot]}>
+              {closeLabel && (
+                <ActionButton
+                  look="text"
+                  label={closeLabel}
+                  onPress={onClose}
+                />
+              )}
               {actions}
             </View>
           )}

@@ -28,7 +28,7 @@ const Figure = ({ value, caption, tone }: Stat): ReactElement => (
 
 /** A row of headline figures, each over its caption. */
 export const Stats = ({ items }: { items: Stat[] }): ReactElement => (
-  <View style={styles.line}>
+  <View style={styles.cells}>
     {items.map((stat) =>
       stat.onPress ? (
         <Pressable
@@ -54,7 +54,7 @@ export const Stats = ({ items }: { items: Stat[] }): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 8 },
+  cells: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 8 },
   cell: {
     flexGrow: 1,
     maxWidth: "100%",

@@ -1,10 +1,10 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import type { Device } from "./device";
 
 export const DeviceContext = createContext<Device | null>(null);
 
 export const useDevice = (): Device => {
-  const device = useContext(DeviceContext);
+  const device = use(DeviceContext);
   if (!device) throw new Error("useDevice needs a DeviceContext above it.");
   return device;
 };

@@ -7,7 +7,7 @@ import { LAST_SYNC_NAME } from "../store/syncSlice";
 import { usePhoneState } from "./usePhoneState";
 import { useOpenFarm } from "./useServices";
 
-interface SyncState {
+interface SyncSummary {
   /** No signal, or the server doesn't answer. */
   offline: boolean;
   waitingCount: number;
@@ -17,7 +17,7 @@ interface SyncState {
   syncNow(): Promise<void>;
 }
 
-export const useSyncState = (): SyncState => {
+export const useSyncState = (): SyncSummary => {
   const { syncNow } = useOpenFarm().sync;
   return usePhoneState(
     (state) => ({

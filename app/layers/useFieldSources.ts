@@ -3,6 +3,7 @@ import type { HealthAlert } from "@fencerow/core/records/alert";
 import type { Field, Season } from "@fencerow/core/records/field";
 import type { Job } from "@fencerow/core/records/job";
 import type { Observation } from "@fencerow/core/records/observation";
+import { latestSeasonFirst } from "@fencerow/core/seasons/order";
 import { useMemo } from "react";
 import { useCan } from "../hooks/useMembership";
 import { useRecords } from "../hooks/useRecords";
@@ -44,9 +45,7 @@ export const useFieldSources = (field: Field): FieldSources => {
     const isHere = ({ fieldId }: { fieldId: string }): boolean =>
       fieldId === field.id;
     const jobs = allJobs.filter(isHere).sort(latestJobFirst);
-    const seasons = allSeasons
-      .filter(isHere)
-      .sort((a, b) => b.year - a.year || b.cropNumber - a.cropNumber);
+    const seasons = allSeasons.filter(isHere).sort(latestSeasonFirst);
     const coverageJobs = jobs.filter((job) => job.layersVersion);
     const harvests = seesYield ? coverageJobs.filter(hasYield) : [];
     return {

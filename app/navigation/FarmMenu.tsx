@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { ActionButton } from "../components/ActionButton";
 import { IconAction } from "../components/IconAction";
 import { ListRow } from "../components/ListRow";
 import { Sheet } from "../components/Sheet";
@@ -26,11 +25,7 @@ export const FarmMenu = (): ReactElement => {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet
-          title={member.displayName}
-          onClose={close}
-          actions={<ActionButton look="text" label="Close" onPress={close} />}
-        >
+        <Sheet title={member.displayName} closeLabel="Close" onClose={close}>
           <ListRow
             icon="camera-plus-outline"
             title="New observation"

@@ -18,7 +18,7 @@ interface Props {
 }
 
 const FarmBar = (): ReactElement => (
-  <View style={styles.bar}>
+  <View style={styles.band}>
     <View style={shared.fill}>
       <Text
         numberOfLines={2}
@@ -37,7 +37,7 @@ const FarmBar = (): ReactElement => (
 );
 
 const TitleBar = ({ title, actions }: Props): ReactElement => (
-  <View style={styles.bar}>
+  <View style={styles.band}>
     <View style={styles.side}>
       <IconAction icon="arrow-left" label="Back" onPress={useStack().goBack} />
     </View>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
     boxShadow: "0 1px 3px rgba(0, 0, 0, 0.18)",
   },
-  bar: {
+  band: {
     minHeight: 56,
     paddingHorizontal: 4,
     flexDirection: "row",

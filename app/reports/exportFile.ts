@@ -1,7 +1,7 @@
 import { DAY_MS } from "@fencerow/core/units/dates";
-import { v4 as uuid } from "uuid";
 import type { Device } from "../device/device";
 import type { Files } from "../device/files";
+import { newId } from "../services/ids";
 import { CACHE_FOLDER } from "../services/storageKeys";
 import type { Report } from "./page";
 import { numberPages } from "./pageNumbers";
@@ -58,7 +58,7 @@ export const writeExport = async (
 
   await clearOldExports(files);
   // A folder each, so that a second export of one name leaves the first as it was sent.
-  const path = `${EXPORTS_FOLDER}/${uuid()}/${made.stem}.${made.type}`;
+  const path = `${EXPORTS_FOLDER}/${newId()}/${made.stem}.${made.type}`;
   if (made.type === "pdf") {
     await step("Laying out the pages", 0.9);
     const printed = await printer.toPdf(made.content.html, made.content.paper);

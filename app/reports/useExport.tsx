@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Text } from "react-native";
-import { ActionButton } from "../components/ActionButton";
 import { ConfirmSheet } from "../components/ConfirmSheet";
 import { FillBar } from "../components/FillBar";
 import { Sheet } from "../components/Sheet";
 import { shared } from "../constants/sharedStyles";
 import { useDevice } from "../device/DeviceContext";
 import { useKeepAwake } from "../device/useKeepAwake";
+import { pause } from "../services/pacing";
 import {
   type Export,
   type Previewable,
@@ -52,7 +52,7 @@ export const useExport = (): Exporter => {
     const step: Step = async (label, share) => {
       if (!signal.aborted) setProgress({ label, share });
       if (performance.now() - drawnAt >= DRAW_EVERY_MS) {
-        await new Promise((resolve) => setTimeout(resolve));
+        await pause(0);
         drawnAt = performance.now();
       }
       if (signal.aborted) throw new Error("Cancelled.");
@@ -89,11 +89,7 @@ export const useExport = (): Exporter => {
         />
       )}
       {progress && (
-        <Sheet
-          title="Preparing to share"
-          onClose={cancel}
-          actions={<ActionButton look="text" label="Cancel" onPress={cancel} />}
-        >
+        <Sheet title="Preparing to share" closeLabel="Cancel" onClose={cancel}>
           <FillBar label="Progress" share={progress.share} />
           <Text style={shared.detail}>{progress.label}</Text>
         </Sheet>

@@ -6,6 +6,9 @@ export const backOffMs = (failures: number): number =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) *
   (0.5 + Math.random() / 2);
 
+export const pause = (ms: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, ms));
+
 export type Turns = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs what it is given one at a time, in order. */

@@ -2,7 +2,7 @@ import type { Unsubscribe } from "../device/common";
 import { linkChanged, samplesHeard } from "../store/liveSlice";
 import type { FarmScope } from "./farmScope";
 import { createLiveLink } from "./liveLink";
-import { coalesce } from "./pacing";
+import { coalesce, pause } from "./pacing";
 import { ALL_TOPICS, type SyncLoop, type Topic } from "./syncLoop";
 
 const CHECK_EVERY_MS = 10_000;
@@ -20,7 +20,7 @@ export const stayCurrent = (
     const topics = [...announced];
     announced.clear();
     await sync.pull(topics);
-    await new Promise((resolve) => setTimeout(resolve, BETWEEN_PULLS_MS));
+    await pause(BETWEEN_PULLS_MS);
   });
 
   const link = createLiveLink({

@@ -5,6 +5,7 @@ import type { Field, Season } from "../records/field";
 import type { Job } from "../records/job";
 import type { Member } from "../records/member";
 import type { Category, Observation } from "../records/observation";
+import { latestSeasonFirst } from "../seasons/order";
 import { DAY_MS, toMillis } from "../units/dates";
 import { cropHistory, type CropHistory } from "./cropHistory";
 import { newestFirst } from "./filter";
@@ -84,8 +85,7 @@ export const inReportOrder = (
     .sort(
       (a, b) =>
         ascending(a.order, b.order) ||
-        b.ground.year - a.ground.year ||
-        b.ground.cropNumber - a.ground.cropNumber ||
+        latestSeasonFirst(a.ground, b.ground) ||
         ascending(a.ground.fieldId, b.ground.fieldId),
     );
 

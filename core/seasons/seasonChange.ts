@@ -3,6 +3,7 @@ import { areaHa } from "../geometry/measure";
 import type { Polygon } from "../geometry/shapes";
 import type { Field, FieldInput, Season } from "../records/field";
 import { cropKey } from "../units/crops";
+import { latestSeasonFirst } from "./order";
 import { seasonIdOf } from "./seasonId";
 
 /** A field as it stands before an edit. A new one has no `seasonId`. */
@@ -22,7 +23,7 @@ const lastSeasonOfYear = (
 ): Season | undefined =>
   seasons
     .filter((season) => season.fieldId === field.id && season.year === year)
-    .sort((a, b) => b.cropNumber - a.cropNumber)[0];
+    .sort(latestSeasonFirst)[0];
 
 /** Asks "correction or second crop?" when the crop of a season with loads changes. */
 export const cropChangeRefusal = (

@@ -1,6 +1,7 @@
 import { descending } from "d3-array";
 import type { Field } from "../records/field";
 import type { RecordKind } from "../records/kinds";
+import { latestSeasonFirst } from "../seasons/order";
 import { cropKey, kgPerBushel, standardMoisturePct } from "../units/crops";
 import type { HarvestJob } from "./cutting";
 import {
@@ -117,7 +118,7 @@ export const createLedger = (records: FarmRecords): Ledger => {
     rowsOfField: (fieldId) =>
       seasons
         .filter((season) => season.fieldId === fieldId && !isPartial(season))
-        .sort((a, b) => b.year - a.year || b.cropNumber - a.cropNumber)
+        .sort(latestSeasonFirst)
         .map(rowOf),
   };
 };

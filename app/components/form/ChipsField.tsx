@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
-import { shared } from "../../constants/sharedStyles";
-import { Chip } from "../Chip";
+import { ChipGroup } from "../ChipGroup";
 import type { Choice } from "../choice";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
@@ -29,17 +27,12 @@ export const ChipsField = <Values extends FieldValues, Parsed, Value>({
   };
   return (
     <FieldFrame {...frame} problem={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={frame.label} style={shared.wrap}>
-        {choices.map(({ value, label, icon }) => (
-          <Chip
-            key={label}
-            label={label}
-            icon={icon}
-            selected={value === field.value}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={frame.label}
+        choices={choices}
+        value={field.value}
+        onChange={choose}
+      />
     </FieldFrame>
   );
 };

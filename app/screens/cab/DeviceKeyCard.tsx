@@ -7,8 +7,7 @@ import { Card } from "../../components/Card";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { Notice } from "../../components/Notice";
 import { shared } from "../../constants/sharedStyles";
-import { useServices } from "../../hooks/useServices";
-import { refusalOf } from "../../services/failures";
+import { useServerCall } from "../../hooks/useServerCall";
 import { DeviceKeySheet } from "./DeviceKeySheet";
 
 interface Props {
@@ -21,25 +20,18 @@ export const DeviceKeyCard = ({
   machine: { id, hasDeviceKey },
   firstKeyOnly,
 }: Props): ReactElement => {
-  const { api } = useServices();
-  const [step, setStep] = useState<"asking" | "making" | null>(null);
+  const { busy, problem, run } = useServerCall();
+  const [asking, setAsking] = useState(false);
   const [deviceKey, setDeviceKey] = useState<string>();
-  const [problem, setProblem] = useState<string>();
 
-  const makeKey = async (): Promise<void> => {
-    setStep("making");
-    setProblem(undefined);
-    try {
+  const makeKey = (): void =>
+    void run(async (api) => {
       const reply = await api.call(
         { method: "POST", path: `/machines/${id}/device-key` },
         deviceKeySchema,
       );
       setDeviceKey(reply.deviceKey);
-    } catch (error) {
-      setProblem(refusalOf(error).message);
-    }
-    setStep(null);
-  };
+    });
 
   return (
     <>
@@ -50,22 +42,22 @@ export const DeviceKeyCard = ({
               ? "This machine has a key. Make a new one if the device is replaced or lost."
               : "A telemetry device needs a key before it can report for this machine."}
           </Text>
-          {problem !== undefined && <Notice tone="alert">{problem}</Notice>}
+          {problem && <Notice tone="alert">{problem}</Notice>}
           <ActionButton
             look="outline"
             icon="key-outline"
             label={hasDeviceKey ? "Make a new key" : "Make a key"}
-            busy={step === "making"}
-            onPress={hasDeviceKey ? () => setStep("asking") : makeKey}
+            busy={busy}
+            onPress={hasDeviceKey ? () => setAsking(true) : makeKey}
           />
         </Card>
       )}
-      {step === "asking" && (
+      {asking && (
         <ConfirmSheet
           title="Replace the key?"
           message="The device stops reporting until it is given the new one."
           confirmLabel="Replace key"
-          onClose={() => setStep(null)}
+          onClose={() => setAsking(false)}
           onConfirm={makeKey}
         />
       )}

@@ -36,13 +36,7 @@ export const JobToggle = ({ job }: { job: Job }): ReactElement => {
         />
       )}
       {stopping && (
-        <Sheet
-          title="Stop this job?"
-          onClose={close}
-          actions={
-            <ActionButton look="text" label="Keep working" onPress={close} />
-          }
-        >
+        <Sheet title="Stop this job?" closeLabel="Keep working" onClose={close}>
           <Text style={shared.body}>
             Pause it to go on later. Complete it when the field is finished.
           </Text>

@@ -42,11 +42,7 @@ export const ScanSerial = ({
         </Notice>
       )}
       {state === "scanning" && (
-        <Sheet
-          title="Scan the serial"
-          onClose={close}
-          actions={<ActionButton look="text" label="Cancel" onPress={close} />}
-        >
+        <Sheet title="Scan the serial" closeLabel="Cancel" onClose={close}>
           <Text style={shared.detail}>
             Point the camera at the QR code on the device.
           </Text>

@@ -7,6 +7,7 @@ import { ChipsField } from "../../components/form/ChipsField";
 import { TextField } from "../../components/form/TextField";
 import { useDevice } from "../../device/DeviceContext";
 import { useClient } from "../../hooks/useServices";
+import { DisplayNameField } from "./DisplayNameField";
 import { EntranceForm } from "./EntranceForm";
 import { EntranceFrame } from "./EntranceFrame";
 
@@ -53,15 +54,7 @@ export const CreateFarmScreen = ({
               hint="Hectares and tonnes, or acres and bushels."
               choices={choicesOf(UNIT_SYSTEM_LABELS)}
             />
-            <TextField
-              control={control}
-              name="displayName"
-              label="Your name"
-              hint="Your team sees it on jobs and observations."
-              autoComplete="name"
-              autoCapitalize="words"
-              onSubmitEditing={submit}
-            />
+            <DisplayNameField control={control} onSubmitEditing={submit} />
           </>
         )}
       </EntranceForm>

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { ChipsField } from "../../components/form/ChipsField";
 import { TextField } from "../../components/form/TextField";
 import { useClient } from "../../hooks/useServices";
+import { DisplayNameField } from "./DisplayNameField";
 import { EntranceForm } from "./EntranceForm";
 import { EntranceFrame } from "./EntranceFrame";
 
@@ -52,15 +53,7 @@ export const JoinFarmScreen = ({
               hint="Operators drive machines. Scouts walk the fields."
               choices={JOINING_ROLES}
             />
-            <TextField
-              control={control}
-              name="displayName"
-              label="Your name"
-              hint="Your team sees it on jobs and observations."
-              autoComplete="name"
-              autoCapitalize="words"
-              onSubmitEditing={submit}
-            />
+            <DisplayNameField control={control} onSubmitEditing={submit} />
           </>
         )}
       </EntranceForm>

@@ -37,10 +37,10 @@ export const CoordinatesSheet = ({
   return (
     <Sheet
       title="Type coordinates"
+      closeLabel="Cancel"
       onClose={onClose}
       actions={
         <>
-          <ActionButton look="text" label="Cancel" onPress={onClose} />
           <ActionButton look="text" label="Go there" onPress={submitTo(onGo)} />
           <ActionButton label="Add" onPress={submitTo(onAdd)} />
         </>

@@ -1,7 +1,6 @@
 import type { FieldInput } from "@fencerow/core/records/field";
 import type { ReactElement } from "react";
 import { Text } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
 import { shared } from "../../constants/sharedStyles";
@@ -19,7 +18,7 @@ export const CropChangeSheet = ({
   <Sheet
     title="Correction or second crop?"
     onClose={() => answer()}
-    actions={<ActionButton look="text" label="Cancel" onPress={answer} />}
+    closeLabel="Cancel"
   >
     <Text style={shared.body}>{message}</Text>
     <ListRow

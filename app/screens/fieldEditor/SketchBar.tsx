@@ -24,7 +24,7 @@ export const SketchBar = ({ sketch }: { sketch: Sketch }): ReactElement => {
   const { ring, areaHa, problem } = sketch;
   const count = format.count(ring.points.length, "point");
   return (
-    <View style={[shared.row, styles.bar]}>
+    <View style={[shared.row, styles.band]}>
       <View style={shared.fill}>
         <Text role="status" style={[shared.strong, shared.figures]}>
           {areaHa === null ? count : `${format.area(areaHa)} · ${count}`}
@@ -50,7 +50,7 @@ export const SketchBar = ({ sketch }: { sketch: Sketch }): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  bar: {
+  band: {
     minHeight: 61,
     paddingHorizontal: space.page,
     paddingVertical: 6,

@@ -1,7 +1,6 @@
 import { sum } from "d3-array";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
 import { Swatch } from "../../components/map/Swatches";
 import { Sheet } from "../../components/Sheet";
 import { shared } from "../../constants/sharedStyles";
@@ -24,11 +23,7 @@ export const ClassAreasSheet = ({
   const totalHa = sum(classes, ({ areaHa }) => areaHa);
 
   return (
-    <Sheet
-      title="Area in each class"
-      onClose={onClose}
-      actions={<ActionButton look="text" label="Close" onPress={onClose} />}
-    >
+    <Sheet title="Area in each class" closeLabel="Close" onClose={onClose}>
       <Text style={shared.detail}>{caption}</Text>
       <View role="list" style={shared.stack}>
         {classes.map(({ label, colour, areaHa }) => {
@@ -46,7 +41,7 @@ export const ClassAreasSheet = ({
                 </Text>
               </View>
               <View style={styles.track}>
-                <View style={[styles.bar, { width: `${pct}%` }]} />
+                <View style={[styles.level, { width: `${pct}%` }]} />
               </View>
             </View>
           );
@@ -60,5 +55,5 @@ const styles = StyleSheet.create({
   entry: { gap: 4 },
   share: { minWidth: 38, textAlign: "right" },
   track: { marginLeft: 22, borderRadius: 2, backgroundColor: palette.track },
-  bar: { height: 4, borderRadius: 2, backgroundColor: palette.textFaint },
+  level: { height: 4, borderRadius: 2, backgroundColor: palette.textFaint },
 });

@@ -38,7 +38,7 @@ const ReadingRow = ({
     : [layer.loading ? "Loading" : "Not available"];
   if (!figures) return null;
   return (
-    <View role="row" accessible style={[styles.line, styles.ruled]}>
+    <View role="row" accessible style={[styles.cells, styles.ruled]}>
       <Text role="rowheader" style={[shared.caption, styles.subject]}>
         <Text style={[shared.detail, styles.kind]}>
           {LAYER_LABELS[layer.kind]}
@@ -89,7 +89,7 @@ export const ReadingTable = ({
 
   return (
     <View role="table" aria-label={label}>
-      <View role="row" style={styles.line}>
+      <View role="row" style={styles.cells}>
         <Text role="columnheader" style={[shared.caption, styles.subject]}>
           Layer
         </Text>
@@ -120,7 +120,7 @@ export const ReadingTable = ({
 };
 
 const styles = StyleSheet.create({
-  line: {
+  cells: {
     paddingVertical: 4,
     gap: 6,
     flexDirection: "row",

@@ -56,7 +56,7 @@ export const Strip = memo(
         role="radiogroup"
         aria-label={label}
         data={stops}
-        style={styles.row}
+        style={styles.stops}
         initialNumToRender={6}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
@@ -112,7 +112,7 @@ export const Strip = memo(
 );
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
+  stops: { flexGrow: 0 },
   stop: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 2,

@@ -10,12 +10,10 @@ import {
 import { loadGrid } from "../../layers/loadGrid";
 import { pickedImage } from "../../layers/picks";
 import type { FieldSources } from "../../layers/useFieldSources";
+import { pause } from "../../services/pacing";
 
 const PAUSE_MS = 400;
 const BETWEEN_GRIDS_MS = 80;
-
-const pause = (ms: number): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, ms));
 
 /** In a pause, hands the map the kept grids that are one tap away, so a large field answers as fast as a small one. */
 export const useReadiedLayers = (

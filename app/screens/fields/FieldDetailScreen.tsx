@@ -3,6 +3,7 @@ import type { Field } from "@fencerow/core/records/field";
 import type { ReactElement } from "react";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { IconAction } from "../../components/IconAction";
+import { FullScreenButton } from "../../components/map/FullScreenButton";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
 import { useCan } from "../../hooks/useMembership";
@@ -30,7 +31,7 @@ const FieldDetail = ({ field }: { field: Field }): ReactElement => {
   const [contrast] = useContrast();
   const shown = withScales([useLayer(sources, selection)], contrast);
   const { share, overlay } = useMapShare(sources, shown);
-  const openMap = (spot?: LonLat): void =>
+  const openMap = (spot: LonLat): void =>
     stack.navigate("FieldMap", { fieldId: field.id, layer: selection, spot });
 
   return (
@@ -63,14 +64,7 @@ const FieldDetail = ({ field }: { field: Field }): ReactElement => {
           sources={sources}
           shown={shown}
           onTap={openMap}
-          tools={
-            <IconAction
-              floating
-              icon="arrow-expand"
-              label="Full-screen map"
-              onPress={openMap}
-            />
-          }
+          tools={<FullScreenButton fieldId={field.id} layer={selection} />}
         />
         <LayerControls
           sources={sources}

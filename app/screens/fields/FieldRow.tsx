@@ -25,7 +25,7 @@ export const FieldRow = memo(({ field, alert, today }: Props): ReactElement => {
   const gap = imageGapNote(field, today, format);
   return (
     <Card
-      style={styles.line}
+      style={styles.entry}
       onPress={() => stack.navigate("FieldDetail", { fieldId: field.id })}
     >
       <FieldThumbnail field={field} />
@@ -46,6 +46,6 @@ export const FieldRow = memo(({ field, alert, today }: Props): ReactElement => {
 });
 
 const styles = StyleSheet.create({
-  line: { padding: 12, gap: 12, flexDirection: "row", alignItems: "center" },
+  entry: { padding: 12, gap: 12, flexDirection: "row", alignItems: "center" },
   words: { gap: 2 },
 });

@@ -49,13 +49,9 @@ export const BackdateSheet = ({
   return (
     <Sheet
       title="Record an earlier time"
+      closeLabel="Cancel"
       onClose={onClose}
-      actions={
-        <>
-          <ActionButton look="text" label="Cancel" onPress={onClose} />
-          <ActionButton label="Record" onPress={submit} />
-        </>
-      }
+      actions={<ActionButton label="Record" onPress={submit} />}
     >
       <Text style={shared.detail}>
         Coverage is worked out again from the machine's track.

@@ -6,7 +6,7 @@ import { Card } from "../../components/Card";
 import { IconAction } from "../../components/IconAction";
 import { JobStatusPill } from "../../components/JobStatusPill";
 import { ListRow } from "../../components/ListRow";
-import { JobCoverageMap } from "../../components/map/JobCoverageMap";
+import { JobCoverageMap } from "./JobCoverageMap";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
 import { useMember } from "../../hooks/useMembership";

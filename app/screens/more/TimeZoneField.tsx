@@ -3,7 +3,6 @@ import { rawTimeZones } from "@vvo/tzdb";
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { Text } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
 import { FieldFrame, type FieldProps } from "../../components/form/FieldFrame";
 import { TextBox } from "../../components/form/TextBox";
 import { ValueButton } from "../../components/form/ValueButton";
@@ -84,11 +83,7 @@ export const TimeZoneField = <Values extends FieldValues, Parsed>({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet
-          title={frame.label}
-          onClose={close}
-          actions={<ActionButton look="text" label="Cancel" onPress={close} />}
-        >
+        <Sheet title={frame.label} closeLabel="Cancel" onClose={close}>
           <ZoneSearch
             onChoose={(zone) => {
               close();

@@ -2,10 +2,8 @@ import { ALERT_STATUS_LABELS, choicesOf } from "@fencerow/core/labels/labels";
 import type { AlertStatus } from "@fencerow/core/records/alert";
 import { alertsToList } from "@fencerow/core/scouting/alerts";
 import { type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
-import { Chip } from "../../components/Chip";
+import { ChipGroup } from "../../components/ChipGroup";
 import { RecordList } from "../../components/RecordList";
-import { shared } from "../../constants/sharedStyles";
 import { useRecords, useRecordsById } from "../../hooks/useRecords";
 import { AlertCard } from "./AlertCard";
 import { NotificationsNotice } from "./NotificationsNotice";
@@ -33,16 +31,12 @@ export const AlertList = (): ReactElement => {
       )}
       header={
         <>
-          <View role="radiogroup" aria-label="Alert status" style={shared.wrap}>
-            {choicesOf(ALERT_STATUS_LABELS).map(({ value, label }) => (
-              <Chip
-                key={value}
-                label={label}
-                selected={value === status}
-                onPress={() => setStatus(value)}
-              />
-            ))}
-          </View>
+          <ChipGroup
+            label="Alert status"
+            choices={choicesOf(ALERT_STATUS_LABELS)}
+            value={status}
+            onChange={setStatus}
+          />
           <NotificationsNotice />
         </>
       }

@@ -1,8 +1,7 @@
 import type { ObservationFilter } from "@fencerow/core/scouting/filter";
 import { addCalendarDays, instantAt } from "@fencerow/core/units/dates";
 import { type ReactElement, useState } from "react";
-import { Chip } from "../../components/Chip";
-import { ChoiceSheet } from "../../components/ChoiceSheet";
+import { ChipMenu } from "../../components/ChipMenu";
 import { useDevice } from "../../device/DeviceContext";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
@@ -19,7 +18,6 @@ export const DatesChip = ({ from, to, onChange }: Props): ReactElement => {
   const { DatePicker } = useDevice();
   const format = useFormat();
   const today = useToday();
-  const [menuOpen, setMenuOpen] = useState(false);
   const [picking, setPicking] = useState<{ first?: string }>();
 
   const choices = [
@@ -47,26 +45,18 @@ export const DatesChip = ({ from, to, onChange }: Props): ReactElement => {
 
   return (
     <>
-      <Chip
-        role="button"
-        aria-label={`Dates: ${label}`}
-        label={label}
-        selected={value !== undefined}
-        onPress={() => setMenuOpen(true)}
+      <ChipMenu
+        label="Dates"
+        summary={label}
+        choices={choices}
+        value={value}
+        active={value !== undefined}
+        onChange={(chosen) =>
+          chosen === CHOOSE
+            ? setPicking({})
+            : onChange({ from: chosen, to: undefined })
+        }
       />
-      {menuOpen && (
-        <ChoiceSheet
-          label="Dates"
-          choices={choices}
-          value={value}
-          onClose={() => setMenuOpen(false)}
-          onChange={(chosen) =>
-            chosen === CHOOSE
-              ? setPicking({})
-              : onChange({ from: chosen, to: undefined })
-          }
-        />
-      )}
       {picking && (
         <DatePicker
           key={picking.first}

@@ -43,20 +43,16 @@ export const MemberSheet = ({ member, onClose }: Props): ReactElement => {
   return (
     <Sheet
       title={removing ? `Remove ${displayName}?` : displayName}
+      closeLabel="Cancel"
       onClose={onClose}
       actions={
-        <>
-          <ActionButton look="text" label="Cancel" onPress={onClose} />
-          <ActionButton
-            label={removing ? "Remove" : "Save"}
-            destructive={removing}
-            busy={busy}
-            disabled={
-              lastManager !== null || (!removing && role === member.role)
-            }
-            onPress={confirm}
-          />
-        </>
+        <ActionButton
+          label={removing ? "Remove" : "Save"}
+          destructive={removing}
+          busy={busy}
+          disabled={lastManager !== null || (!removing && role === member.role)}
+          onPress={confirm}
+        />
       }
     >
       {removing ? (

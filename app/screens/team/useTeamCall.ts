@@ -1,37 +1,24 @@
-import { useState } from "react";
 import { toast } from "../../components/toast";
+import { useServerCall, type ServerCall } from "../../hooks/useServerCall";
 import { useOpenFarm } from "../../hooks/useServices";
 import type { ApiRequest } from "../../services/api";
-import { refusalOf } from "../../services/failures";
 
-interface TeamCall {
-  busy: boolean;
-  problem: string | null;
+interface TeamCall extends Omit<ServerCall, "run"> {
   /** Says whether the server accepted it. */
   send(request: ApiRequest, doneMessage: string): Promise<boolean>;
 }
 
 /** Who may get in must not wait in an outbox, so these changes go straight to the server. */
 export const useTeamCall = (): TeamCall => {
-  const { services, sync } = useOpenFarm();
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<string | null>(null);
-
-  const send: TeamCall["send"] = async (request, doneMessage) => {
-    setBusy(true);
-    setProblem(null);
-    try {
-      await services.api.call(request);
-      await sync.pull(["farm", "members"]);
-      toast(doneMessage);
-      return true;
-    } catch (error) {
-      setProblem(refusalOf(error).message);
-      return false;
-    } finally {
-      setBusy(false);
-    }
+  const { sync } = useOpenFarm();
+  const { run, ...state } = useServerCall();
+  return {
+    ...state,
+    send: (request, doneMessage) =>
+      run(async (api) => {
+        await api.call(request);
+        await sync.pull(["farm", "members"]);
+        toast(doneMessage);
+      }),
   };
-
-  return { busy, problem, send };
 };

@@ -48,7 +48,7 @@ export const ForecastTable = ({
   return (
     <Card title={title}>
       <View role="table" aria-label={title}>
-        <View role="row" style={styles.line}>
+        <View role="row" style={styles.cells}>
           <Text role="columnheader" style={[shared.caption, styles.when]}>
             When
           </Text>
@@ -67,7 +67,7 @@ export const ForecastTable = ({
             key={index}
             accessible
             role="row"
-            style={[styles.line, styles.ruled]}
+            style={[styles.cells, styles.ruled]}
           >
             <View role="rowheader" style={[styles.when, styles.withSky]}>
               <SkyIcon sky={row.sky} size={22} />
@@ -81,7 +81,7 @@ export const ForecastTable = ({
                   shared.detail,
                   shared.figures,
                   styles.cell,
-                  styles.value,
+                  styles.reading,
                 ]}
               >
                 {words}
@@ -95,7 +95,7 @@ export const ForecastTable = ({
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", paddingVertical: 7 },
+  cells: { flexDirection: "row", alignItems: "center", paddingVertical: 7 },
   ruled: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   when: { flex: 2.7 },
   withSky: { flexDirection: "row", alignItems: "center", gap: space.tight + 2 },
   cell: { flex: 1, textAlign: "right" },
-  value: { color: palette.text },
+  reading: { color: palette.text },
 });

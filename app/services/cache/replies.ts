@@ -1,4 +1,5 @@
 import type { Refusal } from "@fencerow/core/api/envelopes";
+import QuickLRU from "quick-lru";
 import type { z } from "zod";
 import { refusalOf } from "../failures";
 import type { FarmScope } from "../farmScope";
@@ -7,7 +8,7 @@ import { shareRuns } from "../pacing";
 import { createFileCache } from "./fileCache";
 
 const MAX_BYTES = 60_000_000;
-const MAX_IN_MEMORY = 100;
+const RECENT_REPLIES = 100;
 
 /** With neither given, the server is always asked. */
 export interface Freshness {
@@ -47,17 +48,16 @@ export interface Replies {
 
 export const createReplies = (scope: FarmScope): Replies => {
   const cache = createFileCache(scope, "replies", MAX_BYTES);
-  const recent = new Map<string, KeptReply<unknown>>();
+  const recent = new QuickLRU<string, KeptReply<unknown>>({
+    maxSize: RECENT_REPLIES,
+  });
   const shared = shareRuns<KeptReply<unknown>>();
 
   const peek = <Data>(path: string) =>
     recent.get(path) as KeptReply<Data> | undefined;
 
   const remember = <Data>(path: string, reply: KeptReply<Data>) => {
-    recent.delete(path);
     recent.set(path, reply);
-    const [oldest] = recent.keys();
-    if (oldest && recent.size > MAX_IN_MEMORY) recent.delete(oldest);
     return reply;
   };
 

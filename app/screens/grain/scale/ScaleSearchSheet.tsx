@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { ActionButton } from "../../../components/ActionButton";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { Sheet } from "../../../components/Sheet";
@@ -34,11 +33,7 @@ export const ScaleSearchSheet = ({
   );
 
   return (
-    <Sheet
-      title="Choose your scale"
-      onClose={onClose}
-      actions={<ActionButton look="text" label="Cancel" onPress={onClose} />}
-    >
+    <Sheet title="Choose your scale" closeLabel="Cancel" onClose={onClose}>
       {failed ? (
         <Notice tone="watch">
           The search failed. Check that Bluetooth and location are switched on.

@@ -41,7 +41,7 @@ interface Props {
 export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
   const [opened, setOpened] = useState<string>();
   return (
-    <View style={styles.grid}>
+    <View style={styles.tiles}>
       {photoKeys.map((key, index) => (
         <View key={key} style={styles.third}>
           <Pressable
@@ -67,7 +67,7 @@ export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
   third: { width: "33.33%", padding: 3 },
   tile: {
     aspectRatio: 1,

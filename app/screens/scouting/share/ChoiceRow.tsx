@@ -31,7 +31,7 @@ export const ChoiceRow = ({
   const waiting = useWaitingIds().has(id);
   const backgroundColor = number ? severityColour(severity) : palette.track;
   return (
-    <View style={[styles.line, last && styles.lastLine]}>
+    <View style={[styles.entry, last && styles.closing]}>
       <TickRow
         title={`${CATEGORY_LABELS[category]} in ${field?.name}`}
         detail={`${severity} of 5 · ${listLine(observation, { waiting, now }, format)}`}
@@ -48,7 +48,7 @@ export const ChoiceRow = ({
 };
 
 const styles = StyleSheet.create({
-  line: {
+  entry: {
     paddingHorizontal: space.inCard,
     paddingVertical: space.tight,
     borderWidth: 1,
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  lastLine: {
+  closing: {
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
   },

@@ -2,7 +2,6 @@ import type { Observation } from "@fencerow/core/records/observation";
 import type { PhotoSize } from "@fencerow/core/scouting/photoBudget";
 import { Fragment, type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { ActionButton } from "../../../components/ActionButton";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
 import type { ShareForm } from "../../../reports/scouting/scoutingExport";
@@ -25,11 +24,7 @@ export const useShareOne = (
   const overlay = (
     <>
       {choosing && observation && (
-        <Sheet
-          title="Share as"
-          onClose={close}
-          actions={<ActionButton look="text" label="Cancel" onPress={close} />}
-        >
+        <Sheet title="Share as" closeLabel="Cancel" onClose={close}>
           <View>
             {SHARE_FORMS.map(({ value, label, purpose, symbol }) => (
               <Fragment key={value}>

@@ -7,7 +7,7 @@ import { type ReactElement, useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { FactRow } from "../../../components/FactRow";
-import { IconAction } from "../../../components/IconAction";
+import { FullScreenButton } from "../../../components/map/FullScreenButton";
 import { MapCorner } from "../../../components/map/MapCorner";
 import { MapNote } from "../../../components/map/MapNote";
 import { MapView } from "../../../components/map/MapView";
@@ -15,7 +15,6 @@ import { Segments } from "../../../components/Segments";
 import { shared } from "../../../constants/sharedStyles";
 import { space } from "../../../constants/theme";
 import { useFormat } from "../../../hooks/useFormat";
-import { useStack } from "../../../navigation/useStack";
 import type { GroundState } from "./useFieldGround";
 import { YieldHistogram } from "./YieldHistogram";
 
@@ -26,7 +25,6 @@ export const YieldMapCard = ({
   ground: GroundState;
   season: Season;
 }): ReactElement => {
-  const stack = useStack();
   const format = useFormat();
   const { boundary, backdrop, credit, shown, view, removed, problem } = ground;
   return (
@@ -54,16 +52,9 @@ export const YieldMapCard = ({
         </MapCorner>
         {shown && (
           <MapCorner at="topRight">
-            <IconAction
-              floating
-              icon="arrow-expand"
-              label="Full-screen map"
-              onPress={() =>
-                stack.navigate("FieldMap", {
-                  fieldId: season.fieldId,
-                  layer: { kind: "yield", seasonId: season.id },
-                })
-              }
+            <FullScreenButton
+              fieldId={season.fieldId}
+              layer={{ kind: "yield", seasonId: season.id }}
             />
           </MapCorner>
         )}

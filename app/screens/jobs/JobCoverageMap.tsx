@@ -11,14 +11,13 @@ import { coverageKey } from "../../layers/coverageClasses";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
 import { useGrid } from "../../layers/useGrid";
 import { useJobLayers } from "../../layers/useLayerLists";
-import { useStack } from "../../navigation/useStack";
-import { Card } from "../Card";
-import { IconAction } from "../IconAction";
-import { MapCorner } from "./MapCorner";
-import { MapNote } from "./MapNote";
-import { MapView } from "./MapView";
-import { Swatches } from "./Swatches";
-import { useMachineMark } from "./useMachineMark";
+import { Card } from "../../components/Card";
+import { FullScreenButton } from "../../components/map/FullScreenButton";
+import { MapCorner } from "../../components/map/MapCorner";
+import { MapNote } from "../../components/map/MapNote";
+import { MapView } from "../../components/map/MapView";
+import { Swatches } from "../../components/map/Swatches";
+import { useMachineMark } from "../../components/map/useMachineMark";
 
 /** A card with a job's coverage, its machine while it runs, and the area of each class. */
 export const JobCoverageMap = ({
@@ -28,7 +27,6 @@ export const JobCoverageMap = ({
   job: Job;
   field: Field;
 }): ReactElement => {
-  const stack = useStack();
   const format = useFormat();
   const boundary = (useRecord("seasons", job.seasonId) ?? field).boundary;
   const backdrop = useFieldBackdrop(field);
@@ -62,16 +60,9 @@ export const JobCoverageMap = ({
         </MapCorner>
         {job.layersVersion && (
           <MapCorner at="topRight">
-            <IconAction
-              floating
-              icon="arrow-expand"
-              label="Full-screen map"
-              onPress={() =>
-                stack.navigate("FieldMap", {
-                  fieldId: field.id,
-                  layer: { kind: "coverage", jobId: job.id },
-                })
-              }
+            <FullScreenButton
+              fieldId={field.id}
+              layer={{ kind: "coverage", jobId: job.id }}
             />
           </MapCorner>
         )}
