@@ -66,21 +66,24 @@ export const coverageLayer = (
   // Open ground is far from any pass. Unworked ground that joins it nearby is only not reached yet.
   const skipM = widthM * (isDone ? SKIP_WIDTHS.done : SKIP_WIDTHS.unfinished);
   const reach = Math.max(1, Math.round(skipM / 2 / (step * CELL_M)));
-  const nearWork = widen(Uint8Array.from(covered, Math.sign), lattice, reach);
-  const open = nearWork.map((near, cell) => (!near && inField[cell] ? 1 : 0));
-  let notReached: Uint8Array = open;
+  const worked = new Uint8Array(size);
+  for (let cell = 0; cell < size; cell++) if (covered[cell]) worked[cell] = 1;
+  let notReached = widen(worked, lattice, reach);
+  for (let cell = 0; cell < size; cell++)
+    notReached[cell] = !notReached[cell] && inField[cell] ? 1 : 0;
   // In steps shorter than the width, so that it fills corners and never crosses a pass.
   for (let round = 0; round < 4; round++) {
-    notReached = widen(notReached, lattice, reach).map((near, cell) =>
-      covered[cell]! < inField[cell]! ? near : 0,
-    );
+    notReached = widen(notReached, lattice, reach);
+    for (let cell = 0; cell < size; cell++)
+      if (covered[cell]! >= inField[cell]!) notReached[cell] = 0;
   }
 
   let skippedCells = 0;
   let untouchedCells = 0;
   const values = new Float32Array(size).fill(NO_DATA);
-  inField.forEach((cells, cell) => {
-    if (cells === 0) return;
+  for (let cell = 0; cell < size; cell++) {
+    const cells = inField[cell]!;
+    if (cells === 0) continue;
     const missed = cells - covered[cell]!;
     if (notReached[cell]) untouchedCells += missed;
     else skippedCells += missed;
@@ -95,7 +98,7 @@ export const coverageLayer = (
           ? COVERAGE_CLASS.overlapped
           : COVERAGE_CLASS.covered;
     }
-  });
+  }
 
   const counts = countCells(chunks);
   return {

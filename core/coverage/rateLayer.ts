@@ -64,10 +64,8 @@ export const rateLayer = (
     add(reading.rate);
     previous = reading;
   });
-  return {
-    ...lattice,
-    values: new Float32Array(
-      sums.map((sum, cell) => (counts[cell] ? sum / counts[cell] : NO_DATA)),
-    ),
-  };
+  const values = new Float32Array(sums.length).fill(NO_DATA);
+  for (let cell = 0; cell < values.length; cell++)
+    if (counts[cell]) values[cell] = sums[cell]! / counts[cell]!;
+  return { ...lattice, values };
 };

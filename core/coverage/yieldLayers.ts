@@ -10,8 +10,17 @@ import { cleanReadings } from "./yieldCleaning";
 const NEIGHBOURHOODS = [0.6, 1.5, 4, 12];
 const ENOUGH_WEIGHT = 0.15;
 
-const presenceIn = ({ values }: Grid): Float32Array =>
-  values.map((value) => (Number.isFinite(value) ? 1 : 0));
+const presenceIn = ({ values }: Grid): Uint8Array => {
+  const present = new Uint8Array(values.length);
+  for (let cell = 0; cell < values.length; cell++)
+    if (Number.isFinite(values[cell])) present[cell] = 1;
+  return present;
+};
+
+const invert = (mask: Uint8Array): Uint8Array => {
+  for (let cell = 0; cell < mask.length; cell++) mask[cell]! ^= 1;
+  return mask;
+};
 
 /** Cut ground, with the slivers that GPS drift leaves between passes closed. */
 const cutMask = (
@@ -20,18 +29,15 @@ const cutMask = (
   step: number,
   reach: number,
 ): Uint8Array => {
-  const cut = new Uint8Array(presenceIn(raw));
-  const standing = widen(cut, raw, reach).map((near) => 1 - near);
+  const standing = invert(widen(presenceIn(raw), raw, reach));
+  const mask = invert(widen(standing, raw, reach));
   const middleOf = (coarse: number): number => coarse * step + (step >> 1);
-  return widen(standing, raw, reach).map((uncut, cell) =>
-    !uncut &&
-    ground.holds(
-      middleOf(cell % raw.width),
-      middleOf(Math.floor(cell / raw.width)),
-    )
-      ? 1
-      : 0,
-  );
+  for (let cell = 0; cell < mask.length; cell++) {
+    const row = Math.floor(cell / raw.width);
+    if (!ground.holds(middleOf(cell % raw.width), middleOf(row)))
+      mask[cell] = 0;
+  }
+  return mask;
 };
 
 /** A distance-weighted mean of the kept readings round each cell, reaching wider where they are few. */
@@ -41,27 +47,37 @@ const fillFromNeighbours = (
   cellsPerWidth: number,
 ): Float32Array => {
   const { width, height } = kept;
-  const totals = new Float64Array(mask.length);
-  const wanted = new Float64Array(mask).map((cut) => cut * ENOUGH_WEIGHT);
+  const size = mask.length;
+  const totals = new Float64Array(size);
+  const wanted = new Float64Array(size).fill(ENOUGH_WEIGHT);
+  const weights = new Float64Array(size);
+  const sums = new Float64Array(size);
   const present = presenceIn(kept);
-  const zeroed = kept.values.map((value) => value || 0);
   for (const widths of NEIGHBOURHOODS) {
-    if (!wanted.some(Boolean)) break;
-    const weights = new Float64Array(present);
-    const sums = new Float64Array(zeroed);
+    weights.set(present);
+    for (let cell = 0; cell < size; cell++) sums[cell] = kept.values[cell] || 0;
     blur2({ data: weights, width, height }, widths * cellsPerWidth);
     blur2({ data: sums, width, height }, widths * cellsPerWidth);
-    weights.forEach((weight, cell) => {
-      if (weight < 1e-6) return;
-      const taken = Math.min(weight, wanted[cell]!);
-      totals[cell]! += (sums[cell]! / weight) * taken;
-      wanted[cell]! -= taken;
-    });
+    let isFilled = true;
+    for (let cell = 0; cell < size; cell++) {
+      const weight = weights[cell]!;
+      if (weight >= 1e-6) {
+        const taken = Math.min(weight, wanted[cell]!);
+        totals[cell]! += (sums[cell]! / weight) * taken;
+        wanted[cell]! -= taken;
+      }
+      if (mask[cell] && wanted[cell]) isFilled = false;
+    }
+    if (isFilled) break;
   }
   const fieldMean = mean(kept.values) ?? NO_DATA;
-  return Float32Array.from(totals, (total, cell) =>
-    mask[cell] ? (total + wanted[cell]! * fieldMean) / ENOUGH_WEIGHT : NO_DATA,
-  );
+  const values = new Float32Array(size).fill(NO_DATA);
+  for (let cell = 0; cell < size; cell++) {
+    if (mask[cell])
+      values[cell] =
+        (totals[cell]! + wanted[cell]! * fieldMean) / ENOUGH_WEIGHT;
+  }
+  return values;
 };
 
 export interface YieldLayers extends Pick<YieldMap, "readings" | "removed"> {

@@ -16,7 +16,9 @@ export const instantSchema = z.iso
     abort: true,
     error: "Give a date and time with its zone, like 2026-07-23T14:05:00Z.",
   })
-  .overwrite((text) => new Date(text).toISOString())
+  .overwrite((text) =>
+    /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString(),
+  )
   .refine(inKnownYears, YEAR_MESSAGE);
 
 export const latitudeSchema = z

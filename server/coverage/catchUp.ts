@@ -6,9 +6,9 @@ import { noteStrays } from "./strays";
 import { updateCoverage } from "./updateCoverage";
 import { periodsOf, workingJobs } from "./workingJobs";
 
-const MIN_REST_MS = 1000;
-const MAX_REST_MS = 20_000;
-/** Under load, rounds grow further apart and take in more samples each, leaving the time to intake. */
+const BETWEEN_ROUNDS_MS = 1000;
+const MAX_ROUND_REST_MS = 20_000;
+/** Under load, rounds last longer and take in more samples each, leaving the time to intake. */
 const REST_PER_WORK = 3;
 
 const takeArrivals = (db: Db, farmId: string) =>
@@ -66,29 +66,33 @@ export const keepCatchingUp = (context: Context): (() => Promise<void>) => {
       .distinct()
       .execute();
     for (const { farmId } of farms) {
-      if (!signal.aborted) await catchUpFarm(context, farmId);
+      const began = performance.now();
+      await catchUpFarm(context, farmId);
+      const restMs = (performance.now() - began) * REST_PER_WORK;
+      await setTimeout(
+        Math.min(restMs, MAX_ROUND_REST_MS / farms.length),
+        null,
+        { signal },
+      );
     }
   };
 
   const repeat = async () => {
-    for (let workedMs = 0; ;) {
-      const restMs = Math.min(
-        MAX_REST_MS,
-        Math.max(MIN_REST_MS, workedMs * REST_PER_WORK),
-      );
-      await setTimeout(restMs, null, { signal });
-      const began = performance.now();
-      await round().catch((error) =>
-        context.log.warn(
-          { err: error },
-          "Coverage is waiting for the database",
-        ),
-      );
-      workedMs = performance.now() - began;
+    while (!signal.aborted) {
+      try {
+        await setTimeout(BETWEEN_ROUNDS_MS, null, { signal });
+        await round();
+      } catch (error) {
+        if (!signal.aborted)
+          context.log.warn(
+            { err: error },
+            "Coverage is waiting for the database",
+          );
+      }
     }
   };
 
-  const stopped = Promise.allSettled([repeat()]);
+  const stopped = repeat();
   return async () => {
     stopping.abort();
     await stopped;

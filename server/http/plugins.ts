@@ -6,10 +6,8 @@ import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
 import { LIMITS } from "@fencerow/core/api/limits";
 import { LIVE_PROTOCOL } from "@fencerow/core/api/live";
 import { GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { z } from "zod";
 import type { Api } from "./api";
 
 const SOCKET_OPTIONS = {
@@ -22,7 +20,12 @@ const SOCKET_OPTIONS = {
 
 export const registerPlugins = async (api: Api): Promise<void> => {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  // The provider's serializer runs a schema backwards, which zod can't compile.
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (reply) =>
+      JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+  });
 
   // Many clients name JSON on every request, even one with no body.
   const parseJson = api.getDefaultJsonParser("error", "error");

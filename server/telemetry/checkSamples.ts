@@ -4,10 +4,13 @@ import {
   type SampleInput,
   sampleInputSchema,
 } from "@fencerow/core/records/sample";
+import { z } from "zod";
 import { invalid, parseOrRefuse, Refused } from "../http/refusals";
 
+const compiledSample = z.compile(sampleInputSchema);
+
 const checkSample = (value: unknown, nowMs: number): SampleInput => {
-  const sample = parseOrRefuse(sampleInputSchema, value);
+  const sample = parseOrRefuse(compiledSample, value);
   if (Date.parse(sample.ts) > nowMs + CLOCK_SLACK_MS) {
     throw invalid([
       {
