@@ -22,6 +22,7 @@ export interface ServerOptions {
   /** False leaves background tasks in the queue for another process. */
   worker?: boolean;
   requestsPerUserPerMinute?: number;
+  requestSeconds?: number;
 }
 
 // A database error's other properties can quote stored values.
@@ -39,6 +40,7 @@ export const buildServer = async (
     trustProxy = false,
     worker = true,
     requestsPerUserPerMinute = LIMITS.requestsPerUserPerMinute,
+    requestSeconds = LIMITS.requestSeconds,
   }: ServerOptions = {},
 ): Promise<Api> => {
   const api: Api = Fastify({
@@ -47,7 +49,12 @@ export const buildServer = async (
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
-    requestTimeout: LIMITS.requestSeconds * 1000,
+    requestTimeout: requestSeconds * 1000,
+    // Node's own defaults for these two, as shares of the whole.
+    http: {
+      headersTimeout: requestSeconds * 100,
+      connectionsCheckingInterval: requestSeconds * 50,
+    },
   }).withTypeProvider();
   const { log } = api;
   const tasks = AREAS.flatMap((area) => area.tasks ?? []);

@@ -17,8 +17,12 @@ export const SIGN_IN_CODE = { minutes: 10, tries: 5 } as const;
 
 /** Only what comes to nothing counts: a code that is never used, or a wrong guess. */
 export const ATTEMPT_LIMITS = {
-  codesPerEmail: { tries: 5, minutes: 15 },
-  codesPerEmailDaily: { tries: 20, minutes: 24 * 60 },
+  /** These three count one email address on one network, so a stranger uses up only their own. */
+  resends: { tries: 5, minutes: 15 },
+  resendsDaily: { tries: 10, minutes: 24 * 60 },
+  guessesDaily: { tries: 50, minutes: 24 * 60 },
+  /** From all the networks together on which that address has not signed in. */
+  codesPerEmailDaily: { tries: 30, minutes: 24 * 60 },
   codesPerNetwork: { tries: 300, minutes: 60 },
   signInsPerNetwork: { tries: 300, minutes: 60 },
   joinsPerUser: { tries: 10, minutes: 60 },

@@ -7,7 +7,7 @@ const forgetExpiredSignIns: Task = {
   cron: "20 3 * * *",
   run: async ({ db, clock }) => {
     const now = clock.now();
-    for (const table of ["sessions", "signInCodes"] as const) {
+    for (const table of ["sessions", "signInCodes", "knownNetworks"] as const) {
       await db
         .deleteFrom(table)
         .where("expiresAt", "<", now.toISOString())

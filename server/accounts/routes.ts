@@ -7,20 +7,18 @@ import { z } from "zod";
 import { publish } from "../events/events";
 import { readFarm } from "../farms/farm";
 import type { Api } from "../http/api";
+import { networkOf } from "../http/network";
 import { Refused } from "../http/refusals";
 import { noContent } from "../http/schemas";
-import { limitAttempts } from "./attempts";
 import { mailCode, redeemCode } from "./signInCodes";
+import { signInLimits } from "./signInLimits";
 
 const WRONG_CODE =
   "That code is wrong or has expired. Check it, or ask for a new one.";
 
 export const accountRoutes = (api: Api): void => {
-  const { db, pool } = api.context;
-  const codesPerEmail = limitAttempts(pool, "codesPerEmail");
-  const codesPerEmailDaily = limitAttempts(pool, "codesPerEmailDaily");
-  const codesPerNetwork = limitAttempts(pool, "codesPerNetwork");
-  const signInsPerNetwork = limitAttempts(pool, "signInsPerNetwork");
+  const { db } = api.context;
+  const limits = signInLimits(api.context);
 
   api.post(
     "/auth/code",
@@ -33,12 +31,9 @@ export const accountRoutes = (api: Api): void => {
       },
     },
     async ({ body: { email }, ip }) => {
-      await codesPerNetwork.count(ip);
-      await codesPerEmail.count(email);
-      await codesPerEmailDaily.count(email);
+      await limits.asking(email, networkOf(ip));
       if (await mailCode(api.context, email)) return {};
-      await codesPerEmail.forgive(email);
-      await codesPerEmailDaily.forgive(email);
+      await limits.notMailed(email, networkOf(ip));
       throw new Refused(503, {
         code: "mail_failed",
         message:
@@ -58,7 +53,7 @@ export const accountRoutes = (api: Api): void => {
       },
     },
     async ({ body: { email, code }, ip }) => {
-      await signInsPerNetwork.count(ip);
+      await limits.guessing(email, networkOf(ip));
       const token = await redeemCode(api.context, email, code);
       if (!token) {
         throw new Refused(401, {
@@ -67,10 +62,7 @@ export const accountRoutes = (api: Api): void => {
           fields: { code: WRONG_CODE },
         });
       }
-      await signInsPerNetwork.forgive(ip);
-      await codesPerNetwork.forgive(ip);
-      await codesPerEmail.forgive(email);
-      await codesPerEmailDaily.forgive(email);
+      await limits.signedIn(email, networkOf(ip));
       return { token };
     },
   );

@@ -14,5 +14,6 @@ export interface AccountsTables {
     tokenHash: string;
     expiresAt: string;
   };
+  knownNetworks: { key: string; expiresAt: string };
   attempts: { key: string; points: number; expire: number | null };
 }

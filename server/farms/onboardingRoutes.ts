@@ -3,6 +3,7 @@ import { joinFarmSchema, type Member } from "@fencerow/core/records/member";
 import { limitAttempts } from "../accounts/attempts";
 import type { Db } from "../database/tables";
 import type { Api } from "../http/api";
+import { networkOf } from "../http/network";
 import { Refused } from "../http/refusals";
 import { runUserWrite } from "../records/write";
 import { readFarm } from "./farm";
@@ -98,9 +99,9 @@ export const onboardingRoutes = (api: Api): void => {
     async (request, reply) => {
       const { joinCode, ...values } = request.body;
       const userId = request.session.user.id;
-      const { ip } = request;
+      const network = networkOf(request.ip);
       await joinsPerUser.count(userId);
-      await joinsPerNetwork.count(ip);
+      await joinsPerNetwork.count(network);
       const joined = await runUserWrite(request, reply, async (db) => {
         await refuseSecondFarm(db, userId);
         const farm = await db
@@ -124,7 +125,7 @@ export const onboardingRoutes = (api: Api): void => {
         return readFarm({ db, member });
       });
       await joinsPerUser.forgive(userId);
-      await joinsPerNetwork.forgive(ip);
+      await joinsPerNetwork.forgive(network);
       return joined;
     },
   );

@@ -1,6 +1,8 @@
+import { connect } from "node:net";
+import { text } from "node:stream/consumers";
 import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
 import Fastify from "fastify";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../test/server";
 import { guardRoutes } from "./access";
 
@@ -70,4 +72,14 @@ test("a user past the request limit is told when to come back, and others go on"
   expect(status).toBe(429);
   expect(Number(headers.get("retry-after"))).toBeGreaterThan(0);
   expect((await other.get("/me")).status).toBe(200);
+});
+
+test("a request whose body stops arriving is ended with a 408", async () => {
+  const impatient = await startTestServer({}, { requestSeconds: 2 });
+  onTestFinished(impatient.close);
+  const socket = connect(Number(new URL(impatient.url).port), "127.0.0.1");
+  socket.write(
+    "POST /auth/code HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: 100\r\n\r\n{",
+  );
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 408/);
 });

@@ -18,6 +18,12 @@ create table sessions (
   expires_at timestamptz not null
 );
 
+-- A hash of an email address with a network that it has signed in on.
+create table known_networks (
+  key text primary key,
+  expires_at timestamptz not null
+);
+
 -- In the layout that rate-limiter-flexible expects.
 create table attempts (
   key varchar(255) primary key,
