@@ -187,6 +187,38 @@ describe("cuts under no job", () => {
     ]);
   });
 
+  test("are found in a field that is drawn or redrawn over them later, and outlast its deletion", async () => {
+    const { manager, combine } = await harvestFarm(server);
+    await combine.send(drive({ from: [700, 0] }));
+    const from = (west) => ({
+      boundary: polygon(ring(west, 50, -97.97, 50.01)),
+    });
+    const { id } = await manager.create("fields", fieldValues(from(-97.99)));
+    const cuts = await manager.list("strays");
+    expect(cuts).toMatchObject([{ fieldId: id, areaHa: near(0.1) }]);
+
+    await manager.ok("PATCH", `/fields/${id}`, from(-97.98));
+    expect(await manager.list("strays")).toEqual([]);
+    await manager.ok("PATCH", `/fields/${id}`, from(-97.99));
+    await manager.ok("DELETE", `/fields/${id}`);
+    await combine.send(drive({ from: [5000, 0], startMs: after(1800) }));
+    expect(await manager.list("strays")).toEqual(cuts);
+  });
+
+  test("go with the other combine's job when that is moved to another season", async () => {
+    const { manager, field, addCombine, start } = await harvestFarm(server);
+    const job = await start();
+    await (await addCombine()).send(drive());
+    const { seasonId } = await manager.ok("PATCH", `/fields/${field.id}`, {
+      seasonYear: 2027,
+    });
+    expect(await manager.list("strays")).toMatchObject([
+      { seasonId: field.seasonId },
+    ]);
+    await manager.ok("PATCH", `/jobs/${job.id}`, { seasonId });
+    expect(await manager.list("strays")).toMatchObject([{ seasonId }]);
+  });
+
   test("are found in the next field while a job still runs, and not off the farm", async () => {
     const { manager, combine, start } = await harvestFarm(server);
     const next = await manager.create(

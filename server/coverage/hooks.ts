@@ -6,7 +6,8 @@ import { sameBoundary } from "@fencerow/core/seasons/seasonChange";
 import type { Db } from "../database/tables";
 import type { RecordHooks } from "../records/hooks";
 import { recountSeasonCut } from "./seasonCut";
-import { updateStrays } from "./strays";
+import { followHarvest, updateStrays } from "./strays";
+import { unclaimedDaysNear } from "./unclaimedDays";
 import { updateCoverage } from "./updateCoverage";
 import { type JobFilter, workingJobs } from "./workingJobs";
 
@@ -36,6 +37,7 @@ export const followJobChange = async (
   for (const machineId of new Set(harvests.map((job) => job.machineId))) {
     if (machineId) await updateStrays(db, machineId, period);
   }
+  if (changed.seasonId !== before.seasonId) await followHarvest(db, changed);
 };
 
 /** A new header must not rewrite what the old one cut, in a job that is done or was left open in an earlier season. */
@@ -59,20 +61,16 @@ const keepWidthOnPastJobs = (db: Db, { id, widthM }: Machine) =>
 
 export const coverageHooks: RecordHooks = {
   fields: {
-    saved: async ({ db }, { seasonId, boundary }, before) => {
-      if (!before) return;
-      await updateJobs(db, { seasonId });
-      if (sameBoundary(boundary, before.boundary)) return;
-      const cuts = await db
-        .selectFrom("strays")
-        .selectAll()
-        .where("seasonId", "=", seasonId)
-        .execute();
-      for (const { machineId, from, to } of cuts) {
-        await updateStrays(db, machineId, {
-          fromMs: Date.parse(from),
-          toMs: Date.parse(to),
-        });
+    saved: async ({ db }, field, before) => {
+      if (before) await updateJobs(db, { seasonId: field.seasonId });
+      if (before && sameBoundary(field.boundary, before.boundary)) return;
+      for (const { machineId, day } of await unclaimedDaysNear(
+        db,
+        field,
+        before,
+      )) {
+        const dayMs = Date.parse(day);
+        await updateStrays(db, machineId, { fromMs: dayMs, toMs: dayMs });
       }
     },
   },

@@ -6,18 +6,20 @@ import {
   type TrackPoint,
 } from "@fencerow/core/coverage/swaths";
 import { boundsOf } from "@fencerow/core/geometry/shapes";
-import { strayCutSchema } from "@fencerow/core/records/job";
+import { type Job, strayCutSchema } from "@fencerow/core/records/job";
 import { DAY_MS } from "@fencerow/core/units/dates";
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 import { v5 } from "uuid";
 import type { Db } from "../database/tables";
 import type { RecordSource } from "../records/source";
 import { type Period, timestampOf } from "../telemetry/samples";
 import { readTrack } from "./track";
+import { saveUnclaimedDays } from "./unclaimedDays";
 import { workingJobs } from "./workingJobs";
 
 /** Less than this is a header lowered just before Start was tapped. */
 const MIN_STRAY_HA = 0.05;
+const SAME_HARVEST = sql`'-45 days' and '45 days'`;
 
 export const strays: RecordSource<"strays"> = {
   kind: "strays",
@@ -50,24 +52,50 @@ const fieldsAround = (db: Db, machineId: string, points: TrackPoint[]) => {
     .innerJoin("fields", "fields.farmId", "machines.farmId")
     .select(["fields.id as fieldId", "fields.farmId", "boundary", "widthM"])
     .where("machines.id", "=", machineId)
-    .where("fields.deletedAt", "is", null)
+    .where(
+      sql<boolean>`coalesce(fields.deleted_at, 'infinity') > ${timestampOf(points[0]!.ms)}`,
+    )
     .where(reachesBounds)
     .execute();
 };
 
 /** The season harvested about then, else the current one, unless that is of a later year. */
-const seasonAt = (fieldId: string, at: string) => sql<string>`(
+const seasonAt = (
+  fieldId: string,
+  at: string | Expression<string>,
+) => sql<string>`(
   select seasons.id from seasons join fields on fields.id = field_id
   where field_id = ${fieldId}
   order by
     exists (
       select from jobs where season_id = seasons.id and type = 'harvest'
-        and started_at - ${at}::timestamptz between '-45 days' and '45 days'
+        and started_at - ${at}::timestamptz between ${SAME_HARVEST}
     ) desc,
     greatest(year - date_part('year', ${at}::timestamptz), 0),
     seasons.id = fields.season_id desc, year desc, crop_number desc
   limit 1
 )`;
+
+/** Keeps a field's strays with the harvest that was cut beside them, when that is moved to another season. */
+export const followHarvest = async (
+  db: Db,
+  { fieldId, startedAt }: Job,
+): Promise<void> => {
+  const seasonId = seasonAt(fieldId, sql.ref<string>("strays.from"));
+  await db
+    .updateTable("strays")
+    .set({ seasonId })
+    .where(
+      "seasonId",
+      "in",
+      db.selectFrom("seasons").select("id").where("fieldId", "=", fieldId),
+    )
+    .where(
+      sql<boolean>`"from" - ${startedAt}::timestamptz between ${SAME_HARVEST}`,
+    )
+    .where("seasonId", "!=", seasonId)
+    .execute();
+};
 
 /** Works out again what a machine cut under no job, for every day that the period touches. */
 export const updateStrays = async (
@@ -82,6 +110,7 @@ export const updateStrays = async (
     toMs,
   });
   const cutting = track.filter(isCutting);
+  await saveUnclaimedDays(db, machineId, { fromMs, toMs }, cutting);
   const fields =
     cutting.length > 0 ? await fieldsAround(db, machineId, cutting) : [];
 

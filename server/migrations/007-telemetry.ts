@@ -38,6 +38,14 @@ create table coverage_chunks (
   primary key (job_id, key)
 );
 
+-- Where each machine cut under no job each day, for a field that is drawn there later.
+create table unclaimed_days (
+  machine_id uuid not null references machines,
+  day timestamptz not null,
+  bounds json not null,
+  primary key (machine_id, day)
+);
+
 create table strays (
   id uuid primary key,
   farm_id uuid not null references farms,

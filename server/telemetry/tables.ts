@@ -1,6 +1,7 @@
 import type { CellCounts } from "@fencerow/core/coverage/chunks";
 import type { Meter } from "@fencerow/core/coverage/meter";
 import type { Swath } from "@fencerow/core/coverage/swaths";
+import type { Bounds } from "@fencerow/core/geometry/shapes";
 import type { StrayCut } from "@fencerow/core/records/job";
 import type { Sample } from "@fencerow/core/records/sample";
 import type { Generated } from "kysely";
@@ -26,6 +27,7 @@ export interface TelemetryTables {
   };
   jobCoverage: { jobId: string; state: Json<CoverageState> };
   coverageChunks: { jobId: string; key: number; cells: Buffer };
+  unclaimedDays: { machineId: string; day: string; bounds: Json<Bounds> };
   strays: StrayCut;
   layerSets: {
     ownerId: string;
