@@ -189,6 +189,15 @@ describe("a deviation is withheld", () => {
     expect(stateLabel(row, format)).toBe(label);
   });
 
+  test("for bushels of a crop that has no bushel weight, saying so", () => {
+    const row = rowOf({
+      crop: "Peas",
+      loads: [20],
+      jobs: [cut(null, { machineBu: 700 })],
+    });
+    expect(withheldSentence(row, metric)).toMatch(/Peas has no bushel weight/);
+  });
+
   test("but not for a field that was only partly cut, where scale and monitor agree", () => {
     expect(
       rowOf({ loads: [52.5], jobs: [cut(50, { coveredHa: 5 })] }),

@@ -69,6 +69,8 @@ export const withheldSentence = (
 ): string | null => {
   if (!row.withheld) return null;
   const combines = inWords(row.withheld.machineIds.map(machineName));
+  if (row.terms.bushelKg === null && row.cutting.readInBushels)
+    return `The monitor read in bushels, and ${row.season.crop} has no bushel weight here. Type the monitor's total as a weight.`;
   switch (row.withheld.reason) {
     case "no_loads":
       return row.stage === "not_started"
