@@ -7,9 +7,12 @@ import type {
 import isEqual from "fast-deep-equal";
 import { useMemo, useState } from "react";
 import { newId } from "../services/ids";
+import type { SaveResult } from "../services/outbox/change";
+import { withOthersEdits } from "../services/outbox/differences";
 import { startingValues } from "../services/outbox/inputs";
 import { refusedDraftOf } from "../services/outbox/ordering";
 import { selectChanges } from "../store/outboxSlice";
+import { useOutbox } from "./useOutbox";
 import { usePhoneState } from "./usePhoneState";
 import { useRecord } from "./useRecords";
 
@@ -21,6 +24,8 @@ export interface EditTarget<Kind extends WritableKind> {
   values: InputOf[Kind] | undefined;
   /** Why the server refused the draft that `values` come from. */
   refusal: Refusal | null;
+  /** Takes the whole form, and keeps what others changed in the rest of it while it was open. */
+  save: (typed: Partial<InputOf[Kind]>) => Promise<SaveResult>;
 }
 
 /** What an editor works on: a record, its refused draft, or with no id a new record. */
@@ -35,13 +40,25 @@ export const useEditTarget = <Kind extends WritableKind>(
     (state) => refusedDraftOf(selectChanges(state), id),
     isEqual,
   );
-  return useMemo(
-    () => ({
-      id,
-      record,
-      values: startingValues(kind, record, draft),
-      refusal: draft?.refused.refusal ?? null,
-    }),
-    [kind, id, record, draft],
+  const values = useMemo(
+    () => startingValues(kind, record, draft),
+    [kind, record, draft],
   );
+  const outbox = useOutbox();
+  const [opened, setOpened] = useState<object | undefined>(values);
+  if (!opened && values) setOpened(values);
+
+  return {
+    id,
+    record,
+    values,
+    refusal: draft?.refused.refusal ?? null,
+    save: async (typed) => {
+      // A draft's values change with each try at saving it, and not by anyone else's hand.
+      const merged = draft ? typed : withOthersEdits(typed, opened, values);
+      const result = await outbox.save(kind, id, merged);
+      if (result.ok) setOpened(typed);
+      return result;
+    },
+  };
 };

@@ -29,7 +29,7 @@ export type JobStatus = z.infer<typeof jobStatusSchema>;
 const jobShape = {
   type: jobTypeSchema,
   fieldId: reference("Choose a field."),
-  /** Null until the job starts, unless a manager has moved it to a season. */
+  /** Null until the job starts or has a typed total, unless a manager has moved it to a season. */
   seasonId: idSchema.nullable().default(null),
   machineId: idSchema.nullable().default(null),
   operatorId: idSchema.nullable().default(null),
@@ -79,6 +79,8 @@ export const statusRequestSchema = z
     at: instantSchema.optional(),
     /** Completes the job as it starts, to record work done before the machine's later jobs. */
     until: instantSchema.optional(),
+    /** The field's season as the phone knew it, for a start that reaches the server late. */
+    seasonId: idSchema.optional(),
   })
   .refine(({ status, until }) => !until || status === "in_progress", {
     path: ["until"],

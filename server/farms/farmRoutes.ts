@@ -3,7 +3,8 @@ import { publish } from "../events/events";
 import type { Api } from "../http/api";
 import { parseOrRefuse } from "../http/refusals";
 import { patchBody } from "../http/schemas";
-import { notAfter, runWrite } from "../records/write";
+import { settleEdit } from "../records/laterEdit";
+import { runWrite } from "../records/write";
 import { readFarm } from "./farm";
 import { renewJoinCode } from "./joinCodes";
 
@@ -31,19 +32,21 @@ export const farmRoutes = (api: Api): void => {
     },
     (request, reply) =>
       runWrite(request, reply, async (write) => {
-        const { body } = request;
         const farm = await readFarm(write);
-        const settings = parseOrRefuse(farmSettingsSchema, {
-          ...farm,
-          ...body,
-        });
-        if (body.editedAt && body.editedAt < farm.editedAt) return farm;
+        const { won, editedAt } = await settleEdit(
+          write,
+          "farm",
+          farm,
+          Object.keys(farmSettingsSchema.shape),
+          request.body,
+        );
+        const settings = parseOrRefuse(farmSettingsSchema, { ...farm, ...won });
         await write.db
           .updateTable("farms")
           .set({
             ...settings,
             standardMoisture: JSON.stringify(settings.standardMoisture),
-            editedAt: notAfter(write.now, body.editedAt),
+            editedAt,
           })
           .where("id", "=", farm.id)
           .execute();

@@ -1,3 +1,4 @@
+import { seasonAfterMove } from "@fencerow/core/seasons/seasonAfterMove";
 import { notFound } from "../http/refusals";
 import type { Reader } from "../records/source";
 
@@ -8,32 +9,28 @@ interface OnField {
 
 /**
  * The id of the season that a record belongs to: the one it names, else its field's current one.
- * A record moved to another field stays in the same year, if that field has it.
  * Deleted fields are accepted, since the record may have waited on a phone.
  */
 export const seasonOfRecord = async (
   { db, member }: Reader,
   { fieldId, seasonId }: OnField,
-  before?: OnField,
+  before?: Pick<OnField, "seasonId">,
 ): Promise<string> => {
-  const seasons = await db
+  const ofFarm = db
     .selectFrom("seasons")
     .innerJoin("fields", "fields.id", "seasons.fieldId")
-    .select(["seasons.id", "year", "fields.seasonId as currentId"])
-    .where("fields.id", "=", fieldId)
-    .where("fields.farmId", "=", member.farmId)
-    .orderBy("cropNumber", "desc")
-    .execute();
+    .select(["seasons.id", "fieldId", "year", "cropNumber", "seasons.crop"])
+    .select("fields.seasonId as currentId")
+    .where("fields.farmId", "=", member.farmId);
+  const seasons = await ofFarm.where("fieldId", "=", fieldId).execute();
   const currentId = seasons[0]?.currentId;
   if (!currentId) throw notFound("field", "fieldId");
   if (!seasonId) return currentId;
   if (seasons.some(({ id }) => id === seasonId)) return seasonId;
   if (seasonId !== before?.seasonId) throw notFound("season", "seasonId");
 
-  const left = await db
-    .selectFrom("seasons")
-    .select("year")
-    .where("id", "=", seasonId)
-    .executeTakeFirstOrThrow();
-  return seasons.find(({ year }) => year === left.year)?.id ?? currentId;
+  const left = await ofFarm
+    .where("seasons.id", "=", seasonId)
+    .executeTakeFirst();
+  return seasonAfterMove(left, { id: fieldId, seasonId: currentId }, seasons);
 };

@@ -27,6 +27,12 @@ export const notFound = (noun: string, field?: string): Refused => {
   });
 };
 
+export const deleted = (noun: string): Refused =>
+  new Refused(404, {
+    code: "deleted",
+    message: `This ${noun} has been deleted.`,
+  });
+
 export const forbidden = (
   message = "Your role on this farm doesn't allow that.",
 ): Refused => new Refused(403, { code: "forbidden", message });

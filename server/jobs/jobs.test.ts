@@ -120,6 +120,15 @@ test("a job takes the field's season when it starts, and keeps it", async () => 
   });
 });
 
+test("a total typed on a job that nobody started stays in its season", async () => {
+  const { manager, field, plan } = await newFarm();
+  await plan({ type: "harvest", monitorTotalT: 800 });
+  await manager.ok("PATCH", `/fields/${field.id}`, { seasonYear: 2027 });
+  const machineT = async (year) =>
+    (await manager.ok("GET", `/yield?season=${year}`)).items[0].machineT;
+  expect([await machineT(2026), await machineT(2027)]).toEqual([800, null]);
+});
+
 test("an edit can't set the status or what the server derives", async () => {
   const { manager, plan } = await newFarm();
   const job = await plan({ status: "done" });

@@ -112,10 +112,11 @@ export const jobs: DeletableSource<"jobs"> = {
       }
     }
 
+    const hasWork = before?.startedAt || input.monitorTotalT;
     const row = {
       ...input,
       ...stamp,
-      seasonId: input.seasonId || before?.startedAt ? seasonId : null,
+      seasonId: input.seasonId || hasWork ? seasonId : null,
       keptWidthM: machineId === before?.machineId ? before.keptWidthM : null,
     };
     if (before) {

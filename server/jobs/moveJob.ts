@@ -36,7 +36,8 @@ export const moveJob = async (
   const moved = applyStatus(
     job,
     { ...request, at: notAfter(now, at), until: until && notAfter(now, until) },
-    await seasonOfRecord(write, job),
+    job.seasonId ??
+      (await seasonOfRecord(write, { ...job, ...request }, request)),
   );
   const { status, statusChanges, seasonId, startedAt, completedAt } = moved;
   await db

@@ -166,6 +166,22 @@ test("a load moved to another field stays in its year", async () => {
   expect(moved.seasonId).toBe(other.seasonId);
 });
 
+test("wheat moved to a field that went on to a second crop is still wheat", async () => {
+  const [from, to] = [
+    await manager.create("fields", fieldValues({ crop: "Wheat" })),
+    await manager.create("fields", fieldValues({ crop: "Wheat" })),
+  ];
+  await manager.ok("PATCH", `/fields/${to.id}`, {
+    crop: "Soybeans",
+    cropChange: "second_crop",
+  });
+  const load = await manager.create("loads", loadValues(from.id, 5000));
+  const moved = await manager.ok("PATCH", `/loads/${load.id}`, {
+    fieldId: to.id,
+  });
+  expect(moved.seasonId).toBe(to.seasonId);
+});
+
 test("a load can't name another field's season", async () => {
   const { seasonId } = await manager.create("fields", fieldValues());
   const { status, body } = await manager.post(

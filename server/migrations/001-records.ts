@@ -46,6 +46,15 @@ begin
   );
 end $$;
 
+-- When each value of a record was last set, as of the version with this edited_at.
+create table edit_times (
+  kind text not null,
+  record_id uuid not null,
+  edited_at timestamptz not null,
+  times jsonb not null,
+  primary key (kind, record_id)
+);
+
 create table idempotency_keys (
   user_id uuid not null,
   key text not null,

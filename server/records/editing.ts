@@ -4,9 +4,11 @@ import type {
   WritableKind,
 } from "@fencerow/core/records/kinds";
 import { sql } from "kysely";
-import { forbidden, notFound, parseOrRefuse, Refused } from "../http/refusals";
+import { deleted, forbidden, notFound, parseOrRefuse } from "../http/refusals";
 import type { RecordHooks } from "./hooks";
+import { settleEdit } from "./laterEdit";
 import {
+  isDeleted,
   requireRecord,
   type Change,
   type DeletableSource,
@@ -38,7 +40,7 @@ const lookUp = async <Kind extends WritableKind>(
   if (!stored) return listed ? "deleted" : "unused";
 
   const record = await requireRecord(write, source, id);
-  if ("deletedAt" in record && record.deletedAt) return "deleted";
+  if (isDeleted(record)) return "deleted";
   if (source.mayEdit?.(member, record) === false) {
     throw forbidden(
       `Only its author or a manager can change this ${source.noun}.`,
@@ -46,12 +48,6 @@ const lookUp = async <Kind extends WritableKind>(
   }
   return record;
 };
-
-const deleted = (noun: string): Refused =>
-  new Refused(404, {
-    code: "deleted",
-    message: `This ${noun} has been deleted.`,
-  });
 
 const save = async <Kind extends WritableKind>(
   write: Write,
@@ -98,7 +94,7 @@ export const createRecord = async <Kind extends WritableKind>(
   return { record: await save(write, source, hooks, change), isNew: !before };
 };
 
-/** Gives the record that won: the edited one, or the stored one if that was edited later. */
+/** Gives the record with those of the patch's values that no later edit has set. */
 export const editRecord = async <Kind extends WritableKind>(
   write: Write,
   source: EditableSource<Kind>,
@@ -108,19 +104,25 @@ export const editRecord = async <Kind extends WritableKind>(
   const before = await lookUp(write, source, patch.id);
   if (before === "deleted") throw deleted(source.noun);
   if (before === "unused") throw notFound(source.noun);
-  const change: Change<Kind> = {
-    stamp: stampOf(write, patch),
+  const { won, someLost, editedAt } = await settleEdit(
+    write,
+    source.kind,
+    before,
+    Object.keys(source.input.shape),
+    patch,
+  );
+  const changeTo = (values: object): Change<Kind> => ({
+    stamp: { ...stampOf(write, patch), editedAt },
     input: parseOrRefuse<Change<Kind>["input"]>(source.input, {
       ...before,
-      ...patch,
+      ...values,
     }),
     before,
-  };
-  if (patch.editedAt && patch.editedAt < before.editedAt) {
-    await source.superseded?.(write, change);
-    return before;
-  }
-  return save(write, source, hooks, change);
+  });
+  if (someLost) await source.superseded?.(write, changeTo(patch));
+  return Object.keys(won).length > 0
+    ? save(write, source, hooks, changeTo(won))
+    : before;
 };
 
 export const deleteRecord = async <Kind extends WritableKind>(

@@ -5,9 +5,11 @@ import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
 import { sql } from "kysely";
 import { z } from "zod";
 import type { Api } from "../http/api";
+import { deleted } from "../http/refusals";
 import { idParams } from "../http/schemas";
 import type { Cursors } from "./cursors";
 import {
+  isDeleted,
   readRecords,
   requireRecord,
   type Reader,
@@ -17,13 +19,22 @@ import {
 const pageQuery = z.object({
   since: z.string().optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.listPageSize).optional(),
+  deleted: z
+    .stringbool()
+    .optional()
+    .describe("Also list deleted records that history still names."),
 });
 
 const listPage = async <Kind extends RecordKind>(
   reader: Reader,
   source: RecordSource<Kind>,
   cursors: Cursors,
-  { since, limit = LIMITS.listPageSize, ...filters }: z.infer<typeof pageQuery>,
+  {
+    since,
+    limit = LIMITS.listPageSize,
+    deleted: withDeleted,
+    ...filters
+  }: z.infer<typeof pageQuery>,
 ): Promise<ListPage<RecordOf[Kind]>> => {
   const start = since ? cursors.positionOf(since) : 0;
   let query = reader.db
@@ -45,7 +56,11 @@ const listPage = async <Kind extends RecordKind>(
 
   // A record that changes between the two reads has moved past this cursor, and comes again.
   const records = await readRecords(reader, source, ids);
-  const visible = new Map(records.map((record) => [record.id, record]));
+  const visible = new Map(
+    records
+      .filter((record) => withDeleted || !isDeleted(record))
+      .map((record) => [record.id, record]),
+  );
   return {
     items: ids
       .map((id) => visible.get(id))
@@ -91,6 +106,10 @@ export const serveReads = <Kind extends RecordKind>(
         response: { 200: schema },
       },
     },
-    ({ member, params }) => requireRecord({ db, member }, source, params.id),
+    async ({ member, params }) => {
+      const record = await requireRecord({ db, member }, source, params.id);
+      if (isDeleted(record)) throw deleted(noun);
+      return record;
+    },
   );
 };

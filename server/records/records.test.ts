@@ -106,6 +106,24 @@ describe("the later edit wins", () => {
     expect((await manager.ok("GET", path)).ticket).toBe("online");
   });
 
+  test.each(["in order", "in reverse"])(
+    "only where both set a value, when they arrive %s",
+    async (order) => {
+      const path = `/loads/${(await newLoad({ editedAt: minutesAgo(60) })).id}`;
+      const edits = [
+        { moisturePct: 19, ticket: "offline", editedAt: minutesAgo(10) },
+        { grossKg: 22_000, ticket: "online", editedAt: minutesAgo(5) },
+      ];
+      for (const edit of order === "in order" ? edits : edits.toReversed())
+        await manager.ok("PATCH", path, edit);
+      expect(await manager.ok("GET", path)).toMatchObject({
+        ...edits[1],
+        moisturePct: 19,
+        netKg: 10_000,
+      });
+    },
+  );
+
   test("over a phone whose clock runs ahead", async () => {
     const path = `/loads/${(await newLoad({ editedAt: minutesAgo(-600) })).id}`;
     expect(
@@ -148,12 +166,20 @@ test.each([
   expect((await manager.delete(`/${kind}/${id}`)).status).toBe(204);
 });
 
-test("a deleted bin stays in its list, so history keeps its name", async () => {
+test("a deleted bin is hidden, unless a list asks for it to name its history", async () => {
   const bin = await manager.create("bins", binValues());
+  const { cursor } = await manager.ok("GET", "/bins");
   await manager.ok("DELETE", `/bins/${bin.id}`);
-  expect(await manager.list("bins")).toContainEqual({
-    ...bin,
-    deletedAt: expect.any(String),
+  expect((await manager.get(`/bins/${bin.id}`)).status).toBe(404);
+  expect(await manager.ok("GET", `/bins?since=${cursor}`)).toMatchObject({
+    items: [],
+    removed: [bin.id],
+  });
+  expect(
+    await manager.ok("GET", `/bins?deleted=true&since=${cursor}`),
+  ).toMatchObject({
+    items: [{ ...bin, deletedAt: expect.any(String) }],
+    removed: [],
   });
 });
 

@@ -45,7 +45,7 @@ export interface EditableSource<
   mayEdit?: (member: Member, record: RecordOf[Kind]) => boolean;
   /** Checks the rules, then inserts or updates. */
   save: (write: Write, change: Change<Kind>) => Promise<void>;
-  /** Called instead of `save` for an edit that lost to a later one. */
+  /** Called with the whole of an edit that lost any value to a later one. */
   superseded?: (write: Write, change: Change<Kind>) => Promise<void>;
 }
 
@@ -55,6 +55,10 @@ export interface DeletableSource<
   /** Deletes the row, or sets its `deletedAt`. */
   remove: (write: Write, record: RecordOf[Kind]) => Promise<void>;
 }
+
+/** Hidden, but kept for its history. */
+export const isDeleted = (record: object): boolean =>
+  "deletedAt" in record && record.deletedAt !== null;
 
 export const readRecords = async <Kind extends RecordKind>(
   reader: Reader,

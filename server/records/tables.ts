@@ -1,4 +1,4 @@
-import type { RecordKind } from "@fencerow/core/records/kinds";
+import type { RecordKind, WritableKind } from "@fencerow/core/records/kinds";
 import type { Json } from "../database/columns";
 
 export interface RecordsTables {
@@ -7,6 +7,12 @@ export interface RecordsTables {
     kind: RecordKind;
     recordId: string;
     position: number;
+  };
+  editTimes: {
+    kind: WritableKind | "farm";
+    recordId: string;
+    editedAt: string;
+    times: Json<Record<string, string>>;
   };
   idempotencyKeys: {
     userId: string;

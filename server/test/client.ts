@@ -59,11 +59,14 @@ export const apiClient = (url: string, token?: string) => {
       values: object,
     ): Promise<RecordOf[Kind]> => ok("POST", `/${kind}`, values),
 
-    /** Every page of a list. */
+    /** Every page of a list, as a phone asks for it. */
     list: async <Kind extends RecordKind>(kind: Kind) => {
       const items = new Map<string, RecordOf[Kind]>();
       for (let page = { cursor: "", more: true }; page.more;) {
-        const next = await ok("GET", `/${kind}?since=${page.cursor}`);
+        const next = await ok(
+          "GET",
+          `/${kind}?deleted=true&since=${page.cursor}`,
+        );
         for (const item of next.items) items.set(item.id, item);
         for (const id of next.removed) items.delete(id);
         page = next;

@@ -180,6 +180,24 @@ test("50,001 lb is still 50,001 lb after being opened and saved five times", asy
   ]);
 });
 
+test("saving a load keeps what a teammate corrected while its form was open", async ({
+  server,
+  openApp,
+}) => {
+  const { manager, field } = await farmWithField(server);
+  const { id } = await manager.create("loads", loadValues(field.id, 9000));
+  const { page } = await openApp(manager);
+  await openHarvest(page, "Loads");
+  await button(page, /9,000 kg/).click();
+  await page.getByRole("textbox", { name: "Ticket" }).fill("A17");
+  await manager.ok("PATCH", `/loads/${id}`, { tareKg: 11_500 });
+  await expect(page.getByText("9,500 kg").first()).toBeAttached();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => manager.list("loads"))
+    .toMatchObject([{ ticket: "A17", netKg: 9500 }]);
+});
+
 test("last season's load stays in its year when moved to another field, and can be deleted", async ({
   server,
   openApp,

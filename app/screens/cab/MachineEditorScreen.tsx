@@ -30,8 +30,8 @@ export const MachineEditorScreen = ({
   navigation,
 }: ScreenProps<"MachineEditor">): ReactElement => {
   const format = useFormat();
-  const { save, remove } = useOutbox();
-  const { id, record, values, refusal } = useEditTarget(
+  const { remove } = useOutbox();
+  const { id, record, values, refusal, save } = useEditTarget(
     "machines",
     route.params.machineId,
   );
@@ -43,7 +43,7 @@ export const MachineEditorScreen = ({
   const { control } = form;
 
   const submit = async (input: MachineInput): Promise<FormOutcome> => {
-    const result = await save("machines", id, input);
+    const result = await save(input);
     if (!result.ok) return result.refusal;
     toast("Machine saved");
     if (!saved) return () => navigation.replace("Machine", { machineId: id });

@@ -24,9 +24,12 @@ export const FieldEditorScreen = ({
   navigation,
 }: ScreenProps<"FieldEditor">): ReactElement => {
   const { fieldId } = route.params;
-  const { id, record, values, refusal } = useEditTarget("fields", fieldId);
+  const { id, record, values, refusal, save } = useEditTarget(
+    "fields",
+    fieldId,
+  );
   const format = useFormat();
-  const { save, remove } = useOutbox();
+  const { remove } = useOutbox();
   const { form, restored, clearDraft } = useFieldForm(fieldId, values);
   const sketch = useSketch(form);
   const map = useRef<MapHandle>(null);
@@ -37,7 +40,7 @@ export const FieldEditorScreen = ({
   const [question, setQuestion] = useState<CropQuestion | null>(null);
 
   const submit = async (input: FieldInput): Promise<FormOutcome> => {
-    const result = await save("fields", id, input);
+    const result = await save(input);
     if (result.ok) {
       await clearDraft();
       toast("Field saved");

@@ -23,8 +23,11 @@ export const BinEditorScreen = ({
   route: { params },
 }: ScreenProps<"BinEditor">): ReactElement => {
   const { measures } = useFormat();
-  const { save, remove } = useOutbox();
-  const { id, record, values, refusal } = useEditTarget("bins", params.binId);
+  const { remove } = useOutbox();
+  const { id, record, values, refusal, save } = useEditTarget(
+    "bins",
+    params.binId,
+  );
   const bin = params.binId ? record : undefined;
   const form = useForm({
     resolver: zodResolver(binFormSchema),
@@ -50,7 +53,7 @@ export const BinEditorScreen = ({
   const submit = async (
     input: z.infer<typeof binFormSchema>,
   ): Promise<FormOutcome> => {
-    const result = await save("bins", id, input);
+    const result = await save(input);
     return result.ok ? toast("Bin saved") : result.refusal;
   };
 

@@ -27,12 +27,12 @@ interface Props {
 }
 
 const LoadEditor = ({
-  target: { id, record, values, refusal },
+  target: { id, record, values, refusal, save },
   preset,
 }: Props): ReactElement => {
   const format = useFormat();
   const { now } = useServices();
-  const { save, remove } = useOutbox();
+  const { remove } = useOutbox();
   const presetField = useRecord("fields", preset.fieldId);
   const season = useRecord("seasons", preset.seasonId ?? presetField?.seasonId);
   const form = useForm({
@@ -52,7 +52,7 @@ const LoadEditor = ({
   const { control } = form;
 
   const submit = async (load: LoadInput): Promise<FormOutcome> => {
-    const result = await save("loads", id, load);
+    const result = await save(load);
     if (!result.ok) return result.refusal;
     toast(
       result.sent

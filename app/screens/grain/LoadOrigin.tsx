@@ -1,6 +1,7 @@
 import { seasonLabel } from "@fencerow/core/labels/labels";
 import type { Season } from "@fencerow/core/records/field";
 import type { Load } from "@fencerow/core/records/load";
+import { seasonAfterMove } from "@fencerow/core/seasons/seasonAfterMove";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { PickerField } from "../../components/form/PickerField";
@@ -25,21 +26,22 @@ export const LoadOrigin = ({
   const fieldChoices = useFieldChoices(fieldId);
   const seasons = useRecords("seasons");
   const savedSeason = useRecord("seasons", saved?.seasonId);
-  const seasonsOf = (id: string): Season[] =>
-    seasons.filter((season) => season.fieldId === id).sort(newestFirst);
 
-  // An old load that is moved to another field stays in its own year.
-  const followField = (id: string): void =>
+  const followField = (id: string): void => {
+    const field = fields[id];
     form.setValue(
       "seasonId",
-      seasonsOf(id).find(({ year }) => year === savedSeason?.year)?.id ??
-        fields[id]?.seasonId,
+      field && seasonAfterMove(savedSeason, field, seasons),
     );
+  };
 
-  const seasonChoices = seasonsOf(fieldId).map((season) => ({
-    value: season.id,
-    label: `${seasonLabel(season)} · ${season.crop}`,
-  }));
+  const seasonChoices = seasons
+    .filter((season) => season.fieldId === fieldId)
+    .sort(newestFirst)
+    .map((season) => ({
+      value: season.id,
+      label: `${seasonLabel(season)} · ${season.crop}`,
+    }));
 
   return (
     <>

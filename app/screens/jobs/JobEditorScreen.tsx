@@ -55,8 +55,8 @@ export const JobEditorScreen = ({
 }: ScreenProps<"JobEditor">): ReactElement => {
   const format = useFormat();
   const services = useServices();
-  const { save, remove } = useOutbox();
-  const { id, record, values, refusal } = useEditTarget(
+  const { remove } = useOutbox();
+  const { id, record, values, refusal, save } = useEditTarget(
     "jobs",
     route.params.jobId,
   );
@@ -118,7 +118,7 @@ export const JobEditorScreen = ({
   };
 
   const submit = async (input: JobInput): Promise<FormOutcome> => {
-    const result = await save("jobs", id, input);
+    const result = await save(input);
     if (!result.ok) return result.refusal;
     toast("Job saved");
   };

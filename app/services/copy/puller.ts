@@ -34,7 +34,7 @@ export const createPuller = (
   const fetchPage = (kind: RecordKind, cursor: string | undefined) =>
     scope.api.call<ListPage<AnyRecord>>({
       method: "GET",
-      path: `/${kind}${cursor ? `?since=${encodeURIComponent(cursor)}` : ""}`,
+      path: `/${kind}?deleted=true${cursor ? `&since=${encodeURIComponent(cursor)}` : ""}`,
     });
 
   const nextPage = async (kind: RecordKind): Promise<KindPage> => {

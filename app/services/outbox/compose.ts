@@ -4,14 +4,14 @@ import { statusRefusal } from "@fencerow/core/jobs/status";
 import type { FarmSettings } from "@fencerow/core/records/farm";
 import type { StatusRequest } from "@fencerow/core/records/job";
 import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
-import { seasonIdOf } from "@fencerow/core/seasons/seasonId";
-import isEqual from "fast-deep-equal";
+import { seasonAfterMove } from "@fencerow/core/seasons/seasonAfterMove";
 import { selectMembership } from "../../store/membership";
 import { DERIVE, type Edit } from "../../store/overlay/derive";
 import type { Overlay } from "../../store/overlay/overlay";
 import type { PhoneState } from "../../store/phoneStore";
 import { selectOverlay } from "../../store/records";
 import type { Intent, Write } from "./change";
+import { changedNames } from "./differences";
 import { INPUT_SCHEMAS, startingValues } from "./inputs";
 import type { RefusedDraft } from "./ordering";
 import { EDIT_RULES, machineUse, removalRefusal } from "./rules";
@@ -27,13 +27,6 @@ const DELETED: Refusal = {
 const LINKS = ["fieldId", "seasonId", "machineId", "binId", "alertId"] as const;
 type Links = { [Name in (typeof LINKS)[number]]?: string | null };
 
-/** Values that mean something only side by side, so a teammate's edit must not get between them. */
-const SENT_TOGETHER = [
-  ["crop", "seasonYear"],
-  ["type", "targetRate", "rateUnit"],
-  ["lat", "lon", "accuracyM"],
-];
-
 const linkedIds = (links: Links = {}): string[] =>
   LINKS.flatMap((name) => links[name] ?? []);
 
@@ -43,7 +36,6 @@ const stampAfter = (nowMs: number, editedAt?: string): string =>
     Math.max(nowMs, editedAt ? Date.parse(editedAt) + 1 : 0),
   ).toISOString();
 
-/** A record moved to another field takes that field's season of the same year, or else its current one. */
 const seasonFor = (
   records: Overlay,
   { fieldId, seasonId }: Links,
@@ -53,22 +45,7 @@ const seasonFor = (
   const field = records.get("fields", fieldId);
   const season = records.get("seasons", seasonId);
   if (!field || seasonId === null || season?.fieldId === field.id) return {};
-  const sameYear =
-    season && season.year !== field.seasonYear
-      ? records.get("seasons", seasonIdOf(field.id, season.year))
-      : undefined;
-  return { seasonId: sameYear?.id ?? field.seasonId };
-};
-
-const changedNames = (values: object, before: object = {}): string[] => {
-  const old = before as Record<string, unknown>;
-  const differing = Object.entries(values)
-    .filter(([name, value]) => !isEqual(value, old[name]))
-    .map(([name]) => name);
-  const companions = SENT_TOGETHER.filter((names) =>
-    names.some((name) => differing.includes(name)),
-  );
-  return [...new Set(differing.concat(...companions))];
+  return { seasonId: seasonAfterMove(season, field, records.all("seasons")) };
 };
 
 export const composeWrite = <Kind extends WritableKind>(
@@ -161,7 +138,8 @@ export const composeStatus = (
   const job = records.get("jobs", id);
   if (!job) return DELETED;
   const editedAt = stampAfter(nowMs, job.statusChanges.at(-1)?.at);
-  const move = { ...request, at: request.at ?? editedAt };
+  const seasonId = records.get("fields", job.fieldId)?.seasonId;
+  const move = { ...request, at: request.at ?? editedAt, seasonId };
   const heardAt = [
     state.live.samplesByMachine[job.machineId ?? ""]?.ts,
     records.get("machines", job.machineId)?.lastSeenAt,

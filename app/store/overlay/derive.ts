@@ -79,7 +79,7 @@ export const DERIVE: {
     ...stamp,
   }),
 
-  jobs: (_, { input, before, stamp }) => ({
+  jobs: (records, { input, before, stamp }) => ({
     status: "planned",
     statusChanges: [],
     startedAt: null,
@@ -97,7 +97,13 @@ export const DERIVE: {
     ...before,
     ...input,
     ...stamp,
-    seasonId: input.seasonId ?? (before?.startedAt ? before.seasonId : null),
+    seasonId:
+      input.seasonId ??
+      (before?.startedAt || input.monitorTotalT
+        ? (before?.seasonId ??
+          records.get("fields", input.fieldId)?.seasonId ??
+          null)
+        : null),
   }),
 
   // Only detection makes alerts, so there is always one before.

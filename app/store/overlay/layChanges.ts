@@ -2,6 +2,7 @@ import { healthOf } from "@fencerow/core/imagery/alertRules";
 import { applyStatus, NEXT_STATUSES } from "@fencerow/core/jobs/status";
 import type { WritableKind } from "@fencerow/core/records/kinds";
 import type { Member } from "@fencerow/core/records/member";
+import { max } from "d3-array";
 import {
   sentValuesOf,
   type Change,
@@ -15,18 +16,24 @@ import { Overlay } from "./overlay";
 const layWrite = <Kind extends WritableKind>(
   records: Overlay,
   write: Write<Kind>,
-  { id, editedAt }: Change,
+  { id, editedAt, sent }: Change,
   member: Member,
 ): void => {
   const before = records.get(write.kind, id);
+  // Only the server knows whether a later edit set the same values, so an unsent one still shows.
+  const isSettled = sent || write.action === "create";
   const overtaken = before
-    ? before.editedAt >= editedAt
+    ? isSettled && before.editedAt >= editedAt
     : write.action === "update";
   if (overtaken) return;
   const record = DERIVE[write.kind](records, {
     input: { ...write.values, ...before, ...sentValuesOf(write) },
     before,
-    stamp: { id, farmId: member.farmId, editedAt },
+    stamp: {
+      id,
+      farmId: member.farmId,
+      editedAt: max([editedAt, before?.editedAt ?? ""])!,
+    },
     authorId: member.id,
   });
   records.set(write.kind, id, record);
@@ -53,7 +60,8 @@ const layStatus = (
   const job = records.get("jobs", id);
   if (!job || !NEXT_STATUSES[job.status].includes(move.status)) return;
   if (job.statusChanges.some(({ at }) => at > move.at)) return;
-  const seasonId = records.get("fields", job.fieldId)?.seasonId ?? null;
+  const seasonId =
+    move.seasonId ?? records.get("fields", job.fieldId)?.seasonId ?? null;
   records.set("jobs", id, applyStatus(job, move, seasonId));
 };
 

@@ -35,7 +35,7 @@ export const ObservationEditorScreen = ({
   const { observationId, fieldId, alertId, point } = route.params;
   const services = useServices();
   const outbox = useOutbox();
-  const { id, record, values, refusal } = useEditTarget(
+  const { id, record, values, refusal, ...target } = useEditTarget(
     "observations",
     observationId,
   );
@@ -65,7 +65,7 @@ export const ObservationEditorScreen = ({
       typed.fieldId === values?.fieldId
         ? values.seasonId
         : services.record("fields", typed.fieldId)?.seasonId;
-    const result = await outbox.save("observations", id, {
+    const result = await target.save({
       ...typed,
       photoKeys,
       seasonId,

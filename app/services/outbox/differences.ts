@@ -1,0 +1,33 @@
+import isEqual from "fast-deep-equal";
+
+/** Values that mean something only side by side, so a teammate's edit must not get between them. */
+const SENT_TOGETHER = [
+  ["crop", "seasonYear"],
+  ["type", "targetRate", "rateUnit"],
+  ["lat", "lon", "accuracyM"],
+];
+
+export const changedNames = (values: object, before: object = {}): string[] => {
+  const old = before as Record<string, unknown>;
+  const differing = Object.entries(values)
+    .filter(([name, value]) => !isEqual(value, old[name]))
+    .map(([name]) => name);
+  const companions = SENT_TOGETHER.filter((names) =>
+    names.some((name) => differing.includes(name)),
+  );
+  return [...new Set(differing.concat(...companions))];
+};
+
+/** A form's values, with those that it left as they were `opened` brought up to the `latest`. */
+export const withOthersEdits = <Values extends object>(
+  typed: Values,
+  opened: object | undefined,
+  latest: object | undefined,
+): Values => {
+  if (!opened || !latest) return typed;
+  const touched = changedNames(typed, opened);
+  const untouched = Object.entries(latest).filter(
+    ([name]) => name in typed && !touched.includes(name),
+  );
+  return { ...typed, ...Object.fromEntries(untouched) };
+};

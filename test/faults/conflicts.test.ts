@@ -1,0 +1,83 @@
+import { DAY_MS, MINUTE_MS } from "@fencerow/core/units/dates";
+import { jobValues } from "@fencerow/server/test/machines";
+import { startTestServer } from "@fencerow/server/test/server";
+import { loadValues, observationValues } from "@fencerow/server/test/values";
+import { afterAll, expect, test } from "vitest";
+import { farmWithPhone, phoneOf } from "./support/phone";
+
+const server = await startTestServer();
+afterAll(server.close);
+
+test.each([0, DAY_MS, -DAY_MS])(
+  "an edit at 10:05 outlasts one made offline at 10:00 and sent at 10:10, with the clock %i ms out",
+  async (clockErrorMs) => {
+    const { manager, field, phone } = await farmWithPhone(server, {
+      clockErrorMs,
+    });
+    const other = await phoneOf(server, manager, {
+      clockErrorMs: -clockErrorMs,
+    });
+    phone.setSignal(false);
+    await phone.restart();
+    await phone.writes().save("fields", field.id, { name: "At 10:00" });
+    server.clock.advance(5 * MINUTE_MS);
+    await other.writes().save("fields", field.id, { name: "At 10:05" });
+    await other.sync();
+    server.clock.advance(5 * MINUTE_MS);
+    phone.setSignal(true);
+    await phone.sync();
+
+    expect(await manager.list("fields")).toMatchObject([{ name: "At 10:05" }]);
+    expect(phone.records("fields")).toMatchObject([{ name: "At 10:05" }]);
+  },
+);
+
+test("a deleted record stays deleted, and the edit is kept as a draft", async () => {
+  const { manager, field, phone } = await farmWithPhone(server);
+  const { id } = await manager.create("loads", loadValues(field.id, 9000));
+  await phone.sync();
+  phone.setSignal(false);
+  await manager.ok("DELETE", `/loads/${id}`);
+  await phone.writes().save("loads", id, { ticket: "A17" });
+  phone.setSignal(true);
+  await phone.sync();
+
+  expect(await manager.list("loads")).toEqual([]);
+  expect(phone.records("loads")).toEqual([]);
+  expect(phone.unsent()).toMatchObject([{ refusal: { code: "deleted" } }]);
+});
+
+test("a photo added with no signal stays beside a teammate's later note", async () => {
+  const { manager, field, phone } = await farmWithPhone(server);
+  const { id } = await manager.create(
+    "observations",
+    observationValues(field.id),
+  );
+  await phone.sync();
+  phone.link.plan = (method) => (method === "GET" ? null : "lost request");
+  const photoKeys = [await phone.takePhoto()];
+  await phone.writes().save("observations", id, { photoKeys });
+  server.clock.advance(5 * MINUTE_MS);
+  await manager.ok("PATCH", `/observations/${id}`, { note: "Spray it" });
+  await phone.sync();
+  const both = [{ photoKeys, note: "Spray it" }];
+  expect(phone.records("observations")).toMatchObject(both);
+
+  phone.link.plan = () => null;
+  await phone.sync();
+  expect(await manager.list("observations")).toMatchObject(both);
+});
+
+test("a harvest started with no signal stays in its season, though the field has moved on by the time it is sent", async () => {
+  const { manager, field, phone } = await farmWithPhone(server);
+  const { id } = await manager.create("jobs", jobValues(field.id));
+  await phone.sync();
+  phone.setSignal(false);
+  await phone.writes().changeJobStatus(id, { status: "in_progress" });
+  await manager.ok("PATCH", `/fields/${field.id}`, { seasonYear: 2027 });
+  phone.setSignal(true);
+  await phone.sync();
+  expect(await manager.list("jobs")).toMatchObject([
+    { status: "in_progress", seasonId: field.seasonId },
+  ]);
+});
