@@ -1,5 +1,6 @@
 import { sameBoundary } from "@fencerow/core/seasons/seasonChange";
 import type { Area } from "../area";
+import { colourBacklogTask } from "./detection/colourBacklog";
 import {
   detectionTask,
   previewTask,
@@ -14,7 +15,7 @@ export const imageryArea: Area = {
     imageryRoutes(api);
     gridRoutes(api);
   },
-  tasks: [detectionTask, previewTask, scheduleTask],
+  tasks: [detectionTask, previewTask, scheduleTask, colourBacklogTask],
   hooks: {
     fields: {
       saved: async ({ db }, field, before) => {

@@ -206,6 +206,23 @@ test("a recent picture is stored at once, and an old one when it is first opened
   expect((await field.manager.get(unopened)).body.code).toBe("feed_failed");
 });
 
+test("past pictures are stored overnight, beyond a broken one, and then need no catalogue", async () => {
+  const field = await watch(
+    ["2024-05-01", "2024-06-01"].map((date) => evenScene(date)),
+  );
+  catalogue.scenes[0].files = {};
+  await server.runScheduled("storePastPictures");
+  await server.runTasks();
+
+  catalogue.intercept = (request) => request.destroy();
+  const replies = await Promise.all(
+    (await field.images()).map(({ colourPath }) =>
+      field.manager.get(colourPath),
+    ),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([503, 200]);
+});
+
 test("another farm can't read a field's grids", async () => {
   const field = await watch([evenScene("2024-07-01")]);
   const [{ indexPath }] = await field.images();
