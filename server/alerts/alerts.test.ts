@@ -1,6 +1,7 @@
 import { contains } from "@fencerow/core/geometry/measure";
 import { expect, test } from "vitest";
 import { startImageryServer } from "../test/imageryServer";
+import { jobValues, startJob } from "../test/machines";
 import {
   CLOUDED,
   crop,
@@ -145,6 +146,19 @@ test.each([
     catalogue.scenes.push(patchScene("2024-07-11", 0.2));
     await field.refresh();
     expect(await field.alerts()).toMatchObject([{ dismissedReason }]);
+  },
+);
+
+test.each([
+  ["2024-07-10", "harvest", "ok"],
+  ["2024-07-12", null, "alert"],
+])(
+  "a harvest begun on %s that the server hears of late gives the reason %s",
+  async (day, dismissedReason, badge) => {
+    const field = await watchSickField();
+    await startJob(field.manager, jobValues(field.id), `${day}T15:00:00Z`);
+    expect(await field.alerts()).toMatchObject([{ dismissedReason }]);
+    expect((await field.record()).healthStatus).toBe(badge);
   },
 );
 

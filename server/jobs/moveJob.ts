@@ -1,5 +1,6 @@
 import { applyStatus, statusRefusal } from "@fencerow/core/jobs/status";
 import type { Job, StatusRequest } from "@fencerow/core/records/job";
+import { dismissHarvested } from "../alerts/dismissHarvested";
 import { followJobChange } from "../coverage/hooks";
 import { seasonOfRecord } from "../fields/seasonOfRecord";
 import { enforce } from "../http/refusals";
@@ -52,6 +53,8 @@ export const moveJob = async (
     .where("id", "=", id)
     .execute();
   await followJobChange(db, moved, job);
+  if (job.type === "harvest" && startedAt !== job.startedAt)
+    await dismissHarvested(write, moved);
   await relistMachines(db, job.machineId);
   return requireRecord(write, jobs, id);
 };
