@@ -1,7 +1,7 @@
-import { keepLayers } from "./layers/keepLayers";
-import { notifyOfAlerts } from "./screens/scouting/notifyOfAlerts";
-import { keepRecentPhotos } from "./screens/scouting/photos/keepRecentPhotos";
-import type { SyncFollower } from "./services/followers";
+import { keepLayers } from "./services/followers/keepLayers";
+import { notifyOfAlerts } from "./services/followers/notifyOfAlerts";
+import { keepRecentPhotos } from "./services/followers/keepRecentPhotos";
+import type { SyncFollower } from "./services/followers/follower";
 
 export const SYNC_FOLLOWERS: SyncFollower[] = [
   notifyOfAlerts,

@@ -20,7 +20,6 @@ export interface Files {
   readBase64(path: string): Promise<string>;
   /** Text is written as UTF-8. A file is never seen half written. */
   write(path: string, content: Uint8Array | string): Promise<void>;
-  move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all that it holds. A missing one is not an error. */
   remove(path: string): Promise<void>;
   /** Every file under the folder, at any depth. */

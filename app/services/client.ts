@@ -9,7 +9,7 @@ import { createPhoneStore, type PhoneStore } from "../store/phoneStore";
 import { connectApi } from "./api";
 import { clearCaches } from "./caches";
 import { createServerClock } from "./clock";
-import type { SyncFollower } from "./followers";
+import type { SyncFollower } from "./followers/follower";
 import type { OpenFarm } from "./openFarm";
 import { createSession, type Session } from "./session";
 import { PROFILE_KEY, TOKEN_KEY } from "./storageKeys";

@@ -1,7 +1,8 @@
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
 import type { RecordKind } from "@fencerow/core/records/kinds";
 import type { Unsubscribe } from "../device/common";
 import { selectOffline } from "../store/connectionSlice";
-import { RECORD_KINDS, selectMembership } from "../store/membership";
+import { selectMembership } from "../store/membership";
 import { selectList, selectRecord } from "../store/records";
 import { createGrids } from "./cache/grids";
 import { createPhotos } from "./cache/photos";
@@ -10,7 +11,7 @@ import { createPuller } from "./copy/puller";
 import { createStoredCopy } from "./copy/storedCopy";
 import type { FarmScope } from "./farmScope";
 import type { FarmServices } from "./farmServices";
-import { followerRunner, type SyncFollower } from "./followers";
+import { followerRunner, type SyncFollower } from "./followers/follower";
 import { createKept, restoreKept } from "./kept";
 import { createOutbox, type Outbox } from "./outbox/outbox";
 import { createQueue } from "./outbox/queue";

@@ -10,7 +10,7 @@ import {
 import type { PhoneState, PhoneStore } from "../store/phoneStore";
 import type { Api, Caller } from "./api";
 import { clearCaches } from "./caches";
-import type { SyncFollower } from "./followers";
+import type { SyncFollower } from "./followers/follower";
 import { openFarm, type OpenFarm } from "./openFarm";
 import { coalesce, takeTurns } from "./pacing";
 import { placesOf, PROFILE_KEY, TOKEN_KEY } from "./storageKeys";

@@ -1,9 +1,10 @@
+import { ALL_TOPICS, type Topic } from "@fencerow/core/api/live";
 import type { Unsubscribe } from "../device/common";
 import { linkChanged, samplesHeard } from "../store/liveSlice";
 import type { FarmScope } from "./farmScope";
 import { createLiveLink } from "./liveLink";
 import { coalesce, pause } from "./pacing";
-import { ALL_TOPICS, type SyncLoop, type Topic } from "./syncLoop";
+import type { SyncLoop } from "./syncLoop";
 
 const CHECK_EVERY_MS = 10_000;
 const BETWEEN_PULLS_MS = 1000;

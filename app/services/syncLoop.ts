@@ -1,20 +1,16 @@
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
+import { type Topic, ALL_TOPICS } from "@fencerow/core/api/live";
 import type { RecordKind } from "@fencerow/core/records/kinds";
-import { RECORD_KINDS } from "../store/membership";
 import { LAST_SYNC_NAME, syncMoved } from "../store/syncSlice";
 import type { Puller } from "./copy/puller";
 import { isFailure, refusalOf } from "./failures";
 import type { FarmScope } from "./farmScope";
-import type { RunFollowers } from "./followers";
+import type { RunFollowers } from "./followers/follower";
 import type { Kept } from "./kept";
 import type { Change } from "./outbox/change";
 import type { Queue } from "./outbox/queue";
 import type { Sender } from "./outbox/sender";
 import { backOffMs, coalesce } from "./pacing";
-
-/** A list, or the profile with its farm. */
-export type Topic = RecordKind | "farm";
-
-export const ALL_TOPICS: readonly Topic[] = ["farm", ...RECORD_KINDS];
 
 /** Where the result of each kind of change shows. */
 const TOUCHED_BY: Record<Change["kind"], Topic[]> = {

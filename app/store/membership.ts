@@ -1,4 +1,8 @@
-import { can, PERMISSION_TO_LIST } from "@fencerow/core/access/roles";
+import {
+  can,
+  PERMISSION_TO_LIST,
+  RECORD_KINDS,
+} from "@fencerow/core/access/roles";
 import type { Profile } from "@fencerow/core/api/account";
 import type { Farm } from "@fencerow/core/records/farm";
 import type { RecordKind } from "@fencerow/core/records/kinds";
@@ -7,8 +11,6 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import isEqual from "fast-deep-equal";
 import { selectChanges } from "./outboxSlice";
 import type { PhoneState } from "./phoneStore";
-
-export const RECORD_KINDS = Object.keys(PERMISSION_TO_LIST) as RecordKind[];
 
 export interface Membership {
   user: Profile["user"];

@@ -1,8 +1,8 @@
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
 import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 import isEqual from "fast-deep-equal";
 import { isWaiting } from "../services/outbox/change";
-import { RECORD_KINDS } from "./membership";
 import { selectChanges } from "./outboxSlice";
 import { layChanges } from "./overlay/layChanges";
 import { listWithPatch, withPatch } from "./overlay/overlay";

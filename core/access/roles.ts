@@ -46,6 +46,8 @@ export const PERMISSION_TO_LIST: Record<RecordKind, Permission> = {
   loads: "harvest.read",
 };
 
+export const RECORD_KINDS = Object.keys(PERMISSION_TO_LIST) as RecordKind[];
+
 type Actor = Pick<Member, "id" | "role">;
 
 export const canSeeJob = (

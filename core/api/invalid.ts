@@ -15,3 +15,10 @@ export const invalidRefusal = (
     fields: Object.fromEntries(fields),
   };
 };
+
+/** A refusal that a form shows beside one of its fields. */
+export const fieldRefusal = (
+  code: string,
+  field: string,
+  message: string,
+): Refusal => ({ code, message, fields: { [field]: message } });

@@ -1,4 +1,4 @@
-const MB = 1024 * 1024;
+export const MB = 1024 * 1024;
 
 /** What the server accepts at most. Each is far above real use. */
 export const LIMITS = {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { RECORD_KINDS } from "../access/roles";
 import type { HealthAlert } from "../records/alert";
 import { idSchema } from "../records/common";
 import type { RecordKind } from "../records/kinds";
@@ -18,13 +19,17 @@ export const subscriptionSchema = z.object({
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+/** A list, or the profile with its farm. */
+export type Topic = RecordKind | "farm";
+export const ALL_TOPICS: readonly Topic[] = ["farm", ...RECORD_KINDS];
+
 export type LiveEvent =
   /** Carries each visible machine's newest sample, so a reconnect catches up. */
   | { type: "subscribed"; samples: Sample[] }
   | { type: "sample"; sample: Sample }
   | { type: "alert"; alert: HealthAlert }
   /** These lists have something new to pull. */
-  | { type: "changed"; kinds: (RecordKind | "farm")[] }
+  | { type: "changed"; kinds: Topic[] }
   /** Sent every 25 s, so a phone notices a dead link. */
   | { type: "heartbeat" }
   | ({ type: "refused" } & Refusal);

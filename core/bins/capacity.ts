@@ -1,4 +1,5 @@
 import type { Refusal } from "../api/envelopes";
+import { fieldRefusal } from "../api/invalid";
 import type { Bin } from "../records/bin";
 import { toGrams, type Load } from "../records/load";
 
@@ -34,8 +35,11 @@ export const overfillRefusal = (
   const added = gramsInBin(bin, load) - gramsInBin(bin, before);
   const room = tonnesToGrams(bin.capacityT) - tonnesToGrams(bin.currentT);
   if (added <= 0 || added <= room) return null;
-  const message = `This load would put ${bin.name} over its capacity. Choose another bin.`;
-  return { code: "bin_over_capacity", message, fields: { binId: message } };
+  return fieldRefusal(
+    "bin_over_capacity",
+    "binId",
+    `This load would put ${bin.name} over its capacity. Choose another bin.`,
+  );
 };
 
 /** For the bin as an edit would leave it. */
@@ -43,8 +47,11 @@ export const capacityRefusal = (
   bin: Pick<Bin, "capacityT" | "currentT">,
 ): Refusal | null => {
   if (tonnesToGrams(bin.currentT) <= tonnesToGrams(bin.capacityT)) return null;
-  const message = "The capacity can't be less than the grain in the bin.";
-  return { code: "bin_over_capacity", message, fields: { capacityT: message } };
+  return fieldRefusal(
+    "bin_over_capacity",
+    "capacityT",
+    "The capacity can't be less than the grain in the bin.",
+  );
 };
 
 export const binDeleteRefusal = (

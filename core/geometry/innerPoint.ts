@@ -11,5 +11,5 @@ export const innerPoint = (polygon: Polygon): LonLat => {
     polygon.coordinates.map((ring) => ring.map(plane.toMetres)),
     PRECISION_M,
   );
-  return plane.toLonLat([x!, y!]);
+  return plane.toLonLat([x, y]);
 };

@@ -1,4 +1,5 @@
 import type { Refusal } from "../api/envelopes";
+import { fieldRefusal } from "../api/invalid";
 import type { Job, JobStatus, StatusRequest } from "../records/job";
 import { isOnline } from "../telemetry/online";
 import { machineClash, type MachineUse, type TimedJob } from "./runningTimes";
@@ -53,11 +54,8 @@ const timeRefusal = (
   { at, until }: StatusChange,
   nowMs: number,
 ): Refusal | null => {
-  const refuse = (field: string, message: string): Refusal => ({
-    code: "bad_time",
-    message,
-    fields: { [field]: message },
-  });
+  const refuse = (field: string, message: string): Refusal =>
+    fieldRefusal("bad_time", field, message);
   if (until && until <= at) {
     return refuse("until", "The job must end after it starts.");
   }

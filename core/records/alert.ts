@@ -7,7 +7,7 @@ import {
   storedShape,
 } from "./common";
 
-export const alertStatusSchema = z.enum(["open", "scouted", "dismissed"]);
+const alertStatusSchema = z.enum(["open", "scouted", "dismissed"]);
 export type AlertStatus = z.infer<typeof alertStatusSchema>;
 
 export const alertInputSchema = z.object({ status: alertStatusSchema });

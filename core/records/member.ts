@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Refusal } from "../api/envelopes";
 import { idSchema, nameSchema } from "./common";
 
-export const roleSchema = z.enum(["manager", "operator", "scout"]);
+const roleSchema = z.enum(["manager", "operator", "scout"]);
 export type Role = z.infer<typeof roleSchema>;
 
 export const joinFarmSchema = z.object({

@@ -6,7 +6,7 @@ import {
   longitudeSchema,
 } from "./common";
 
-export const activitySchema = z.enum([
+const activitySchema = z.enum([
   "idle",
   "planting",
   "spraying",

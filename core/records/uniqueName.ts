@@ -1,4 +1,5 @@
 import type { Refusal } from "../api/envelopes";
+import { fieldRefusal } from "../api/invalid";
 import { nameKey } from "./common";
 
 interface Named {
@@ -19,6 +20,9 @@ export const nameRefusal = (
       other.id !== record.id && !other.deletedAt && nameKey(other.name) === key,
   );
   if (!namesake) return null;
-  const message = `There is already a ${noun} named ${namesake.name}.`;
-  return { code: "name_taken", message, fields: { name: message } };
+  return fieldRefusal(
+    "name_taken",
+    "name",
+    `There is already a ${noun} named ${namesake.name}.`,
+  );
 };

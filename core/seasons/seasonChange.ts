@@ -1,4 +1,5 @@
 import type { Refusal } from "../api/envelopes";
+import { fieldRefusal } from "../api/invalid";
 import { areaHa } from "../geometry/measure";
 import type { Polygon } from "../geometry/shapes";
 import type { Field, FieldInput, Season } from "../records/field";
@@ -39,8 +40,11 @@ export const cropChangeRefusal = (
   ) {
     return null;
   }
-  const message = `This field has ${season.crop} loads for ${season.year}. Is ${input.crop} a correction or a second crop?`;
-  return { code: "crop_change", message, fields: { cropChange: message } };
+  return fieldRefusal(
+    "crop_change",
+    "cropChange",
+    `This field has ${season.crop} loads for ${season.year}. Is ${input.crop} a correction or a second crop?`,
+  );
 };
 
 /** The field's current season once `input` is saved: a new one, or a stored one corrected. */

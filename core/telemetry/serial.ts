@@ -1,4 +1,5 @@
 import type { Refusal } from "../api/envelopes";
+import { fieldRefusal } from "../api/invalid";
 import { nameKey } from "../records/common";
 import type { Machine } from "../records/machine";
 
@@ -19,6 +20,9 @@ export const serialRefusal = (
         nameKey(other.deviceSerial ?? "") === nameKey(deviceSerial),
     );
   if (!holder) return null;
-  const message = `That device is already in ${holder.name}.`;
-  return { code: "serial_taken", message, fields: { deviceSerial: message } };
+  return fieldRefusal(
+    "serial_taken",
+    "deviceSerial",
+    `That device is already in ${holder.name}.`,
+  );
 };

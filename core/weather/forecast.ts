@@ -2,7 +2,7 @@ import { z } from "zod";
 import { calendarDateSchema, instantSchema } from "../records/common";
 import { HOUR_MS, MINUTE_MS } from "../units/dates";
 
-export const HOURS_SHOWN = 48;
+const HOURS_SHOWN = 48;
 export const DAYS_SHOWN = 7;
 export const WEATHER_FRESH_FOR_MS = 30 * MINUTE_MS;
 

@@ -17,7 +17,7 @@ export interface Weighing {
 const GRAMS_PER_T = 1e6;
 
 /** Grain drier than the standard gains nothing: no buyer pays for water that isn't there. */
-export const atStandardMoisture = (
+const atStandardMoisture = (
   mass: number,
   moisturePct: number,
   standardPct: number,

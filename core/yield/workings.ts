@@ -5,7 +5,7 @@ import type { CombineWork } from "./cutting";
 import type { FieldYield } from "./fieldYield";
 import { basisLabel, type Wording } from "./words";
 
-export interface SumLine {
+interface SumLine {
   label: string;
   value: string;
   note?: string;

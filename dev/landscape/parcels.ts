@@ -87,8 +87,6 @@ const QUARTERS = Array.from({ length: QUARTERS_ACROSS ** 2 }, (_, quarter) =>
   layOutQuarter(quarter),
 );
 
-export const PARCELS = QUARTERS.flat();
-
 const insideFenceM = (parcel: Parcel, x: number, y: number): number =>
   Math.min(
     parcel.halfWidthM - Math.abs(x - parcel.x),

@@ -13,7 +13,7 @@ export const BASE_THEMES = [
 export type BaseTheme = (typeof BASE_THEMES)[number];
 
 /** Each theme is an SVG path, which a canvas draws with no decoding. */
-export type BaseTile = Partial<Record<BaseTheme, string>>;
+type BaseTile = Partial<Record<BaseTheme, string>>;
 
 /** Keyed by "z/x/y". Open sea has no tile. */
 export type BaseTiles = Record<string, BaseTile>;

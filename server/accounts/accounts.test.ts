@@ -1,3 +1,4 @@
+import { DAY_MS } from "@fencerow/core/units/dates";
 import { afterAll, afterEach, expect, test, vi } from "vitest";
 import { newEmail } from "../test/accounts";
 import { startTestServer } from "../test/server";
@@ -6,7 +7,6 @@ const server = await startTestServer({}, { logLevel: "silent" });
 afterAll(server.close);
 afterEach(server.clock.reset);
 const { stranger } = server;
-const DAY_MS = 86_400_000;
 
 const askForCode = async (email = newEmail()) => {
   await stranger.ok("POST", "/auth/code", { email });

@@ -2,6 +2,7 @@ import {
   IMPORT_LIMITS,
   importedShapesSchema,
 } from "@fencerow/core/api/boundaries";
+import { MB } from "@fencerow/core/api/limits";
 import type { Area } from "../area";
 import { readUpload } from "../http/upload";
 import { readBoundaries } from "./readBoundaries";
@@ -22,7 +23,7 @@ export const boundariesArea: Area = {
       async (request) => {
         const { filename, bytes } = await readUpload(
           request,
-          IMPORT_LIMITS.fileMb * 2 ** 20,
+          IMPORT_LIMITS.fileMb * MB,
         );
         return { items: await readBoundaries(filename, bytes) };
       },

@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from "@fencerow/core/api/boundaries";
 import { ringsSchema } from "@fencerow/core/geometry/boundary";
 import type { LonLat, Point } from "@fencerow/core/geometry/shapes";
-import { tooLarge } from "./refusals";
+import { pastLimit } from "./refusals";
 
 /** One feature of a file, unchecked. */
 export interface Feature {
@@ -49,10 +49,10 @@ const areasIn = (geometry: unknown, depth = 0): unknown[] => {
 const pointsIn = (rings: unknown): number => [rings].flat(2).length;
 
 export const tooManyPoints = (): Error =>
-  tooLarge(`${IMPORT_LIMITS.points.toLocaleString("en")} points`);
+  pastLimit(`${IMPORT_LIMITS.points.toLocaleString("en")} points`);
 
 export const tooManyShapes = (): Error =>
-  tooLarge(`${IMPORT_LIMITS.shapes.toLocaleString("en")} shapes`);
+  pastLimit(`${IMPORT_LIMITS.shapes.toLocaleString("en")} shapes`);
 
 export const hasArea = ({ geometry }: Feature): boolean =>
   areasIn(geometry).length > 0;

@@ -1,13 +1,10 @@
-import { Refused } from "../http/refusals";
+import { Refused, tooLarge } from "../http/refusals";
 
 export const unreadable = (message: string): Refused =>
   new Refused(400, { code: "unreadable_file", message });
 
-export const tooLarge = (limit: string): Refused =>
-  new Refused(413, {
-    code: "too_large",
-    message: `A file can hold ${limit} at most. Export fewer fields at a time.`,
-  });
+export const pastLimit = (limit: string): Refused =>
+  tooLarge(`A file can hold ${limit} at most. Export fewer fields at a time.`);
 
 /** Turns whatever a parser throws into a refusal that names the file. */
 export const parsing = async <Result>(

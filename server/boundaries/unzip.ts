@@ -1,7 +1,8 @@
 import { buffer } from "node:stream/consumers";
 import { IMPORT_LIMITS } from "@fencerow/core/api/boundaries";
+import { MB } from "@fencerow/core/api/limits";
 import { fromBufferPromise } from "yauzl";
-import { tooLarge } from "./refusals";
+import { pastLimit } from "./refusals";
 
 const WANTED = /\.(shp|dbf|prj|cpg|kml|geojson|json)$/i;
 const MAC_METADATA = /(^|\/)\._/;
@@ -11,7 +12,7 @@ export const unzip = async (bytes: Buffer): Promise<Map<string, Buffer>> => {
   const { filesInZip, unpackedMb } = IMPORT_LIMITS;
   const zip = await fromBufferPromise(bytes);
   if (zip.entryCount > filesInZip)
-    throw tooLarge(`${filesInZip.toLocaleString("en")} zipped files`);
+    throw pastLimit(`${filesInZip.toLocaleString("en")} zipped files`);
 
   const files = new Map<string, Buffer>();
   let unpackedBytes = 0;
@@ -19,8 +20,8 @@ export const unzip = async (bytes: Buffer): Promise<Map<string, Buffer>> => {
     const { fileName, uncompressedSize } = entry;
     if (!WANTED.test(fileName) || MAC_METADATA.test(fileName)) continue;
     unpackedBytes += uncompressedSize;
-    if (unpackedBytes > unpackedMb * 2 ** 20)
-      throw tooLarge(`${unpackedMb} MB unpacked`);
+    if (unpackedBytes > unpackedMb * MB)
+      throw pastLimit(`${unpackedMb} MB unpacked`);
     files.set(fileName, await buffer(await zip.openReadStreamPromise(entry)));
   }
   return files;

@@ -1,17 +1,22 @@
-import type { RecordKind } from "@fencerow/core/records/kinds";
+import type { Topic } from "@fencerow/core/api/live";
+import type { Sample } from "@fencerow/core/records/sample";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
-import type { SamplesEvent } from "../live/busEvents";
 
 export const EVENTS_CHANNEL = "fencerow_events";
 
+export interface FarmSample {
+  farmId: string;
+  sample: Sample;
+}
+
 export type ServerEvent =
   /** The database sends this by itself for tables under `track_changes`. */
-  | { type: "changed"; farmId: string; kind: RecordKind | "farm" }
+  | { type: "changed"; farmId: string; kind: Topic }
   | { type: "alert"; farmId: string; alertId: string }
   /** With no `sessionId` it holds for all the user's sessions: they were removed or have a new role. */
   | { type: "accessEnded"; userId: string; sessionId?: string }
-  | SamplesEvent;
+  | { type: "samples"; samples: FarmSample[] };
 
 /** Reaches every server process once `db` commits. As JSON it must stay under 8,000 bytes. */
 export const publish = async (db: Db, event: ServerEvent): Promise<void> => {

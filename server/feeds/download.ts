@@ -1,7 +1,8 @@
+import { MB } from "@fencerow/core/api/limits";
 import pLimit from "p-limit";
 import { FeedUnreachable } from "./feedFaults";
 
-const MAX_REPLY_BYTES = 64 * 2 ** 20;
+const MAX_REPLY_BYTES = 64 * MB;
 const MAX_REDIRECTS = 3;
 const MAX_IN_FLIGHT = 12;
 

@@ -9,7 +9,7 @@ import { forbidden, Refused } from "./refusals";
 import { throttle } from "./throttle";
 
 /** A "device" route checks the device's key in an `onRequest` hook of its own. */
-export type RoutePermission = Permission | "public" | "signedIn" | "device";
+type RoutePermission = Permission | "public" | "signedIn" | "device";
 
 declare module "fastify" {
   interface FastifyContextConfig {

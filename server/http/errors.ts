@@ -1,6 +1,6 @@
 import type { FastifyError } from "fastify";
 import type { Api } from "./api";
-import { invalid, notFound, Refused } from "./refusals";
+import { invalid, notFound, Refused, tooLarge } from "./refusals";
 
 const asRefused = (error: FastifyError): Refused | null => {
   if (error instanceof Refused) return error;
@@ -15,10 +15,7 @@ const asRefused = (error: FastifyError): Refused | null => {
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    return new Refused(status, {
-      code: "too_large",
-      message: "That is too large to send.",
-    });
+    return tooLarge("That is too large to send.");
   }
   return status >= 400 && status < 500
     ? new Refused(status, { code: "bad_request", message: error.message })

@@ -37,6 +37,9 @@ export const forbidden = (
   message = "Your role on this farm doesn't allow that.",
 ): Refused => new Refused(403, { code: "forbidden", message });
 
+export const tooLarge = (message: string): Refused =>
+  new Refused(413, { code: "too_large", message });
+
 export const invalid = (
   issues: readonly { field: string; message: string }[],
 ): Refused =>

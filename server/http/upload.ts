@@ -1,5 +1,6 @@
+import { MB } from "@fencerow/core/api/limits";
 import type { FastifyRequest } from "fastify";
-import { invalid, Refused } from "./refusals";
+import { invalid, tooLarge } from "./refusals";
 
 export interface Upload {
   filename: string;
@@ -26,10 +27,9 @@ export const readUpload = async (
     if (
       error instanceof request.server.multipartErrors.RequestFileTooLargeError
     ) {
-      throw new Refused(413, {
-        code: "too_large",
-        message: `The file can be ${Math.round(maxBytes / 2 ** 20)} MB at most.`,
-      });
+      throw tooLarge(
+        `The file can be ${Math.round(maxBytes / MB)} MB at most.`,
+      );
     }
     file = undefined;
   }

@@ -1,6 +1,9 @@
 import type { Context } from "../context";
-import { EVENTS_CHANNEL } from "../events/events";
-import type { FarmSample, SamplesEvent } from "./busEvents";
+import {
+  EVENTS_CHANNEL,
+  type FarmSample,
+  type ServerEvent,
+} from "../events/events";
 
 /** A sample with every number at full length is under 520 bytes, and an event must stay under 8,000. */
 const SAMPLES_PER_EVENT = 15;
@@ -9,7 +12,7 @@ export const publishSamples = async (
   { pool }: Context,
   samples: FarmSample[],
 ): Promise<void> => {
-  const events: SamplesEvent[] = [];
+  const events: ServerEvent[] = [];
   for (let from = 0; from < samples.length; from += SAMPLES_PER_EVENT) {
     events.push({
       type: "samples",

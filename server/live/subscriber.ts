@@ -1,11 +1,12 @@
 import { can, PERMISSION_TO_LIST } from "@fencerow/core/access/roles";
 import {
   ACCESS_ENDED_CODE,
+  ALL_TOPICS,
   type LiveEvent,
   subscriptionSchema,
+  type Topic,
 } from "@fencerow/core/api/live";
 import type { HealthAlert } from "@fencerow/core/records/alert";
-import type { RecordKind } from "@fencerow/core/records/kinds";
 import type { Member } from "@fencerow/core/records/member";
 import type { Sample } from "@fencerow/core/records/sample";
 import type { WebSocket } from "@fastify/websocket";
@@ -26,7 +27,7 @@ export interface Subscriber {
   sessionId: string;
   sendSample(sample: Sample): void;
   sendAlert(alert: HealthAlert): void;
-  sendChanged(kinds: (RecordKind | "farm")[]): void;
+  sendChanged(kinds: readonly Topic[]): void;
   /** Makes up for events that this process may have missed. */
   catchUp(): void;
   endAccess(): void;
@@ -54,7 +55,7 @@ export const subscriberOn = (
   const { context } = request.server;
   const reader = { db: context.db, member };
   /** Holds the farm's id for the whole farm, and machines' ids. */
-  const topics = new Set<string>();
+  const followed = new Set<string>();
   let sight: MachineSight;
   let answered = true;
 
@@ -99,7 +100,7 @@ export const subscriberOn = (
     return rows.map(({ id }) => id).filter(sight.sees);
   };
   const wants = (machineId: string) =>
-    topics.has(member.farmId) || topics.has(machineId);
+    followed.has(member.farmId) || followed.has(machineId);
   const confirm = async (machineIds: string[]) => {
     const newest = await newestSamples(reader.db, machineIds.filter(wants));
     send({
@@ -113,7 +114,7 @@ export const subscriberOn = (
     if (machineId && !can(member.role, "machines.read")) throw forbidden();
     const machineIds = await visibleMachines();
     if (machineId && !machineIds.includes(machineId)) throw notFound("machine");
-    topics.add(machineId ?? member.farmId);
+    followed.add(machineId ?? member.farmId);
     await confirm(machineIds);
   };
 
@@ -123,7 +124,7 @@ export const subscriberOn = (
       const kinds = changed.filter(
         (kind) => kind === "farm" || can(member.role, PERMISSION_TO_LIST[kind]),
       );
-      if (topics.has(member.farmId) && kinds.length > 0)
+      if (followed.has(member.farmId) && kinds.length > 0)
         send({ type: "changed", kinds });
     });
 
@@ -146,16 +147,14 @@ export const subscriberOn = (
     },
     sendAlert: (alert) =>
       inTurn(() => {
-        if (topics.has(member.farmId) && can(member.role, "alerts.notify"))
+        if (followed.has(member.farmId) && can(member.role, "alerts.notify"))
           send({ type: "alert", alert });
       }),
     catchUp: () => {
       inTurn(checkAccess);
-      if (topics.size > 0) inTurn(async () => confirm(await visibleMachines()));
-      sendChanged([
-        "farm",
-        ...(Object.keys(PERMISSION_TO_LIST) as RecordKind[]),
-      ]);
+      if (followed.size > 0)
+        inTurn(async () => confirm(await visibleMachines()));
+      sendChanged(ALL_TOPICS);
     },
     beat: () => {
       if (!answered) return socket.terminate();

@@ -19,7 +19,7 @@ export const marketsArea: Area = {
   tasks: [
     // A day gets its close even if nobody looks that day.
     {
-      name: "refresh-quotes",
+      name: "refreshQuotes",
       cron: "55 * * * *",
       run: async (context) => void (await refreshQuotes(context)),
     },

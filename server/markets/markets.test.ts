@@ -53,7 +53,7 @@ test("keeps the last price of each of 30 days, though nobody looks", async () =>
       const asOf = new Date(Date.UTC(2025, 0, day, hour)).toISOString();
       server.clock.set(asOf);
       feed.answer = json([{ ...CORN, asOf, price: day + hour / 100 }]);
-      await server.runScheduled("refresh-quotes");
+      await server.runScheduled("refreshQuotes");
     }
   }
   const [{ closes }] = (await marketsLater()).items;

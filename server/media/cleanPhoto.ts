@@ -1,6 +1,6 @@
 import { LIMITS } from "@fencerow/core/api/limits";
 import sharp from "sharp";
-import { Refused } from "../http/refusals";
+import { Refused, tooLarge } from "../http/refusals";
 
 const FORMATS = ["jpeg", "png", "webp"];
 
@@ -20,10 +20,9 @@ export const cleanPhoto = async (upload: Buffer): Promise<Buffer> => {
     .catch(refuseAsNoPhoto);
   if (!FORMATS.includes(format)) refuseAsNoPhoto();
   if (width * height > LIMITS.photoPixels) {
-    throw new Refused(413, {
-      code: "too_large",
-      message: `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most.`,
-    });
+    throw tooLarge(
+      `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most.`,
+    );
   }
   return photo
     .autoOrient()

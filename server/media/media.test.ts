@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { LIMITS } from "@fencerow/core/api/limits";
+import { DAY_MS } from "@fencerow/core/units/dates";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { startTestServer } from "../test/server";
@@ -9,7 +10,6 @@ import { fieldValues, observationValues, photoBytes } from "../test/values";
 const server = await startTestServer();
 afterAll(server.close);
 const { manager, scout } = await server.newTeam();
-const DAY_MS = 86_400_000;
 
 const blank = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: "green" } });

@@ -5,7 +5,7 @@ import {
   sampleInputSchema,
 } from "@fencerow/core/records/sample";
 import { z } from "zod";
-import { invalid, parseOrRefuse, Refused } from "../http/refusals";
+import { invalid, parseOrRefuse, Refused, tooLarge } from "../http/refusals";
 
 const compiledSample = z.compile(sampleInputSchema);
 
@@ -29,10 +29,7 @@ export const checkSamples = (
 ): { samples: SampleInput[]; rejected: Receipt["rejected"] } => {
   const sent: unknown[] = Array.isArray(body) ? body : [body];
   if (sent.length > MAX_BATCH_SAMPLES) {
-    throw new Refused(413, {
-      code: "too_large",
-      message: `Send ${MAX_BATCH_SAMPLES} samples at most in one batch.`,
-    });
+    throw tooLarge(`Send ${MAX_BATCH_SAMPLES} samples at most in one batch.`);
   }
 
   const samples: SampleInput[] = [];

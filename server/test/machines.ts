@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { MAX_BATCH_SAMPLES } from "@fencerow/core/api/telemetry";
 import { apiClient, type ApiClient } from "./client";
+import { uniqueName } from "./values";
 
 export const jobValues = (fieldId: string, values: object = {}) => ({
   type: "harvest",
@@ -26,7 +26,7 @@ export const newMachine = async (
   values: object = {},
 ) => {
   const machine = await manager.create("machines", {
-    name: `Machine ${randomUUID().slice(0, 8)}`,
+    name: uniqueName("Machine"),
     ...values,
   });
   const { deviceKey } = await manager.ok(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { squareField } from "@fencerow/core/test/shapes";
+import { addCalendarDays, calendarDateIn } from "@fencerow/core/units/dates";
 import sharp from "sharp";
 
 export const uniqueName = (noun: string) =>
@@ -43,3 +44,7 @@ export const photoBytes = (background = "green") =>
   sharp({ create: { width: 64, height: 48, channels: 3, background } })
     .jpeg()
     .toBuffer();
+
+/** A calendar date, in UTC. */
+export const daysAgo = (days: number) =>
+  addCalendarDays(calendarDateIn(Date.now(), "UTC"), -days);

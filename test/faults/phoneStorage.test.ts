@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { RECORD_KINDS, selectListsReady } from "@fencerow/app/store/membership";
+import { selectListsReady } from "@fencerow/app/store/membership";
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
 import { startTestServer } from "@fencerow/server/test/server";
 import { loadValues, observationValues } from "@fencerow/server/test/values";
 import { rollup } from "d3-array";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { notifyOfAlerts } from "@fencerow/app/screens/scouting/notifyOfAlerts";
-import { keepRecentPhotos } from "@fencerow/app/screens/scouting/photos/keepRecentPhotos";
+import { notifyOfAlerts } from "@fencerow/app/services/followers/notifyOfAlerts";
+import { keepRecentPhotos } from "@fencerow/app/services/followers/keepRecentPhotos";
 import { phonePictures } from "@fencerow/app/screens/scouting/share/phonePictures";
 import { alertOf } from "@fencerow/core/test/scouting";
 import { startTestServer } from "@fencerow/server/test/server";

@@ -1,6 +1,6 @@
 import type { Change } from "@fencerow/app/services/outbox/change";
 import { heldChanges } from "@fencerow/app/services/outbox/ordering";
-import { RECORD_KINDS } from "@fencerow/app/store/membership";
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@fencerow/core/units/dates";
 import type { TestMember } from "@fencerow/server/test/accounts";
 import { startTestServer } from "@fencerow/server/test/server";

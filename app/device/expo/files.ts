@@ -33,7 +33,6 @@ export const files: Files = {
     draft.write(content);
     moveInto(draft, path);
   },
-  move: async (from, to) => moveInto(fileAt(from), to),
   remove: async (path) => {
     const directory = new Directory(Paths.document, path);
     const entry = directory.exists

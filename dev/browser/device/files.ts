@@ -41,10 +41,6 @@ export const files: Files = {
   readText: async (path) => (await read(path)).text(),
   readBase64: async (path) => blobToBase64(await read(path)),
   write: (path, content) => writeBlob(path, new Blob([content as BlobPart])),
-  move: async (from, to) => {
-    await writeBlob(to, await read(from));
-    await delMany([from], store);
-  },
   remove: async (path) => delMany([path, ...(await pathsUnder(path))], store),
   list: async (folder) => {
     const paths = await pathsUnder(folder);

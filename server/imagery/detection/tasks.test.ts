@@ -125,7 +125,7 @@ test("a broken file fails its date alone, and the schedule tries it again", asyn
   expect(await field.alerts()).toHaveLength(1);
 
   catalogue.intercept = null;
-  await server.runScheduled("schedule-detection");
+  await server.runScheduled("scheduleDetection");
   await server.runTasks();
   expect((await field.imagery()).state).toBe("ready");
   expect(await field.images()).toHaveLength(3);
@@ -148,7 +148,7 @@ test("the next day's scene is found unasked, with one search for the farm", asyn
   catalogue.scenes.push(sick);
   catalogue.requests = [];
   server.clock.advance(DAY_MS);
-  await server.runScheduled("schedule-detection");
+  await server.runScheduled("scheduleDetection");
   await detectionTask.run(server.context, { farmId: field.manager.farm.id });
   expect(await field.alerts()).toHaveLength(2);
   expect(

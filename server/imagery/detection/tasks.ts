@@ -24,7 +24,7 @@ const queueDetection = (db: Db, farmId: string): Promise<void> =>
   );
 
 export const detectionTask: Task<{ farmId: string }> = {
-  name: "detect-crop-health",
+  name: "detectCropHealth",
   run: async (context, { farmId }) => {
     const run = await startRun(context, farmId);
     if (run && !(await detect(run, TURN_MS)))
@@ -33,7 +33,7 @@ export const detectionTask: Task<{ farmId: string }> = {
 };
 
 export const previewTask: Task<{ farmId: string }> = {
-  name: "preview-imagery",
+  name: "previewImagery",
   run: async (context, { farmId }) => {
     const run = await startRun(context, farmId);
     if (!run) return;
@@ -46,7 +46,7 @@ export const previewTask: Task<{ farmId: string }> = {
 
 /** Checks each field daily, and hourly after a failure. A turn missed while the server was down is made up. */
 export const scheduleTask: Task = {
-  name: "schedule-detection",
+  name: "scheduleDetection",
   cron: "17 * * * *",
   run: async ({ db, clock, imagery }) => {
     if (!imagery) return;

@@ -1,4 +1,3 @@
-import { DAY_MS } from "@fencerow/core/units/dates";
 import { createStacFeed } from "@fencerow/server/imagery/stac/stacFeed";
 import {
   jobValues,
@@ -16,12 +15,9 @@ import {
   TILE_FIELD,
 } from "@fencerow/server/test/scenes";
 import { startStacServer } from "@fencerow/server/test/stacServer";
-import { fieldValues } from "@fencerow/server/test/values";
+import { daysAgo, fieldValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { test as base, expect } from "./fixtures";
-
-const daysAgo = (days: number) =>
-  new Date(Date.now() - days * DAY_MS).toISOString().slice(0, 10);
 
 /** The index is 0.2, 0.6, 0.8, half under cloud, and then 0.8 with half a hectare fallen to 0.4. */
 export const DATES = {

@@ -1,4 +1,3 @@
-import { addCalendarDays } from "@fencerow/core/units/dates";
 import { createStacFeed } from "@fencerow/server/imagery/stac/stacFeed";
 import {
   evenScene,
@@ -7,7 +6,7 @@ import {
   TILE_FIELD,
 } from "@fencerow/server/test/scenes";
 import { startStacServer } from "@fencerow/server/test/stacServer";
-import { fieldValues } from "@fencerow/server/test/values";
+import { daysAgo, fieldValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { test as base, expect } from "./fixtures";
 
@@ -16,9 +15,6 @@ export const standingAt = (column: number, row: number) => {
   return { lat, lon };
 };
 export const IN_THE_ZONE = standingAt(54, 52);
-
-const daysAgo = (days: number) =>
-  addCalendarDays(new Date().toISOString().slice(0, 10), -days);
 
 export const test = base.extend({
   catalogue: async ({ server }, provide) => {

@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 import type { Device } from "@fencerow/app/device/device";
 import { createClient, type Client } from "@fencerow/app/services/client";
-import type { SyncFollower } from "@fencerow/app/services/followers";
+import type { SyncFollower } from "@fencerow/app/services/followers/follower";
 import { selectChanges } from "@fencerow/app/store/outboxSlice";
 import { selectList } from "@fencerow/app/store/records";
 import type { RecordKind } from "@fencerow/core/records/kinds";

@@ -1,7 +1,7 @@
 import type { Files } from "@fencerow/app/device/files";
 import type { KeyValueStorage, Secrets } from "@fencerow/app/device/storage";
+import { MB } from "@fencerow/core/api/limits";
 
-const MB = 1024 * 1024;
 const ANDROID_VALUE_BYTES = 2 * MB;
 
 /** What outlives the app on a phone, with Android's limits on key-value storage. */
@@ -69,10 +69,6 @@ export const createPhoneDisk = (capacityBytes = 6 * MB) => {
         bytes: Buffer.from(content),
         modifiedAt: ++fileWrites,
       });
-    },
-    move: async (from, to) => {
-      await files.write(to, bytesAt(from));
-      fileBytes.delete(from);
     },
     remove: async (path) =>
       under(path).forEach(([each]) => fileBytes.delete(each)),

@@ -1,5 +1,6 @@
-import { PERMISSION_TO_LIST } from "@fencerow/core/access/roles";
+import { RECORD_KINDS } from "@fencerow/core/access/roles";
 import { drive } from "@fencerow/core/test/tracks";
+import { HOUR_MS } from "@fencerow/core/units/dates";
 import {
   jobValues,
   newMachine,
@@ -13,17 +14,13 @@ import {
 import { startStacServer } from "@fencerow/server/test/stacServer";
 import {
   binValues,
+  daysAgo,
   fieldValues,
   loadValues,
   observationValues,
   photoBytes,
 } from "@fencerow/server/test/values";
 import { eventually } from "./eventually";
-
-const HOUR_MS = 3_600_000;
-
-const daysAgo = (days: number) =>
-  new Date(Date.now() - days * 24 * HOUR_MS).toISOString().slice(0, 10);
 
 /** A catalogue in which half a hectare of `newWatchedField` has just dropped by 0.18. */
 export const startCatalogue = () =>
@@ -105,7 +102,7 @@ export const stockFarm = async (server) => {
 /** The farm and all its lists, as a manager reads them. */
 export const readEverything = async (manager) => {
   const records = { farm: await manager.ok("GET", "/farm") };
-  for (const kind of Object.keys(PERMISSION_TO_LIST)) {
+  for (const kind of RECORD_KINDS) {
     records[kind] = (await manager.list(kind)).sort((a, b) =>
       a.id.localeCompare(b.id),
     );

@@ -3,6 +3,7 @@ import {
   type ImportedShape,
   importedShapesSchema,
 } from "@fencerow/core/api/boundaries";
+import { MB } from "@fencerow/core/api/limits";
 import { type ReactElement, useState } from "react";
 import { ActionButton } from "../../../components/ActionButton";
 import { EmptyState } from "../../../components/EmptyState";
@@ -29,7 +30,7 @@ export const ImportBoundariesScreen = (): ReactElement => {
     try {
       const file = await documents.pick();
       if (!file) return;
-      if (file.size > fileMb * 2 ** 20)
+      if (file.size > fileMb * MB)
         return setProblem(
           `${file.name} is over ${fileMb} MB. Export fewer fields at a time.`,
         );

@@ -1,7 +1,7 @@
 import { newestFirst } from "@fencerow/core/scouting/filter";
 import { subDays } from "date-fns/subDays";
-import { isFailure } from "../../../services/failures";
-import type { SyncFollower } from "../../../services/followers";
+import { isFailure } from "../failures";
+import type { SyncFollower } from "./follower";
 
 const RECENT_DAYS = 14;
 const MOST_PHOTOS = 100;

@@ -3,8 +3,8 @@ import { alertNotices } from "@fencerow/core/scouting/alertNotices";
 import { alertsToList } from "@fencerow/core/scouting/alerts";
 import { createFormat } from "@fencerow/core/units/format";
 import type { Device } from "../../device/device";
-import type { FarmServices } from "../../services/farmServices";
-import type { SyncFollower } from "../../services/followers";
+import type { FarmServices } from "../farmServices";
+import type { SyncFollower } from "./follower";
 
 const TOLD = "notifiedAlerts";
 const ASKED = "askedToNotify";

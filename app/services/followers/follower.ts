@@ -1,9 +1,9 @@
 import type { RecordKind } from "@fencerow/core/records/kinds";
-import type { Device } from "../device/device";
-import { RequestError } from "./failures";
-import type { FarmScope } from "./farmScope";
-import type { FarmServices } from "./farmServices";
-import { coalesce } from "./pacing";
+import type { Device } from "../../device/device";
+import { RequestError } from "../failures";
+import type { FarmScope } from "../farmScope";
+import type { FarmServices } from "../farmServices";
+import { coalesce } from "../pacing";
 
 /** Work that follows a sync, such as keeping layers for offline use. It also runs with no screen. */
 export interface SyncFollower {

@@ -1,4 +1,4 @@
-import { sortFailure } from "../services/failures";
+import { sortFailure } from "../failures";
 import { keepLayers } from "./keepLayers";
 
 const DAYS = [

@@ -4,18 +4,18 @@ import type { Job } from "@fencerow/core/records/job";
 import { calendarDateIn } from "@fencerow/core/units/dates";
 import { group } from "d3-array";
 import { subDays } from "date-fns/subDays";
-import { isFailure } from "../services/failures";
-import type { FarmServices } from "../services/farmServices";
-import type { SyncFollower } from "../services/followers";
-import { clearImageBefore, latestClearImage } from "./images";
+import { isFailure } from "../failures";
+import type { FarmServices } from "../farmServices";
+import type { SyncFollower } from "./follower";
+import { clearImageBefore, latestClearImage } from "../../layers/images";
 import {
   imageryList,
   jobLayerList,
   loadList,
   yieldMapList,
-} from "./layerLists";
-import { hasRates, hasYield, latestJobFirst } from "./jobLayers";
-import { perFarm } from "./perFarm";
+} from "../../layers/layerLists";
+import { hasRates, hasYield, latestJobFirst } from "../../layers/jobLayers";
+import { perFarm } from "../../layers/perFarm";
 
 /** Two thirds of the grid cache. The rest is for what the user has opened, which a sync must not push out. */
 const BUDGET_BYTES = 200_000_000;
