@@ -2,9 +2,9 @@ import type { Polygon } from "@fencerow/core/geometry/shapes";
 import type { Grid } from "@fencerow/core/grid/grid";
 import { paintGrid, type Pixels } from "@fencerow/core/grid/paint";
 import type { ColourScale } from "@fencerow/core/grid/scales";
-import { fromByteArray } from "base64-js";
 import crc32 from "crc-32";
 import { strToU8, zlibSync } from "fflate";
+import { toBase64 } from "../services/base64";
 
 const PNG_SIGNATURE = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
 const EIGHT_BIT_RGBA = [8, 6, 0, 0, 0];
@@ -30,7 +30,10 @@ const chunk = (type: string, data: ArrayLike<number>): Uint8Array => {
 };
 
 // The PNG libraries need Node's streams or a Latin-1 decoder, and a phone has neither.
-const encodePng = ({ width, height, data }: Pixels): Uint8Array => {
+const encodePng = (
+  { width, height, data }: Pixels,
+  level: 0 | 1,
+): Uint8Array => {
   const stride = width * 4;
   // Each row opens with its filter type, and 0 is none.
   const rows = new Uint8Array((stride + 1) * height);
@@ -47,7 +50,7 @@ const encodePng = ({ width, height, data }: Pixels): Uint8Array => {
       ...bigEndian(height),
       ...EIGHT_BIT_RGBA,
     ]),
-    chunk("IDAT", zlibSync(rows, { level: 1 })),
+    chunk("IDAT", zlibSync(rows, { level })),
     chunk("IEND", []),
   ]);
 };
@@ -57,5 +60,9 @@ export const gridPicture = (
   grid: Grid,
   scale: ColourScale,
   boundary?: Polygon,
-): string =>
-  `data:image/png;base64,${fromByteArray(encodePng(paintGrid(grid, scale, boundary)))}`;
+): string => {
+  const pixels = paintGrid(grid, scale, boundary);
+  // Deflating takes ten times as long as the rest. Only hatching, with many pixels a cell, is worth it.
+  const png = encodePng(pixels, pixels.width > grid.width ? 1 : 0);
+  return `data:image/png;base64,${toBase64(png)}`;
+};

@@ -1,6 +1,6 @@
 import type { Grid } from "@fencerow/core/grid/grid";
 import { encodeGrid } from "@fencerow/core/grid/gridFile";
-import { fromByteArray } from "base64-js";
+import { toBase64 } from "../services/base64";
 
 const texts = new WeakMap<Grid, string>();
 
@@ -11,4 +11,4 @@ export const noteGridText = (grid: Grid, text: string): void => {
 
 /** A grid's file in base64, since a web view takes only text. */
 export const gridText = (grid: Grid): string =>
-  texts.get(grid) ?? fromByteArray(encodeGrid(grid));
+  texts.get(grid) ?? toBase64(encodeGrid(grid));

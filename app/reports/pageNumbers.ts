@@ -15,6 +15,8 @@ export const numberPages = async (
   const { grayscale, ParseSpeeds, PDFDocument, StandardFonts } =
     await import("@cantoo/pdf-lib");
   const pdf = await PDFDocument.load(printed, {
+    // Saving then adds to the end of the file, where a rewrite would copy every photo byte by byte.
+    forIncrementalUpdate: true,
     updateMetadata: false,
     parseSpeed: ParseSpeeds.Medium,
   });
@@ -37,5 +39,8 @@ export const numberPages = async (
   });
   pdf.setTitle(title);
   pdf.setCreator("Fencerow");
-  return pdf.save({ objectsPerTick: ParseSpeeds.Medium });
+  return pdf.save({
+    objectsPerTick: ParseSpeeds.Medium,
+    useObjectStreams: false,
+  });
 };

@@ -1,4 +1,3 @@
-import { toByteArray } from "base64-js";
 import { PermissionsAndroid, Platform } from "react-native";
 import {
   BleManager,
@@ -6,6 +5,7 @@ import {
   type Device as BleDevice,
   State,
 } from "react-native-ble-plx";
+import { fromBase64 } from "../../services/base64";
 import type { BluetoothSerial, BluetoothState } from "../bluetooth";
 
 const NORDIC_UART = "6e400001-b5a3-f393-e0a9-e50e24dcca9e";
@@ -101,7 +101,7 @@ export const bluetooth: BluetoothSerial = {
           onLost();
         }),
         output.monitor((_error, packet) => {
-          if (packet?.value) onBytes(toByteArray(packet.value));
+          if (packet?.value) onBytes(fromBase64(packet.value));
         }),
       );
       return { close };

@@ -14,7 +14,7 @@ import { type Pictures, reportBody } from "./body";
 import { alertEvidence } from "./evidence";
 import { fieldMap } from "./fieldMap";
 import { FACTS_WIDTH, onePageHeights } from "./onePage";
-import { loadPhoto } from "./photos";
+import { loadPhoto, type Shrunk } from "./photos";
 import { nearestClearImage, type PictureSource } from "./pictureSource";
 import { LEGEND_WIDTH, SCOUTING_STYLES, SIDE_GAP } from "./styles";
 
@@ -28,9 +28,12 @@ export interface PdfRequest {
 
 const USUAL_HEIGHTS = { map: 350, evidence: 130, photos: 268 };
 
-/** All the satellite pictures of a report share this many cells, about 4 MB of HTML at worst. */
+/** All the satellite pictures of a report share this many cells, about 5 MB of HTML at worst. */
 const GRID_CELLS = 900_000;
 const MOST_CELLS_A_GRID = 60_000;
+
+/** The phone shrinks photos on other threads, and each takes 13 MB while it is open. */
+const PHOTOS_AT_ONCE = 3;
 
 const utf8Length = (text: string): number =>
   text.length + 2 * (text.match(/[^\t-~]/g)?.length ?? 0);
@@ -105,16 +108,21 @@ export const scoutingPdf = async (
     photoCount,
     utf8Length(body().toString()),
   );
-  let photosBegun = 0;
-  for (const entry of entries) {
-    const { number, photoKeys } = entry;
-    const found = [];
-    for (const [index, key] of photoKeys.entries()) {
-      await advance(`Photo ${++photosBegun} of ${photoCount}`);
-      const photo = await loadPhoto(source, key, allowance);
-      const caption = `Photo ${only ? "" : `${number}.`}${index + 1}`;
-      if (photo) found.push({ ...photo, caption });
+  const waiting = entries.flatMap(({ photoKeys }) => photoKeys);
+  const shrunk = new Map<string, Shrunk | null>();
+  const shrinkInTurn = async (): Promise<void> => {
+    for (let key; (key = waiting.shift());) {
+      await advance(`Photo ${photoCount - waiting.length} of ${photoCount}`);
+      shrunk.set(key, await loadPhoto(source, key, allowance));
     }
+  };
+  await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, shrinkInTurn));
+  for (const entry of entries) {
+    const found = entry.photoKeys.flatMap((key, index) => {
+      const photo = shrunk.get(key);
+      const caption = `Photo ${only ? "" : `${entry.number}.`}${index + 1}`;
+      return photo ? { ...photo, caption } : [];
+    });
     pictures.photos.set(entry, found);
   }
 

@@ -4,7 +4,7 @@ import type { PictureSize } from "../../device/pictures";
 import { html, type Markup, trusted } from "../markup";
 import type { PictureSource } from "./pictureSource";
 
-type Shrunk = PictureSize & { base64: string };
+export type Shrunk = PictureSize & { base64: string };
 export type ReportPhoto = Shrunk & { caption: string };
 
 export const PHOTO_GAP = 8;

@@ -7,7 +7,6 @@ import {
   type Tile,
   tileAddress,
 } from "@fencerow/core/weather/radar";
-import { fromByteArray } from "base64-js";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, Text } from "react-native";
 import { Card } from "../../components/Card";
@@ -17,6 +16,7 @@ import { shared } from "../../constants/sharedStyles";
 import { palette, radius } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { useOffline } from "../../hooks/useSyncState";
+import { toBase64 } from "../../services/base64";
 
 const REACH_M = 120_000;
 const REDRAW_EVERY_MS = 5 * MINUTE_MS;
@@ -50,7 +50,7 @@ export const RadarCard = ({ field, template, now }: Props): ReactElement => {
   const id = `${Math.floor(now / REDRAW_EVERY_MS)}/${retries}`;
   const load = (tile: Tile): Promise<string | null> =>
     api.bytes(tileAddress(template, tile)).then(
-      (png) => `data:image/png;base64,${fromByteArray(png)}`,
+      (png) => `data:image/png;base64,${toBase64(png)}`,
       () => {
         setFailedId(id);
         return null;
