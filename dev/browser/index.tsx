@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { createBrowserDevice } from "./device/browserDevice";
 import { NotificationBanner } from "./device/NotificationBanner";
 import { Desk } from "./panel/Desk";
+import "./phone.css";
 import { callWorkbench } from "./workbenchClient";
 
 const DESK_MIN_WIDTH = 820;
