@@ -1,7 +1,10 @@
-import { v4, v5 } from "uuid";
+import { v4 } from "uuid";
 
 export const newId = (): string => v4();
 
-/** A short, safe file name that is always the same for one path on our server. */
+/** A safe file name for each path on our server. It is no hash, because a sync names thousands of files. */
 export const fileNameOf = (serverPath: string): string =>
-  v5(serverPath, v5.URL);
+  serverPath.replace(
+    /[^a-z0-9-]/g,
+    (letter) => `_${letter.charCodeAt(0).toString(16)}`,
+  );

@@ -3,8 +3,6 @@ import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
 import {
   combineReducers,
   createAction,
-  createEntityAdapter,
-  createReducer,
   type EntityState,
   type Reducer,
 } from "@reduxjs/toolkit";
@@ -19,36 +17,29 @@ export type ListUpdates = {
 /** From the server or from storage. Lists that arrive together are shown together. */
 export const listsArrived = createAction<ListUpdates>("copy/listsArrived");
 
-const indexed = <Item extends { id: string }>(
-  items: readonly Item[],
-): EntityState<Item, string> => {
-  const entities: Record<string, Item> = {};
-  const ids: string[] = [];
-  for (const item of items) {
-    if (!entities[item.id]) ids.push(item.id);
-    entities[item.id] = item;
-  }
-  return Object.freeze({ ids, entities });
-};
+const EMPTY = { ids: [], entities: {} };
 
-const recordSlice = <Kind extends RecordKind>(
-  kind: Kind,
-): Reducer<EntityState<RecordOf[Kind], string>> => {
-  const adapter = createEntityAdapter<RecordOf[RecordKind]>();
-  return createReducer(adapter.getInitialState(), (builder) =>
-    builder
-      .addCase(farmClosed, () => adapter.getInitialState())
-      .addCase(listsArrived, (state, { payload }) => {
-        const { items = [], removed = [] } = payload[kind] ?? {};
-        // Immer walks whatever isn't frozen, and adding through its draft would triple the time to start.
-        for (const item of items) Object.freeze(item);
-        if (state.ids.length === 0 && items.length > 0)
-          return indexed<RecordOf[RecordKind]>(items);
-        adapter.setMany(state, items);
-        adapter.removeMany(state, removed);
-      }),
-  ) as Reducer;
-};
+/** A plain reducer, since an entity adapter takes several times as long over a list of thousands. */
+const recordSlice =
+  <Kind extends RecordKind>(
+    kind: Kind,
+  ): Reducer<EntityState<RecordOf[Kind], string>> =>
+  (list = EMPTY, action) => {
+    if (farmClosed.match(action)) return EMPTY;
+    const page = listsArrived.match(action) && action.payload[kind];
+    if (!page || page.items.length + page.removed.length === 0) return list;
+
+    const ids = [...list.ids];
+    const entities: typeof list.entities = {};
+    for (const id of ids) entities[id] = list.entities[id]!;
+    for (const item of page.items) {
+      if (!entities[item.id]) ids.push(item.id);
+      entities[item.id] = item;
+    }
+    if (page.removed.length === 0) return { ids, entities };
+    for (const id of page.removed) delete entities[id];
+    return { ids: ids.filter((id) => id in entities), entities };
+  };
 
 export const copyReducer: Reducer<Copy> = combineReducers({
   members: recordSlice("members"),

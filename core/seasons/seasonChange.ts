@@ -47,22 +47,30 @@ export const cropChangeRefusal = (
   );
 };
 
+export const newSeason = (
+  field: { id: string; farmId: string },
+  planting: Pick<Season, "year" | "cropNumber" | "crop" | "boundary">,
+): Season => ({
+  id: seasonIdOf(field.id, planting.year, planting.cropNumber),
+  farmId: field.farmId,
+  fieldId: field.id,
+  ...planting,
+  areaHa: areaHa(planting.boundary),
+});
+
 /** The field's current season once `input` is saved: a new one, or a stored one corrected. */
 export const seasonAfterEdit = (
   input: FieldInput,
   history: FieldHistory,
 ): Season => {
   const { field, seasons, hasLoads } = history;
-  const season = (cropNumber: number, boundary: Polygon): Season => ({
-    id: seasonIdOf(field.id, input.seasonYear, cropNumber),
-    farmId: field.farmId,
-    fieldId: field.id,
-    year: input.seasonYear,
-    cropNumber,
-    crop: input.crop,
-    boundary,
-    areaHa: areaHa(boundary),
-  });
+  const season = (cropNumber: number, boundary: Polygon): Season =>
+    newSeason(field, {
+      year: input.seasonYear,
+      cropNumber,
+      crop: input.crop,
+      boundary,
+    });
 
   const stored = lastSeasonOfYear(history, input.seasonYear);
   if (!stored) return season(1, input.boundary);

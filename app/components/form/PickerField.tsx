@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
 import { shared } from "../../constants/sharedStyles";
@@ -42,6 +42,13 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
     onChosen?.(choice.value);
   };
 
+  const items = useMemo(
+    () =>
+      choices.map((choice, position) => (
+        <Picker.Item key={position} value={position} label={choice.label} />
+      )),
+    [choices],
+  );
   const picker = (
     <Picker
       accessibilityLabel={label}
@@ -52,9 +59,7 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
       itemStyle={shared.headline}
     >
       {chosen < 0 && <Picker.Item value={chosen} label={NOT_CHOSEN} />}
-      {choices.map((choice, position) => (
-        <Picker.Item key={position} value={position} label={choice.label} />
-      ))}
+      {items}
     </Picker>
   );
 

@@ -30,7 +30,10 @@ export const SeasonFields = <
   const [typing, setTyping] = useState(chosenCrop === OTHER_CROP.value);
 
   const crops = rollup(
-    [...CROPS.map(({ name }) => name), ...seasons.map((season) => season.crop)],
+    new Set([
+      ...CROPS.map(({ name }) => name),
+      ...seasons.map((season) => season.crop),
+    ]),
     ([first]) => first!,
     cropKey,
   );

@@ -3,8 +3,8 @@ import { backdropCreditSchema } from "@fencerow/core/imagery/backdrop";
 import type { Scene } from "@fencerow/map/protocol";
 import { useMemo, useState } from "react";
 import type { MapViewProps } from "../../components/map/MapView";
-import { useRecords } from "../../hooks/useRecords";
 import { useReply } from "../../hooks/useReply";
+import { useServices } from "../../hooks/useServices";
 import { useViewBackdrop } from "../../layers/useBackdrop";
 
 interface Ground extends Pick<MapViewProps, "credit" | "onViewChange"> {
@@ -15,7 +15,9 @@ interface Ground extends Pick<MapViewProps, "credit" | "onViewChange"> {
 
 /** What a new boundary is drawn over: the satellite picture of the view, and the farm's other fields. */
 export const useGround = (fieldId?: string): Ground => {
-  const fields = useRecords("fields");
+  // As they were on opening, or an import would redraw the whole farm for each field that it saves.
+  const { records } = useServices();
+  const [fields] = useState(() => records("fields"));
   const [view, setView] = useState<Bounds>();
   const credit = useReply("/backdrop/credit", backdropCreditSchema).data
     ?.credit;

@@ -16,7 +16,7 @@ import { useViewBackdrop } from "../../layers/useBackdrop";
 
 /** With more fields than this in sight, each is too small to show more than its overview does. */
 const MOST_IN_DETAIL = 24;
-const FIELDS_PER_DRAW = 24;
+const FIELDS_PER_READ = 24;
 
 /** The latest index of every field in sight, filled in as it is read. */
 export const useFarmLayers = (
@@ -56,13 +56,15 @@ export const useFarmLayers = (
       }
     };
     const loadAll = async (): Promise<void> => {
-      for (let from = 0; from < inSight.length; from += FIELDS_PER_DRAW) {
+      for (let from = 0; from < inSight.length; from += FIELDS_PER_READ) {
         await Promise.all(
-          inSight.slice(from, from + FIELDS_PER_DRAW).map(load),
+          inSight.slice(from, from + FIELDS_PER_READ).map(load),
         );
         if (!wanted) return;
-        redraw();
+        // A draw lays out every field so far, so each waits for twice as many as the last.
+        if (Number.isInteger(Math.log2(from / FIELDS_PER_READ + 1))) redraw();
       }
+      redraw();
       for (const path of grids.keys()) if (!inUse.has(path)) grids.delete(path);
     };
     void loadAll();

@@ -1,4 +1,5 @@
 import { binContentT } from "@fencerow/core/bins/capacity";
+import type { Polygon } from "@fencerow/core/geometry/shapes";
 import type {
   InputOf,
   RecordOf,
@@ -6,10 +7,12 @@ import type {
 } from "@fencerow/core/records/kinds";
 import type { Load } from "@fencerow/core/records/load";
 import {
+  newSeason,
   seasonAfterEdit,
   type FieldHistory,
 } from "@fencerow/core/seasons/seasonChange";
 import { roundTo } from "@fencerow/core/units/conversions";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { Overlay } from "./overlay";
 
 const DIGITS_OF_GRAMS_IN_TONNES = 6;
@@ -31,6 +34,12 @@ export const fieldHistory = (
     records.all("loads").some((load) => load.seasonId === seasonId),
 });
 
+// Waiting changes are laid afresh after each save, and an import with no signal has hundreds.
+const firstSeason = weakMapMemoize(
+  (boundary: Polygon, crop: string, year: number, id: string, farmId: string) =>
+    newSeason({ id, farmId }, { year, cropNumber: 1, crop, boundary }),
+);
+
 /** Works from the server's figure, because older loads of a bin may not be on the phone. */
 export const moveGrain = (
   records: Overlay,
@@ -51,16 +60,25 @@ export const DERIVE: {
   [K in WritableKind]: (records: Overlay, edit: Edit<K>) => RecordOf[K];
 } = {
   fields: (records, edit) => {
-    const season = seasonAfterEdit(edit.input, fieldHistory(records, edit));
+    const { input, before, stamp } = edit;
+    const season = before
+      ? seasonAfterEdit(input, fieldHistory(records, edit))
+      : firstSeason(
+          input.boundary,
+          input.crop,
+          input.seasonYear,
+          stamp.id,
+          stamp.farmId,
+        );
     records.set("seasons", season.id, season);
     return {
       deletedAt: null,
       healthStatus: "ok",
       lastClearDate: null,
       imageryVersion: null,
-      ...edit.before,
-      ...edit.stamp,
-      name: edit.input.name,
+      ...before,
+      ...stamp,
+      name: input.name,
       seasonId: season.id,
       seasonYear: season.year,
       crop: season.crop,
