@@ -1,3 +1,4 @@
+import type { Pixels } from "@fencerow/core/grid/paint";
 import { randomLcg } from "d3-random";
 import sharp from "sharp";
 
@@ -33,11 +34,11 @@ export const cropPhoto = async (
 };
 
 /** Whether a picture read from a PDF has its sky along the whole top, and none at the bottom. */
-export const isUpright = ({ data, width, height }) => {
+export const isUpright = ({ data, width, height }: Pixels) => {
   const channels = data.length / (width * height);
   const isSky = (x: number, y: number) =>
     data[
       (Math.floor(y * height) * width + Math.floor(x * width)) * channels + 2
-    ] > 190;
+    ]! > 190;
   return isSky(0.05, 0.03) && isSky(0.95, 0.03) && !isSky(0.5, 0.95);
 };

@@ -1,14 +1,18 @@
-import { getDocument, OPS } from "pdfjs-dist/legacy/build/pdf.mjs";
+import {
+  getDocument,
+  OPS,
+  type PDFPageProxy,
+} from "pdfjs-dist/legacy/build/pdf.mjs";
 
-const textOn = async (page) => {
+const textOn = async (page: PDFPageProxy) => {
   const { items } = await page.getTextContent();
   return items
-    .map((item) => item.str + (item.hasEOL ? " " : ""))
+    .map((item) => ("str" in item ? item.str + (item.hasEOL ? " " : "") : ""))
     .join("")
     .replace(/\s+/g, " ");
 };
 
-const picturesOn = async (page) => {
+const picturesOn = async (page: PDFPageProxy) => {
   const { fnArray, argsArray } = await page.getOperatorList();
   const keys = argsArray
     .filter((_, index) => fnArray[index] === OPS.paintImageXObject)
