@@ -9,8 +9,10 @@ import { scriptServer } from "./test/scriptedServer";
 const API_URL = "https://farm.example";
 const PATIENTLY = { timeout: 30_000 };
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }, PATIENTLY));
+const press = async (name: string | RegExp) => {
+  const button = await screen.findByRole("button", { name }, PATIENTLY);
+  await act(async () => fireEvent.press(button));
+};
 
 test("the phone entry signs in, shows a field's map and syncs in the background", async () => {
   jest.useFakeTimers();

@@ -53,7 +53,8 @@ export const Cover = ({
 );
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, backgroundColor: palette.ground },
+  // On iOS Paper passes a height on to its inner view, but not a flex.
+  cover: { height: "100%", backgroundColor: palette.ground },
   bar: {
     flexDirection: "row",
     alignItems: "center",

@@ -8,6 +8,7 @@ import { useListsReady } from "../hooks/useRecords";
 import { useRefresh } from "../hooks/useSyncState";
 import { AwaitingSync } from "./AwaitingSync";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { PullToRefresh } from "./PullToRefresh";
 
 interface Props<Item> {
   /** The lists that the rows are made from. No row shows until they are all on the phone. */
@@ -38,7 +39,7 @@ export const RecordList = <Item extends { id: string }>({
   const ready = useListsReady(...kinds);
   return (
     <FlashList
-      {...useRefresh()}
+      refreshControl={<PullToRefresh {...useRefresh()} />}
       data={ready ? data : []}
       keyExtractor={(item) => item.id}
       getItemType={typeOf}

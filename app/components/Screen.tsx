@@ -1,7 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
@@ -12,6 +11,7 @@ import { palette } from "../constants/theme";
 import { TopBar } from "../navigation/TopBar";
 import { useIsTab } from "../navigation/useIsTab";
 import { FootBar } from "./FootBar";
+import { PullToRefresh } from "./PullToRefresh";
 
 export interface FrameProps {
   /** Inside a tab the header shows the farm instead. */
@@ -23,7 +23,6 @@ export interface FrameProps {
   footer?: ReactNode;
   /** False leaves the scrolling and the margins to the content. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   refresh?: { refreshing: boolean; onRefresh: () => void };
   children?: ReactNode;
 }
@@ -34,7 +33,6 @@ export const Screen = ({
   top,
   footer,
   scroll = true,
-  scrollRef,
   refresh,
   children,
 }: FrameProps): ReactElement => {
@@ -48,10 +46,9 @@ export const Screen = ({
         {top}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[shared.page, styles.grow]}
-            refreshControl={refresh && <RefreshControl {...refresh} />}
+            refreshControl={refresh && <PullToRefresh {...refresh} />}
           >
             {children}
           </ScrollView>

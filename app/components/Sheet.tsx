@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, Text, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { shared } from "../constants/sharedStyles";
 import { radius, space } from "../constants/theme";
@@ -16,6 +16,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** Room above and below to tap a tall dialog away. */
+const MARGIN = 40;
+
 /** Every dialog's frame. Render it only while it is open. */
 export const Sheet = ({
   title,
@@ -25,12 +28,17 @@ export const Sheet = ({
   children,
 }: Props): ReactElement => {
   const keyboardHeight = useKeyboardHeight();
+  // A keyboard left up by the form behind would hide the buttons.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog
         visible
         onDismiss={onClose}
-        style={[styles.dialog, { marginBottom: keyboardHeight }]}
+        style={[
+          styles.dialog,
+          { marginBottom: Math.max(MARGIN, keyboardHeight) },
+        ]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.inner}>
           <Text role="heading" style={[shared.headline, styles.inset]}>
@@ -62,8 +70,10 @@ export const Sheet = ({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: "88%",
+    // On iOS this is a share of the dialog's own height, so any less would cut its content short.
+    maxHeight: "100%",
     flexShrink: 1,
+    marginTop: MARGIN,
     marginHorizontal: space.page,
     borderRadius: radius.panel,
   },

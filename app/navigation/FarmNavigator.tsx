@@ -34,6 +34,7 @@ import { FieldYieldScreen } from "../screens/yield/field/FieldYieldScreen";
 import { MonitorTotalScreen } from "../screens/yield/monitor/MonitorTotalScreen";
 import { PastHarvestScreen } from "../screens/yield/monitor/PastHarvestScreen";
 import type { StackRoutes } from "../types/navigation";
+import { guardScreen } from "./guardScreen";
 import { HomeTabs } from "./HomeTabs";
 
 const theme: Theme = {
@@ -50,7 +51,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export const FarmNavigator = (): ReactElement => (
   <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={guardScreen}
+      // From iOS 26 a drag to the right anywhere goes back, even one meant for a map.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name="Home" component={HomeTabs} />
 
       <Stack.Screen name="FieldDetail" component={FieldDetailScreen} />

@@ -14,6 +14,7 @@ import { ScoutingScreen } from "../screens/scouting/ScoutingScreen";
 import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
 import { useYieldsAhead } from "../screens/yield/useLedger";
 import type { TabRoutes } from "../types/navigation";
+import { guardScreen } from "./guardScreen";
 
 interface Tab {
   title: string;
@@ -49,6 +50,7 @@ export const HomeTabs = (): ReactElement => {
   useYieldsAhead();
   return (
     <Tabs.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.primary,

@@ -68,5 +68,19 @@ jest.mock("expo-notifications", () => ({
 }));
 
 jest.mock("expo-location", () => ({
-  getForegroundPermissionsAsync: async () => ({ granted: false }),
+  Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  watchPositionAsync: async (
+    _options: object,
+    onFix: (fix: object) => void,
+  ) => {
+    const coords = { latitude: 50.0005, longitude: -97.998, accuracy: 0 };
+    onFix({ coords, timestamp: Date.now() });
+    return { remove: () => {} };
+  },
+  watchHeadingAsync: async () => ({ remove: () => {} }),
+}));
+jest.mock("expo-camera", () => ({
+  Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
+  CameraView: "CameraView",
 }));

@@ -1,58 +1,8 @@
 import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
-import { squareField } from "@fencerow/core/test/shapes";
+import type { RecordKind } from "@fencerow/core/records/kinds";
 import axios, { type InternalAxiosRequestConfig } from "axios";
 import { v4 as newId } from "uuid";
-
-const editedAt = "2026-04-01T00:00:00.000Z";
-const [farmId, userId, fieldId, seasonId] = [
-  newId(),
-  newId(),
-  newId(),
-  newId(),
-];
-const planted = { farmId, crop: "Corn", boundary: squareField, areaHa: 79.7 };
-
-const PROFILE = {
-  user: { id: userId, email: "someone@example.test" },
-  member: {
-    id: newId(),
-    farmId,
-    userId,
-    role: "manager",
-    displayName: "Farm manager",
-    deletedAt: null,
-  },
-  farm: {
-    id: farmId,
-    name: "Test farm",
-    units: "metric",
-    timeZone: "America/Winnipeg",
-    standardMoisture: {},
-    joinCode: null,
-    createdAt: editedAt,
-    editedAt,
-  },
-};
-
-const LISTS: Record<string, object[]> = {
-  "/fields": [
-    {
-      ...planted,
-      id: fieldId,
-      seasonId,
-      name: "Mill Pond",
-      seasonYear: 2026,
-      healthStatus: "ok",
-      lastClearDate: null,
-      imageryVersion: null,
-      editedAt,
-      deletedAt: null,
-    },
-  ],
-  "/seasons": [
-    { ...planted, id: seasonId, fieldId, year: 2026, cropNumber: 1 },
-  ],
-};
+import { RECORDS, REPLIES } from "./testFarm";
 
 /** Answers the app as the server of a farm with one field would. The browser tests use the real server. */
 export const scriptServer = () => {
@@ -69,12 +19,9 @@ export const scriptServer = () => {
     if (path === "/auth/sign-in") return [200, { token }];
     if (headers.Authorization !== `Bearer ${token}`)
       return [401, { code: "signed_out", message: "Sign in." }];
-    if (path === "/me") return [200, PROFILE];
-    if (method === "get" && /^\/\w+$/.test(path))
-      return [
-        200,
-        { items: LISTS[path] ?? [], removed: [], cursor: "1", more: false },
-      ];
+    if (REPLIES[path]) return [200, REPLIES[path]];
+    const items = method === "get" && RECORDS[path.slice(1) as RecordKind];
+    if (items) return [200, { items, removed: [], cursor: "1", more: false }];
     return [503, { code: "not_set_up", message: "Not set up." }];
   };
 

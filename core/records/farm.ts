@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { knownZoneName } from "../units/zones";
 import { idSchema, instantSchema, nameSchema } from "./common";
 
 export const unitSystemSchema = z.enum(
@@ -7,22 +8,13 @@ export const unitSystemSchema = z.enum(
 );
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 
-const isTimeZone = (timeZone: string): boolean => {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-};
-
 export const farmSettingsSchema = z.object({
   name: nameSchema,
   units: unitSystemSchema,
   timeZone: z
     .string()
     .max(64)
-    .refine(isTimeZone, "Choose a time zone, like America/Chicago."),
+    .refine(knownZoneName, "Choose a time zone, like America/Chicago."),
   /** The farm's own standards in percent, by crop key. Crops left out use the trade's. */
   standardMoisture: z.record(
     nameSchema,

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createDateFormat } from "./dateFormat";
 import { calendarDateIn, clockTimeIn, instantAt } from "./dates";
 
@@ -14,6 +14,19 @@ const ZONES = [
 
 test.each(ZONES)("a job for 12 March is on 12 March in %s", (zone) => {
   expect(createDateFormat(zone, "en-GB").day("2026-03-12")).toBe("12 Mar");
+});
+
+test("a phone that knows only a zone's old name keeps the farm's time", () => {
+  const { DateTimeFormat } = Intl;
+  const oldPhone = vi
+    .spyOn(Intl, "DateTimeFormat")
+    .mockImplementation(function (locale, options) {
+      if (options?.timeZone === "Asia/Kolkata")
+        throw new RangeError("Unknown zone.");
+      return new DateTimeFormat(locale, options);
+    });
+  onTestFinished(() => oldPhone.mockRestore());
+  expect(clockTimeIn("2026-01-01T03:05:00Z", "Asia/Kolkata")).toBe("08:35");
 });
 
 test("an instant shows in the farm's zone", () => {

@@ -1,3 +1,5 @@
+import { knownZoneName } from "./zones";
+
 /** An ISO instant, a Date, or milliseconds since 1970. */
 export type Instant = string | number | Date;
 
@@ -19,7 +21,7 @@ const zoneNamed = (timeZone: string): Zone => {
   let zone = zones.get(timeZone);
   if (!zone) {
     const clock = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: knownZoneName(timeZone) ?? timeZone,
       hour12: false,
       year: "numeric",
       month: "2-digit",

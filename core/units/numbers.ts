@@ -87,8 +87,8 @@ export const parseNumber = (text: string, locale: string): TypedNumber => {
     const couldGroup = GROUPED.test(body);
     if (couldGroup && formatNumber(1e6, locale).includes(otherMark))
       return read(body);
-    // Some Android keypads offer only a point, whatever the locale.
-    if (!after || (!couldGroup && otherMark === "."))
+    // A keypad may offer only the other mark: iOS takes it from the region, and some Androids have only a point.
+    if (after!.length < 3 || (!couldGroup && otherMark === "."))
       return read(before!, after);
     return refused(
       `This could mean ${before}${mark}${after} or ${before}${after}. Type the one you mean.`,

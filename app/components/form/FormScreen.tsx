@@ -6,7 +6,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useStack } from "../../navigation/useStack";
 import { ActionButton } from "../ActionButton";
 import { ConfirmSheet } from "../ConfirmSheet";
@@ -86,6 +86,10 @@ export const FormScreen = <Values extends FieldValues, Parsed>({
     reason ??
     (Object.keys(errors).length > 0 &&
       "Not saved. Check what is marked in red.");
+  // A phone's screen reader says nothing for role="alert".
+  useEffect(() => {
+    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+  }, [problem]);
 
   return (
     <Screen

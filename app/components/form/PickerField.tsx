@@ -32,6 +32,8 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const chosen = choices.findIndex((choice) => choice.value === field.value);
+  // Taking the first row away would move the others under a native picker's selection.
+  const [beganUnchosen] = useState(chosen < 0);
   const close = (): void => setOpen(false);
 
   // Items go by position, because a picker's own values can't be null.
@@ -58,7 +60,9 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
       style={[shared.body, styles.picker]}
       itemStyle={shared.headline}
     >
-      {chosen < 0 && <Picker.Item value={chosen} label={NOT_CHOSEN} />}
+      {(beganUnchosen || chosen < 0) && (
+        <Picker.Item value={-1} label={NOT_CHOSEN} enabled={chosen < 0} />
+      )}
       {items}
     </Picker>
   );

@@ -36,6 +36,8 @@ export const TextBox = ({
       <TextInput
         aria-label={unit ? `${label}, ${unit}` : label}
         placeholderTextColor={palette.textFaint}
+        // iOS lifts a paragraph above the keyboard only if it doesn't scroll by itself.
+        scrollEnabled={!input.multiline}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {

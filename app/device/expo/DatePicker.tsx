@@ -1,14 +1,16 @@
+import { knownZoneName } from "@fencerow/core/units/zones";
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { Sheet } from "../../components/Sheet";
 import { type DatePickerProps, keepWithin } from "../datePicker";
 
 /** Android has no dialog for both, so the time is asked after the date. */
 const AndroidDialogs = ({
+  title,
   mode,
   value,
   timeZone,
@@ -21,7 +23,11 @@ const AndroidDialogs = ({
     DateTimePickerAndroid.open({
       mode: part,
       value: start,
-      timeZoneName: timeZone,
+      timeZoneName: knownZoneName(timeZone),
+      // The dialog has no title, so its button tells a first day from a last.
+      positiveButton: {
+        label: `Set ${mode === "date" ? title.toLowerCase() : part}`,
+      },
       minimumDate: earliest,
       maximumDate: latest,
       onValueChange: (_event, picked) =>
@@ -62,6 +68,7 @@ const IosWheels = ({
         mode={mode}
         display="spinner"
         themeVariant="light"
+        style={styles.wheels}
         value={shown}
         timeZoneName={timeZone}
         minimumDate={earliest}
@@ -74,3 +81,6 @@ const IosWheels = ({
 
 export const DatePicker =
   Platform.OS === "android" ? AndroidDialogs : IosWheels;
+
+// The wheels have a fixed width, which is more than a small phone's dialog has.
+const styles = StyleSheet.create({ wheels: { alignSelf: "center" } });

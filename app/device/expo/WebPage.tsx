@@ -1,11 +1,13 @@
 import {
   type ReactElement,
+  use,
   useImperativeHandle,
   useMemo,
   useReducer,
   useRef,
 } from "react";
 import { WebView } from "react-native-webview";
+import { AllowPull } from "../../components/PullToRefresh";
 import type { WebPageProps } from "../webPage";
 
 export const WebPage = ({
@@ -16,6 +18,7 @@ export const WebPage = ({
   ref,
 }: WebPageProps): ReactElement => {
   const view = useRef<WebView>(null);
+  const allowPull = use(AllowPull);
   const source = useMemo(() => ({ html }), [html]);
   // A view whose process the phone has ended stays blank, so it is replaced.
   const [generation, replaceView] = useReducer((count: number) => count + 1, 0);
@@ -40,6 +43,11 @@ export const WebPage = ({
       scrollEnabled={scrollable}
       setBuiltInZoomControls={scrollable}
       nestedScrollEnabled
+      onTouchStart={() => allowPull(false)}
+      onTouchEnd={({ nativeEvent }) =>
+        allowPull(nativeEvent.touches.length === 0)
+      }
+      onTouchCancel={() => allowPull(true)}
       bounces={false}
       overScrollMode="never"
       allowsLinkPreview={false}
