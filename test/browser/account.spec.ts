@@ -1,7 +1,7 @@
 import { newEmail } from "@fencerow/server/test/accounts";
 import { fieldValues } from "@fencerow/server/test/values";
 import { expect, test } from "./support/fixtures";
-import { openFromMore, signIn, tap } from "./support/steps";
+import { openFromMore, openTab, signIn, tap } from "./support/steps";
 
 test("a new account creates a farm: Fields is empty and Team shows a join code", async ({
   server,
@@ -66,7 +66,7 @@ test("a scout joins by code, in any case, and gets a scout's tabs and menu", asy
     /Scouting/,
     /More/,
   ]);
-  await page.getByRole("tab", { name: "More" }).click();
+  await openTab(page, "More");
   await expect(page.getByRole("button", { name: "Unsent work" })).toBeVisible();
   await expect(
     page.getByRole("button", { name: /Team|Markets|Farm settings/ }),

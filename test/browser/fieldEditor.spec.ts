@@ -26,7 +26,7 @@ const openEditor = async (page) => {
   await shown(page, "No satellite picture here");
 };
 
-const tap = async (page, corners) => {
+const tapCorners = async (page, corners) => {
   for (const [x, y] of corners)
     await page
       .locator('iframe[title="Boundary map"]')
@@ -53,7 +53,7 @@ test("a four-point boundary is saved and listed with its area", async ({
   const manager = await server.newManager();
   const { page } = await openApp(manager, { position: HERE });
   await openEditor(page);
-  await tap(page, [
+  await tapCorners(page, [
     [60, 90],
     [280, 90],
     [280, 280],
@@ -81,14 +81,14 @@ test("a two-point or crossed boundary shows an error and is not saved", async ({
   const manager = await server.newManager();
   const { page } = await openApp(manager, { position: HERE });
   await openEditor(page);
-  await tap(page, [
+  await tapCorners(page, [
     [60, 90],
     [280, 90],
   ]);
   await saveAs(page, "Home Quarter");
   await shown(page, "A boundary needs at least 3 points.");
 
-  await tap(page, [
+  await tapCorners(page, [
     [60, 280],
     [280, 280],
   ]);

@@ -7,10 +7,7 @@ import {
 } from "@fencerow/server/test/machines";
 import { fieldValues } from "@fencerow/server/test/values";
 import { expect, test } from "./support/fixtures";
-
-const press = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
-const openCab = (page) => page.getByRole("tab", { name: "In-Cab" }).click();
+import { openTab, tap } from "./support/steps";
 
 test("the fleet shows a machine offline once its device has been silent for 70 s", async ({
   server,
@@ -34,7 +31,7 @@ test("the fleet shows a machine offline once its device has been silent for 70 s
   const { page, restart } = await openApp(manager);
   await page.clock.install();
   await restart();
-  await openCab(page);
+  await openTab(page, "In-Cab");
   const row = page.getByRole("button", { name: /Sprayer 1/ });
   await expect(row).toContainText("Online");
   await expect(row).toContainText("Spraying in Mill Pond");
@@ -76,7 +73,7 @@ test("an operator's gauges are live, keep the last values with no signal, and ca
 
   const { page, goOffline, goOnline } = await openApp(operator, { width: 360 });
   const gauge = (name) => page.getByRole("img", { name, exact: true });
-  await openCab(page);
+  await openTab(page, "In-Cab");
   await expect(gauge("Speed: no reading")).toBeVisible();
   await report(8);
   await expect(gauge("Speed: 5.0 mph")).toBeVisible();
@@ -106,7 +103,7 @@ test("with no signal an operator starts manually, pauses, resumes and completes,
     }),
   );
   const { page, goOffline, goOnline } = await openApp(operator);
-  await openCab(page);
+  await openTab(page, "In-Cab");
   await expect(page.getByText("Spray window")).toBeVisible();
   await goOffline();
 
@@ -120,7 +117,7 @@ test("with no signal an operator starts manually, pauses, resumes and completes,
     "Stop job",
     "Complete",
   ]) {
-    await press(page, name);
+    await tap(page, name);
   }
   await expect(page.getByText("No job to drive")).toBeVisible();
 
@@ -145,22 +142,22 @@ test("a manager adds a machine with a scanned serial, and the key that is shown 
   const { page, deny, showQrCode } = await openApp(manager, {
     deny: ["camera"],
   });
-  await openCab(page);
-  await press(page, "Add machine");
+  await openTab(page, "In-Cab");
+  await tap(page, "Add machine");
   await page.getByLabel("Name").fill("Combine 1");
-  await press(page, "Scan QR code");
+  await tap(page, "Scan QR code");
   await expect(page.getByText("The camera isn't allowed")).toBeVisible();
 
   await deny();
   await showQrCode("AG-7731");
-  await press(page, "Scan QR code");
+  await tap(page, "Scan QR code");
   await expect(page.getByLabel("Device serial")).toHaveValue("AG-7731");
-  await press(page, "Save");
+  await tap(page, "Save");
 
-  await press(page, "Make a key");
+  await tap(page, "Make a key");
   await expect(page.getByText(/^http.*\/telemetry$/)).toBeVisible();
   const key = await page.getByText(/^[\w-]{43}$/).innerText();
-  await press(page, "Done");
+  await tap(page, "Done");
   await apiClient(server.url, key).ok("POST", "/telemetry", sampleValues());
   await expect(
     page.getByRole("img", { name: "Speed: 7.2 km/h" }),

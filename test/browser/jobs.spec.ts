@@ -8,6 +8,7 @@ import {
 } from "@fencerow/server/test/machines";
 import { fieldValues } from "@fencerow/server/test/values";
 import { expect, test } from "./support/fixtures";
+import { openTab, tap } from "./support/steps";
 
 const newFarm = async (server, settings = {}) => {
   const team = await server.newTeam(settings);
@@ -41,9 +42,6 @@ const sprayPass = (startMs) =>
     rateUnit: "L/ha",
   });
 
-const press = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
-const openJobs = (page) => page.getByRole("tab", { name: "Jobs" }).click();
 const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -66,21 +64,21 @@ test("an operator starts a planned job, and a second job on the same machine is 
     (await manager.ok("GET", `/jobs/${id}`)).status;
 
   const { page } = await openApp(operator);
-  await page.getByRole("tab", { name: "In-Cab" }).click();
+  await openTab(page, "In-Cab");
   await sprayer.send([sampleValues()]);
   await expect(shown(page, "Online")).toBeVisible();
-  await openJobs(page);
+  await openTab(page, "Jobs");
   await expect(page.getByRole("button", { name: /Planned/ })).toHaveCount(2);
   await expect(page.getByRole("button", { name: "New job" })).toHaveCount(0);
 
-  await press(page, /Fungicide/);
-  await press(page, "Start");
+  await tap(page, /Fungicide/);
+  await tap(page, "Start");
   await expect(shown(page, "In progress")).toBeVisible();
   await expect.poll(() => statusOf(first)).toBe("in_progress");
 
-  await press(page, "Back");
-  await press(page, /Herbicide/);
-  await press(page, "Start");
+  await tap(page, "Back");
+  await tap(page, /Herbicide/);
+  await tap(page, "Start");
   await expect(page.getByRole("alert")).toContainText(
     "already running the spraying job in Mill Pond",
   );
@@ -95,11 +93,11 @@ test("a manager plans a job in imperial units, and the list filters it", async (
     units: "imperial",
   });
   const { page } = await openApp(manager, { width: 360 });
-  await openJobs(page);
+  await openTab(page, "Jobs");
   await expect(page.getByText("Plan your first job")).toBeVisible();
-  await press(page, "New job");
+  await tap(page, "New job");
   await page.getByLabel("Target rate").fill("0");
-  await press(page, "Save");
+  await tap(page, "Save");
   await expect(page.getByText("Choose a field.")).toBeVisible();
   await expect(page.getByText("The rate must be above 0.")).toBeVisible();
 
@@ -113,7 +111,7 @@ test("a manager plans a job in imperial units, and the list filters it", async (
   await page.getByLabel("Product").fill("Urea");
   await page.getByLabel("Target rate").fill("110");
   await page.getByLabel("Working width").fill("60");
-  await press(page, "Save");
+  await tap(page, "Save");
 
   await expect(
     page.getByRole("button", { name: /Urea · 110 lb\/ac/ }),
@@ -130,11 +128,11 @@ test("a manager plans a job in imperial units, and the list filters it", async (
     },
   ]);
 
-  await press(page, "Type: All types");
+  await tap(page, "Type: All types");
   await page.getByRole("radio", { name: "Planting" }).click();
-  await press(page, "Show all jobs");
+  await tap(page, "Show all jobs");
   await expect(page.getByRole("button", { name: /Urea/ })).toBeVisible();
-  await press(page, "Status: All statuses");
+  await tap(page, "Status: All statuses");
   await page.getByRole("radio", { name: "Done" }).click();
   await expect(page.getByText("No jobs match")).toBeVisible();
 });
@@ -147,8 +145,8 @@ test("a running job's progress and records grow as samples arrive", async ({
   const startMs = Date.now() - 600_000;
   await startJob(manager, values, startMs);
   const { page } = await openApp(manager);
-  await openJobs(page);
-  await press(page, /Fungicide/);
+  await openTab(page, "Jobs");
+  await tap(page, /Fungicide/);
   await expect(page.getByText("No ground covered yet")).toBeVisible();
 
   await sprayer.send(sprayPass(startMs));
@@ -176,19 +174,19 @@ test("yesterday's work is recorded afterwards from the machine's track", async (
   );
 
   const { page } = await openApp(manager);
-  await openJobs(page);
-  await press(page, /Fungicide/);
-  await press(page, "Record an earlier time");
+  await openTab(page, "Jobs");
+  await tap(page, /Fungicide/);
+  await tap(page, "Record an earlier time");
   for (const [name, time] of [
     [/^Work began/, "09:30"],
     [/^Job completed/, "11:00"],
   ]) {
-    await press(page, name);
+    await tap(page, name);
     await page.getByLabel("Pick a date").fill(yesterday);
     await page.getByLabel("Pick a time").fill(time);
-    await press(page, "Done");
+    await tap(page, "Done");
   }
-  await press(page, "Record");
+  await tap(page, "Record");
 
   await expect(shown(page, "4.0 of 79.7 ha")).toBeVisible();
   expect(await manager.list("jobs")).toMatchObject([

@@ -6,6 +6,7 @@ import {
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import type { BrowserTestServer } from "./support/servers";
+import { button, openTab } from "./support/steps";
 
 const farmWithField = async (server: BrowserTestServer, settings = {}) => {
   const manager = await server.newManager(settings);
@@ -15,20 +16,18 @@ const farmWithField = async (server: BrowserTestServer, settings = {}) => {
   };
 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-const choose = (page: Page, name: string, label: string) =>
+const pick = (page: Page, name: string, label: string) =>
   page.getByRole("combobox", { name }).selectOption({ label });
 
 const openHarvest = async (page: Page, list: "Loads" | "Bins") => {
-  await page.getByRole("tab", { name: "Harvest" }).click();
+  await openTab(page, "Harvest");
   await page.getByRole("radio", { name: list }).click();
 };
 
 const startLoad = async (page: Page) => {
   await openHarvest(page, "Loads");
   await button(page, "Add load").click();
-  await choose(page, "Field", "Mill Pond");
+  await pick(page, "Field", "Mill Pond");
 };
 
 const saveWeights = async (page: Page, gross: string, tare: string) => {
@@ -50,7 +49,7 @@ test("a load that would overfill its bin is refused, and one that just fills it 
   const { page } = await openApp(manager);
 
   await startLoad(page);
-  await choose(page, "Bin", "North bin");
+  await pick(page, "Bin", "North bin");
   await expect(page.getByText("Room for 1.0 t more")).toBeVisible();
   await saveWeights(page, "12000", "12000");
   await expect(
@@ -216,7 +215,7 @@ test("last season's load stays in its year when moved to another field, and can 
 
   await openHarvest(page, "Loads");
   await button(page, /9,000 kg/).click();
-  await choose(page, "Field", "Rail Side");
+  await pick(page, "Field", "Rail Side");
   await button(page, "Save").click();
   await expect
     .poll(() => manager.list("loads"))
@@ -243,7 +242,7 @@ test("a bin is made in bushels, fills, and is emptied without losing its loads",
   await openHarvest(page, "Bins");
   await button(page, "Add bin").click();
   await page.getByRole("textbox", { name: "Name" }).fill("North bin");
-  await choose(page, "Crop", "Corn");
+  await pick(page, "Crop", "Corn");
   await page.getByRole("textbox", { name: "Capacity, bu" }).fill("1000");
   await button(page, "Save").click();
   await expect
@@ -258,7 +257,7 @@ test("a bin is made in bushels, fills, and is emptied without losing its loads",
   await button(page, /394 of 1,000 bu/).click();
   await button(page, "Empty bin").click();
   await button(page, "Empty").click();
-  await choose(page, "Crop", "Soybeans");
+  await pick(page, "Crop", "Soybeans");
   await button(page, "Save").click();
 
   await expect(button(page, /North bin/)).toContainText(

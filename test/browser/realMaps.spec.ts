@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { innerPoint } from "@fencerow/core/geometry/innerPoint";
 import { areaHa } from "@fencerow/core/geometry/measure";
 import {
@@ -11,15 +9,18 @@ import { polygon } from "@fencerow/core/test/shapes";
 import { moveJob } from "@fencerow/server/test/machines";
 import { scenesInFolder } from "@fencerow/server/test/stacServer";
 import { greatest } from "d3-array";
+import {
+  HAS_SAMPLE_DATA,
+  dataPath,
+  readJson,
+  readHarvestLog,
+} from "../support/sampleData";
 import { dateStop, expect, test } from "./support/mappedFarm";
 import { openFullMap, readingsOf, showLayer } from "./support/mapProbe";
 
 const BARE_GROUND = "#dfe3d6";
-const DATA = process.env.SAMPLE_DATA_DIR ?? "";
-const read = (path: string) => readFileSync(join(DATA, path), "utf8");
-const readJson = (path: string) => JSON.parse(read(path));
 
-test.skip(!DATA, "SAMPLE_DATA_DIR is not set.");
+test.skip(!HAS_SAMPLE_DATA, "SAMPLE_DATA_DIR is not set.");
 
 test("a field on the Inn valley scene shows the reference index on the right ground", async ({
   farmUnder,
@@ -37,7 +38,7 @@ test("a field on the Inn valley scene shows the reference index on the right gro
     [-20, -9],
   ];
   const { scout, field } = await farmUnder(
-    scenesInFolder(join(DATA, "imagery/inn-valley")),
+    scenesInFolder(dataPath("imagery/inn-valley")),
     {
       name: "Inn valley",
       seasonYear: 2021,
@@ -65,7 +66,7 @@ test("the Witzwil season reads the reference means, and its thin cloud is marked
 }) => {
   const { dates } = readJson("imagery/witzwil/expected.json");
   const { scout, field } = await farmUnder(
-    scenesInFolder(join(DATA, "imagery/witzwil")),
+    scenesInFolder(dataPath("imagery/witzwil")),
     {
       name: "Witzwil",
       crop: "Wheat",
@@ -116,10 +117,7 @@ test("the Iowa combine log covers its field, and leaves the holes bare", async (
   openApp,
 }) => {
   const expected = readJson("harvest/iowa-corn/expected.json");
-  const samples = read("harvest/iowa-corn/samples.jsonl")
-    .trim()
-    .split("\n")
-    .map((line) => JSON.parse(line));
+  const samples = readHarvestLog("iowa-corn");
   const { manager, field, startWork } = await farmUnder([], {
     name: "Iowa corn",
     seasonYear: parseInt(samples[0].ts),

@@ -10,19 +10,16 @@ import { readPdf } from "../support/readPdf";
 import { expect } from "./support/fixtures";
 import {
   asJpegFile,
-  button,
-  choose,
   describeFinding,
   IN_THE_ZONE,
-  openScouting,
   standingAt,
   takePhotos,
   test,
-  words,
 } from "./support/scouting";
+import { button, choose, openTab, words } from "./support/steps";
 
 const startObservation = async (page) => {
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await button(page, "New observation").click();
   await describeFinding(page);
 };
@@ -33,7 +30,7 @@ test("a drop of 0.18 over 0.5 ha makes a medium alert, and one notification that
 }) => {
   const scout = await openApp(farm.scout);
   const operator = await openApp(farm.operator);
-  await openScouting(scout.page);
+  await openTab(scout.page, "Scouting");
   await expect(words(scout.page, "No open alerts")).toBeVisible();
 
   await farm.raiseAlert();
@@ -51,7 +48,7 @@ test("a drop of 0.18 over 0.5 ha makes a medium alert, and one notification that
   ).toBeVisible();
 
   await scout.restart();
-  await openScouting(scout.page);
+  await openTab(scout.page, "Scouting");
   await button(scout.page, /Mill Pond.*Medium/).click();
   await button(scout.page, "Dismiss").click();
   await expect
@@ -201,7 +198,7 @@ test("the draft returns after the app is killed with the camera open, and not af
   await button(page, "Back").click();
   await expect(button(page, "New observation")).toBeVisible();
   await phone.restart();
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await expect(button(page, "New observation")).toBeVisible();
 });
 
@@ -248,7 +245,7 @@ test("a scout edits and deletes their own observation, and can only read a teamm
     observationValues(field.id, IN_THE_ZONE),
   );
   const { page } = await openApp(scout, { position: standingAt(70, 70) });
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await choose(page, "Observations");
   await button(page, /^Water in Mill Pond/).click();
   await expect(button(page, "Guide me here")).toBeVisible();

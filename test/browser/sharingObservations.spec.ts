@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { cp, readFile } from "node:fs/promises";
-import { join } from "node:path";
+import { cp } from "node:fs/promises";
 import { innerPoint } from "@fencerow/core/geometry/innerPoint";
 import { scenesInFolder } from "@fencerow/server/test/stacServer";
 import { observationValues } from "@fencerow/server/test/values";
@@ -10,18 +9,16 @@ import { parse } from "csv-parse/sync";
 import { range } from "d3-array";
 import { cropPhoto } from "../support/photos";
 import { readPdf } from "../support/readPdf";
+import { HAS_SAMPLE_DATA, dataPath, readJson } from "../support/sampleData";
 import { expect } from "./support/fixtures";
 import {
-  button,
-  choose,
   describeFinding,
   IN_THE_ZONE,
-  openScouting,
   standingAt,
   takePhotos,
   test,
-  words,
 } from "./support/scouting";
+import { button, choose, openTab, words } from "./support/steps";
 
 const photosIn = (pdf) => pdf.pictures.filter(({ width }) => width > 300);
 
@@ -122,13 +119,13 @@ test("offline, 30 observations of which 5 are unsent make one file, with the pho
     );
   }
   await expect.poll(photosFetched).toBe(1);
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await button(page, "Share").click();
   await expect(words(page, "25 observations")).toBeVisible();
   await phone.goOffline();
   await phone.restart();
 
-  await openScouting(page);
+  await openTab(page, "Scouting");
   for (const index of range(5)) {
     await button(page, "New observation").click();
     await describeFinding(page, `Unsent ${index}`);
@@ -183,7 +180,7 @@ test("filters and ticks choose what is shared, and nothing is shared when nothin
       (row) => row.Note,
     );
   };
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await button(page, "Share").click();
   await filter("Field", "Mill Pond");
   await filter("Dates", "Last 7 days");
@@ -215,7 +212,7 @@ test("a report shows progress and can be cancelled, and a failure says why and c
   await page.route("**/print", (job) => void printJobs.push(job));
   let filesShared = 0;
   page.on("download", () => filesShared++);
-  await openScouting(page);
+  await openTab(page, "Scouting");
   await button(page, "Share").click();
   await expect(words(page, "1 observation ·")).toBeVisible();
 
@@ -239,23 +236,20 @@ test("a report shows progress and can be cancelled, and a failure says why and c
 });
 
 test.describe("on real imagery", () => {
-  const data = process.env.SAMPLE_DATA_DIR;
-  test.skip(!data, "SAMPLE_DATA_DIR is not set.");
+  test.skip(!HAS_SAMPLE_DATA, "SAMPLE_DATA_DIR is not set.");
 
   test("an observation from a Witzwil alert is one page with its satellite evidence", async ({
     server,
     catalogue,
     openApp,
   }) => {
-    const folder = join(data, "imagery/witzwil");
+    const folder = dataPath("imagery/witzwil");
     catalogue.scenes.push(...scenesInFolder(folder));
     const { manager, scout } = await server.newTeam({
       units: "metric",
       timeZone: "Europe/Zurich",
     });
-    const boundary = JSON.parse(
-      await readFile(join(folder, "boundary.geojson"), "utf8"),
-    );
+    const boundary = readJson("imagery/witzwil/boundary.geojson");
     const field = await manager.create("fields", {
       name: "Witzwil",
       crop: "Wheat",
@@ -283,7 +277,7 @@ test.describe("on real imagery", () => {
 
     const phone = await openApp(scout, { locale: "en-GB" });
     const { page } = phone;
-    await openScouting(page);
+    await openTab(page, "Scouting");
     await choose(page, "Observations");
     await button(page, /^Water in Witzwil/).click();
     await button(page, "Share").click();

@@ -4,6 +4,7 @@ import { fieldValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import type { BrowserTestServer } from "./support/servers";
+import { openTab } from "./support/steps";
 
 const farmWithField = async (server: BrowserTestServer, settings = {}) => {
   const manager = await server.newManager(settings);
@@ -19,7 +20,7 @@ const openWeather = async (page: Page) => {
 };
 
 const openMarkets = async (page: Page) => {
-  await page.getByRole("tab", { name: "More" }).click();
+  await openTab(page, "More");
   await page.getByRole("button", { name: /Markets/ }).click();
 };
 

@@ -11,7 +11,8 @@ import { planPasses } from "../../dev/machines/planPasses";
 import { readPdf } from "../support/readPdf";
 import { readCsv } from "../support/readSheets";
 import { expect, test } from "./support/fixtures";
-import { button, harvest, openHarvest, rowOf, share } from "./support/yield";
+import { button, openTab } from "./support/steps";
+import { harvest, openHarvest, rowOf, share } from "./support/yield";
 
 test("a silent combine is named, and typing a monitor's total gives the deviation", async ({
   server,
@@ -109,7 +110,7 @@ test("a field follows its combine, finds a duplicate load, and shares its map wi
 
   await phone.goOffline();
   await phone.restart();
-  await page.getByRole("tab", { name: "Harvest" }).click();
+  await openTab(page, "Harvest");
   await rowOf(page, "Mill Pond").click();
   await button(page, /Ticket 4/)
     .first()

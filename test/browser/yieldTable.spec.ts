@@ -2,7 +2,8 @@ import { loadValues } from "@fencerow/server/test/values";
 import { readPdf } from "../support/readPdf";
 import { readCsv, readWorkbook } from "../support/readSheets";
 import { expect, test } from "./support/fixtures";
-import { button, harvest, openHarvest, rowOf, share } from "./support/yield";
+import { button, openTab } from "./support/steps";
+import { harvest, openHarvest, rowOf, share } from "./support/yield";
 
 test("a load corrected offline changes its row, the crop total and every exported file", async ({
   server,
@@ -133,7 +134,7 @@ test("a past season that didn't fit on the phone is not totalled until it is dow
   });
 
   await phone.restart();
-  await page.getByRole("tab", { name: "Harvest" }).click();
+  await openTab(page, "Harvest");
   await expect(page.getByText("No yields yet")).toBeVisible();
 
   await phone.goOffline();
@@ -145,7 +146,7 @@ test("a past season that didn't fit on the phone is not totalled until it is dow
   // A restart that beats the write to storage pulls everything again.
   await expect(async () => {
     await phone.restart();
-    await page.getByRole("tab", { name: "Harvest" }).click();
+    await openTab(page, "Harvest");
     expect(await button(page, /^Season/).textContent()).toContain("2027");
   }).toPass({ timeout: 40_000 });
   await button(page, "Season: 2027").click();

@@ -1,14 +1,12 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { geoJson, zip } from "@fencerow/server/test/boundaryFiles";
 import { startTestServer } from "@fencerow/server/test/server";
 import { fieldValues } from "@fencerow/server/test/values";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { HAS_SAMPLE_DATA, readData } from "../support/sampleData";
 
-const DATA = process.env.SAMPLE_DATA_DIR;
-const sample = (name) => readFileSync(join(DATA, "boundaries", name));
+const sample = (name) => readData(`boundaries/${name}`);
 
-describe.skipIf(!DATA)("real boundary files", () => {
+describe.skipIf(!HAS_SAMPLE_DATA)("real boundary files", () => {
   let server;
   beforeAll(async () => (server = await startTestServer()));
   afterAll(() => server.close());

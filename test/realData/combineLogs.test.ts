@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { cellAreaM2 } from "@fencerow/core/grid/grid";
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import {
@@ -11,8 +9,11 @@ import {
 import { startTestServer } from "@fencerow/server/test/server";
 import { fieldValues } from "@fencerow/server/test/values";
 import { beforeAll, describe, expect, test } from "vitest";
-
-const { SAMPLE_DATA_DIR } = process.env;
+import {
+  HAS_SAMPLE_DATA,
+  readJson,
+  readHarvestLog,
+} from "../support/sampleData";
 
 const shareOff = (value, expected) => Math.abs(value / expected - 1);
 const valuesOf = (grid) => [...grid.values].filter(Number.isFinite);
@@ -25,26 +26,21 @@ const roughnessOf = ({ values }) =>
     }),
   );
 
-describe.skipIf(!SAMPLE_DATA_DIR).each(["iowa-corn", "minnesota-corn"])(
+describe.skipIf(!HAS_SAMPLE_DATA).each(["iowa-corn", "minnesota-corn"])(
   "the %s combine log",
   (name) => {
     let manager, field, job, expected;
 
     beforeAll(async () => {
-      const read = (file) =>
-        readFileSync(join(SAMPLE_DATA_DIR, "harvest", name, file), "utf8");
-      const samples = read("samples.jsonl")
-        .trim()
-        .split("\n")
-        .map((line) => JSON.parse(line));
-      expected = JSON.parse(read("expected.json"));
+      const samples = readHarvestLog(name);
+      expected = readJson(`harvest/${name}/expected.json`);
 
       const server = await startTestServer();
       manager = await server.newManager();
       field = await manager.create(
         "fields",
         fieldValues({
-          boundary: JSON.parse(read("boundary.geojson")),
+          boundary: readJson(`harvest/${name}/boundary.geojson`),
           seasonYear: parseInt(samples[0].ts),
         }),
       );

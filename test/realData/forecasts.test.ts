@@ -1,16 +1,13 @@
-import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import { sprayObstacles } from "@fencerow/core/weather/spray";
 import { startFeedServer } from "@fencerow/server/feeds/test/feedServer";
 import { startTestServer } from "@fencerow/server/test/server";
 import { fieldValues } from "@fencerow/server/test/values";
 import { createOpenMeteoFeed } from "@fencerow/server/weather/openMeteoFeed";
 import { describe, expect, onTestFinished, test } from "vitest";
-
-const { SAMPLE_DATA_DIR } = process.env;
+import { HAS_SAMPLE_DATA, readData } from "../support/sampleData";
 
 const weatherFrom = async (recording: string) => {
-  const reply = await readFile(join(SAMPLE_DATA_DIR!, "replies", recording));
+  const reply = readData(`replies/${recording}`);
   const feed = await startFeedServer();
   feed.answer = (response) => response.end(reply);
   const server = await startTestServer({
@@ -24,7 +21,7 @@ const weatherFrom = async (recording: string) => {
   return manager.ok("GET", `/fields/${field.id}/weather`);
 };
 
-describe.skipIf(!SAMPLE_DATA_DIR)("recorded Open-Meteo replies", () => {
+describe.skipIf(!HAS_SAMPLE_DATA)("recorded Open-Meteo replies", () => {
   test("an imperial one that starts yesterday comes out metric, from this hour", async () => {
     const { current, hourly, daily } = await weatherFrom(
       "open-meteo-imperial/open_meteo_forecast.json",

@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { areaHa } from "@fencerow/core/geometry/measure";
 import { valueAt } from "@fencerow/core/grid/grid";
@@ -9,18 +7,17 @@ import { searchItems } from "@fencerow/server/imagery/stac/search";
 import { startImageryServer } from "@fencerow/server/test/imageryServer";
 import { scenesInFolder } from "@fencerow/server/test/stacServer";
 import { describe, expect, test } from "vitest";
+import { HAS_SAMPLE_DATA, dataPath, readJson } from "../support/sampleData";
 
-const DATA = process.env.SAMPLE_DATA_DIR;
-const readJson = (path) => JSON.parse(readFileSync(join(DATA, path), "utf8"));
 const expectWithin = (actual, expected, tolerance) =>
   expect(Math.abs(actual - expected)).toBeLessThanOrEqual(tolerance);
 
-const { catalogue, watch } = DATA ? await startImageryServer() : {};
+const { catalogue, watch } = HAS_SAMPLE_DATA ? await startImageryServer() : {};
 
-describe.skipIf(!DATA)("real imagery", () => {
+describe.skipIf(!HAS_SAMPLE_DATA)("real imagery", () => {
   test("the Witzwil season gives the reference dates, indexes and zones", async () => {
     const expected = readJson("imagery/witzwil/expected.json");
-    const field = await watch(scenesInFolder(join(DATA, "imagery/witzwil")), {
+    const field = await watch(scenesInFolder(dataPath("imagery/witzwil")), {
       boundary: readJson("imagery/witzwil/boundary.geojson"),
       seasonYear: 2022,
     });
@@ -49,13 +46,10 @@ describe.skipIf(!DATA)("real imagery", () => {
   });
 
   test("the Inn valley's index is right at every reference point", async () => {
-    const field = await watch(
-      scenesInFolder(join(DATA, "imagery/inn-valley")),
-      {
-        boundary: polygon(ring(13.105, 48.278, 13.174, 48.3082)),
-        seasonYear: 2021,
-      },
-    );
+    const field = await watch(scenesInFolder(dataPath("imagery/inn-valley")), {
+      boundary: polygon(ring(13.105, 48.278, 13.174, 48.3082)),
+      seasonYear: 2021,
+    });
     const images = await field.images();
     expect(images.map(({ date }) => date)).toEqual([
       "2021-06-17",

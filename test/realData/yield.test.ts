@@ -1,5 +1,3 @@
-import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import { mapTonnes, matchToScale } from "@fencerow/core/yield/scaleMatch";
 import {
@@ -12,23 +10,21 @@ import { startTestServer } from "@fencerow/server/test/server";
 import { fieldValues, loadValues } from "@fencerow/server/test/values";
 import { deviation } from "d3-array";
 import { expect, onTestFinished, test } from "vitest";
+import {
+  HAS_SAMPLE_DATA,
+  readJson,
+  readHarvestLog,
+} from "../support/sampleData";
 
-const { SAMPLE_DATA_DIR } = process.env;
-
-test.skipIf(!SAMPLE_DATA_DIR).each([
+test.skipIf(!HAS_SAMPLE_DATA).each([
   { log: "iowa-corn", loadsT: [24.2, 23.9, 24.4], grade: "good" },
   { log: "minnesota-corn", loadsT: Array(9).fill(24), grade: "off" },
 ])(
   "the $log log with loads added gives the right deviation, and a map that matches the scale",
   async ({ log, loadsT, grade }) => {
-    const read = (name: string) =>
-      readFile(join(SAMPLE_DATA_DIR!, "harvest", log, name), "utf8");
-    const expected = JSON.parse(await read("expected.json"));
-    const boundary = JSON.parse(await read("boundary.geojson"));
-    const samples = (await read("samples.jsonl"))
-      .trim()
-      .split("\n")
-      .map((line) => JSON.parse(line));
+    const expected = readJson(`harvest/${log}/expected.json`);
+    const boundary = readJson(`harvest/${log}/boundary.geojson`);
+    const samples = readHarvestLog(log);
     const seasonYear = Number(samples[0].ts.slice(0, 4));
 
     const server = await startTestServer();

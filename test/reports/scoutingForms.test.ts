@@ -3,7 +3,7 @@ import { kml } from "@tmcw/togeojson";
 import { DOMParser, onWarningStopParsing } from "@xmldom/xmldom";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
-import { exportOf, printed } from "./scoutingReports";
+import { exportOf, printed } from "./support/scoutingReports";
 
 const contentOf = async (...request) => (await exportOf(...request)).content;
 const csvRows = async (...request) =>

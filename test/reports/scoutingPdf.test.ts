@@ -2,7 +2,7 @@ import { categorySchema } from "@fencerow/core/records/observation";
 import { range } from "d3-array";
 import { describe, expect, test } from "vitest";
 import { isUpright } from "../support/photos";
-import { printed } from "./scoutingReports";
+import { printed } from "./support/scoutingReports";
 
 const photos = (shape, count, prefix = "") =>
   range(count).map((index) => `${shape} ${prefix}${index}`);

@@ -1,4 +1,5 @@
 import { INDEX_SCALE } from "@fencerow/core/grid/scales";
+import { expect, test } from "@jest/globals";
 import { noteGridText } from "../../layers/gridText";
 import { createPageLink } from "./pageLink";
 

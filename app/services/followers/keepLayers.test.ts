@@ -1,3 +1,4 @@
+import { expect, test } from "@jest/globals";
 import { sortFailure } from "../failures";
 import { keepLayers } from "./keepLayers";
 

@@ -9,6 +9,7 @@ import { startStacServer } from "@fencerow/server/test/stacServer";
 import { daysAgo, fieldValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { test as base, expect } from "./fixtures";
+import { button, choose, words } from "./steps";
 
 export const standingAt = (column: number, row: number) => {
   const [lon, lat] = pixelCentre(column, row);
@@ -47,18 +48,6 @@ export const test = base.extend({
     await provide({ ...team, field, raiseAlert });
   },
 });
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-
-export const choose = (page: Page, name: string) =>
-  page.getByRole("radio", { name, exact: true }).click();
-
-export const words = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
-export const openScouting = (page: Page) =>
-  page.getByRole("tab", { name: "Scouting" }).click();
 
 export const describeFinding = async (
   page: Page,

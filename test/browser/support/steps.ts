@@ -1,11 +1,23 @@
 import type { Locator, Page } from "@playwright/test";
 import type { BrowserTestServer } from "./servers";
 
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole("button", { name, exact: true });
+
 export const tap = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole("button", { name, exact: true }).click();
+  button(within, name).click();
+
+export const choose = (page: Page, name: string) =>
+  page.getByRole("radio", { name, exact: true }).click();
+
+export const words = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole("tab", { name }).click();
 
 export const openFromMore = async (page: Page, name: string) => {
-  await page.getByRole("tab", { name: "More" }).click();
+  await openTab(page, "More");
   await tap(page, new RegExp(`^${name}`));
 };
 

@@ -3,6 +3,7 @@ import { jobValues, moveJob, startJob } from "@fencerow/server/test/machines";
 import { fieldValues, loadValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import type { Phone } from "./phone";
+import { button, openTab } from "./steps";
 
 /** A finished 79.7 ha corn field with a load for each weight, all at 20% moisture. */
 export const harvest = async (
@@ -30,14 +31,12 @@ export const harvest = async (
   return field;
 };
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 export const rowOf = (page: Page, name: string) =>
   button(page, new RegExp(`^${name}, `));
 
 export const openHarvest = async (opening: Promise<Phone>) => {
   const phone = await opening;
-  await phone.page.getByRole("tab", { name: "Harvest" }).click();
+  await openTab(phone.page, "Harvest");
   return phone;
 };
 

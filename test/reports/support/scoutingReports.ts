@@ -8,10 +8,10 @@ import { chromium } from "@playwright/test";
 import { mkdir, writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { afterAll } from "vitest";
-import { chromiumOptions } from "../../dev/chromium";
-import { printToPdf } from "../../dev/server/print";
-import { cropPhoto } from "../support/photos";
-import { readPdf } from "../support/readPdf";
+import { chromiumOptions } from "../../../dev/chromium";
+import { printToPdf } from "../../../dev/server/print";
+import { cropPhoto } from "../../support/photos";
+import { readPdf } from "../../support/readPdf";
 
 const gridOver = (bounds, width, height, valueAt) => {
   const lattice = latticeOver(bounds, width, height);
