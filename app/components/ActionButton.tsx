@@ -48,6 +48,7 @@ export const ActionButton = ({
       onPress={() => onPress()}
       style={[
         styles.face,
+        look !== "text" && styles.roomy,
         use(InFootBar) && styles.wide,
         large && styles.tall,
         look === "solid" && { backgroundColor: accent },
@@ -82,6 +83,7 @@ export const ActionButton = ({
 
 const styles = StyleSheet.create({
   face: {
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
     paddingVertical: 6,
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: "hidden",
   },
+  roomy: { minWidth: 88 },
   wide: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
   tall: { minHeight: 72 },
   dimmed: { opacity: 0.45 },

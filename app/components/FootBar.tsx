@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../constants/theme";
+import { palette, space } from "../constants/theme";
 
 /** Buttons inside the bar share its width, and wrap when large text leaves no room. */
 export const InFootBar = createContext(false);
@@ -21,7 +21,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: space.between,
     paddingHorizontal: space.page,
-    paddingTop: 8,
-    paddingBottom: 12,
+    paddingVertical: space.between,
+    borderTopWidth: 1,
+    borderColor: palette.border,
   },
 });

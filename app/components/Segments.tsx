@@ -19,7 +19,7 @@ export const Segments = <Value,>({
   style,
 }: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactElement => (
   <View role="radiogroup" aria-label={label} style={[styles.frame, style]}>
-    {choices.map((choice) => {
+    {choices.map((choice, index) => {
       const chosen = choice.value === value;
       return (
         <Pressable
@@ -29,11 +29,14 @@ export const Segments = <Value,>({
           onPress={() => onChange(choice.value)}
           style={({ pressed }) => [
             styles.segment,
+            index > 0 && styles.divided,
             chosen && styles.chosen,
             pressed && shared.pressed,
           ]}
         >
-          <Text style={[styles.word, chosen && styles.chosenWord]}>
+          <Text
+            style={[styles.word, shared.centred, chosen && styles.chosenWord]}
+          >
             {choice.label}
           </Text>
         </Pressable>
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  divided: { borderLeftWidth: 1, borderColor: palette.border },
   chosen: { backgroundColor: palette.primary },
   word: { fontSize: typeScale.detail, fontWeight: "600", color: palette.text },
   chosenWord: { color: palette.onSolid },

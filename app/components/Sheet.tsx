@@ -45,6 +45,7 @@ export const Sheet = ({
             {title}
           </Text>
           <ScrollView
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[shared.stack, styles.inset]}
           >

@@ -8,3 +8,6 @@ export const toast = (
   Toast.show({ type, text1: message, position: "bottom", useModal: false });
   AccessibilityInfo.announceForAccessibility(message);
 };
+
+export const toastSaved = (what: string, { sent }: { sent: boolean }): void =>
+  toast(sent ? `${what} saved` : `${what} saved, waiting to send`);

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from "react";
 import { IconAction } from "../components/IconAction";
 import { ListRow } from "../components/ListRow";
 import { Sheet } from "../components/Sheet";
-import { useCan, useMember } from "../hooks/useMembership";
+import { useCan } from "../hooks/useMembership";
 import { useStack } from "./useStack";
 
 /** What people do in a hurry, two taps from any tab. */
 export const FarmMenu = (): ReactElement => {
   const [open, setOpen] = useState(false);
   const stack = useStack();
-  const member = useMember();
+
   const canWeigh = useCan("harvest.edit");
   const close = (): void => setOpen(false);
   const closeAnd = (go: () => void) => (): void => {
@@ -25,7 +25,7 @@ export const FarmMenu = (): ReactElement => {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={member.displayName} closeLabel="Close" onClose={close}>
+        <Sheet title="Shortcuts" closeLabel="Close" onClose={close}>
           <ListRow
             icon="camera-plus-outline"
             title="New observation"
@@ -34,7 +34,7 @@ export const FarmMenu = (): ReactElement => {
           {canWeigh && (
             <ListRow
               icon="truck-plus-outline"
-              title="New load"
+              title="Add load"
               onPress={closeAnd(() => stack.navigate("LoadEditor", {}))}
             />
           )}

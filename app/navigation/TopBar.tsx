@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "../components/IconAction";
@@ -36,22 +36,39 @@ const FarmBar = (): ReactElement => (
   </View>
 );
 
-const TitleBar = ({ title, actions }: Props): ReactElement => (
-  <View style={styles.band}>
-    <View style={styles.side}>
-      <IconAction icon="arrow-left" label="Back" onPress={useStack().goBack} />
+/** The title stays centred while it can, and then takes the room that the buttons leave. */
+const TitleBar = ({ title, actions }: Props): ReactElement => {
+  const [actionsWidth, setActionsWidth] = useState(TOUCH_TARGET);
+  return (
+    <View style={styles.band}>
+      <View style={styles.side}>
+        <IconAction
+          icon="arrow-left"
+          label="Back"
+          onPress={useStack().goBack}
+        />
+      </View>
+      <Text
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={[shared.headline, styles.subject]}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end, { minWidth: actionsWidth }]}>
+        <View
+          style={styles.buttons}
+          onLayout={({ nativeEvent }) =>
+            setActionsWidth(nativeEvent.layout.width || actionsWidth)
+          }
+        >
+          {actions}
+        </View>
+      </View>
     </View>
-    <Text
-      role="heading"
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.3}
-      style={[shared.headline, styles.subject]}
-    >
-      {title}
-    </Text>
-    <View style={[styles.side, styles.end]}>{actions}</View>
-  </View>
-);
+  );
+};
 
 export const TopBar = (props: Props): ReactElement => (
   <View style={[styles.frame, { paddingTop: useSafeAreaInsets().top }]}>
@@ -72,7 +89,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
   },
-  side: { flex: 1, minWidth: 2 * TOUCH_TARGET },
+  side: { flex: 1, minWidth: TOUCH_TARGET },
+  buttons: { flexDirection: "row", minWidth: TOUCH_TARGET },
   end: { flexDirection: "row", justifyContent: "flex-end" },
   farm: { paddingLeft: 12, paddingRight: 8, fontSize: typeScale.detail },
   subject: { flexShrink: 1, textAlign: "center" },

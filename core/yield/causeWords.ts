@@ -68,11 +68,11 @@ export const causeInWords = (
       const others = calibration.rows.filter((other) => other !== row);
       const where =
         others.length > MOST_NAMES
-          ? `${others.length} other fields`
-          : inWords(others.map(rowName));
+          ? `this and ${others.length} other fields`
+          : inWords(["this field", ...others.map(rowName)]);
       return {
         heading: `${machineName(calibration.machineId)} may need calibrating`,
-        text: `${gap}. Its monitor is off alike on ${where}, and ${readsInWords(calibration, wording)} over them all. Recalibrate it by ${factorLabel(calibration.factor, wording)}.`,
+        text: `${gap}. Its monitor ${readsInWords(calibration, wording)} across ${where}. Recalibrate it by ${factorLabel(calibration.factor, wording)}.`,
       };
     }
     case "whole_loads": {

@@ -83,14 +83,14 @@ test("a load saved offline waits through a restart and reaches the server on rec
   await goOffline();
   await startLoad(page);
   await saveWeights(page, "36420", "13860");
-  await expect(button(page, /22,560 kg/)).toContainText("Unsent");
+  await expect(button(page, /22,560 kg/)).toContainText("Waiting");
   await restart();
   await openHarvest(page, "Loads");
-  await expect(button(page, /22,560 kg/)).toContainText("Unsent");
+  await expect(button(page, /22,560 kg/)).toContainText("Waiting");
   expect(await manager.list("loads")).toEqual([]);
 
   await goOnline();
-  await expect(button(page, /22,560 kg/)).not.toContainText("Unsent");
+  await expect(button(page, /22,560 kg/)).not.toContainText("Waiting");
   expect(await manager.list("loads")).toMatchObject([
     { fieldId: field.id, netKg: 22_560, source: "manual" },
   ]);
@@ -173,7 +173,7 @@ test("50,001 lb is still 50,001 lb after being opened and saved five times", asy
     await button(page, /50,001 lb/).click();
     await button(page, "Save").click();
   }
-  await expect(button(page, /50,001 lb/)).not.toContainText("Unsent");
+  await expect(button(page, /50,001 lb/)).not.toContainText("Waiting");
   expect(await manager.list("loads")).toMatchObject([
     { grossKg: 50_001 * 0.45359237 },
   ]);

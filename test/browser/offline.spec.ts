@@ -27,7 +27,7 @@ const awaitFirstSync = async (page: Page) => {
 
 const saveTwoTonnes = async (page: Page) => {
   await tap(page, "Menu");
-  await tap(page, "New load");
+  await tap(page, "Add load");
   await page
     .getByRole("combobox", { name: "Field" })
     .selectOption({ label: "Mill Pond" });

@@ -24,13 +24,14 @@ export const TextBox = ({
   ...input
 }: Props): ReactElement => {
   const [focused, setFocused] = useState(false);
+  const ring = invalid ? palette.alert : palette.primary;
   return (
     <View
       style={[
         shared.control,
         styles.box,
-        focused && styles.focused,
         invalid && shared.invalid,
+        focused && { borderColor: ring, boxShadow: `0 0 0 1px ${ring}` },
       ]}
     >
       <TextInput
@@ -62,10 +63,7 @@ export const TextBox = ({
 
 const styles = StyleSheet.create({
   box: { flexDirection: "row", alignItems: "center" },
-  focused: {
-    borderColor: palette.primary,
-    boxShadow: `0 0 0 1px ${palette.primary}`,
-  },
+
   entry: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,

@@ -1,8 +1,7 @@
 import { orBlank } from "@fencerow/core/labels/text";
 import type { Job } from "@fencerow/core/records/job";
 import { convertRate } from "@fencerow/core/units/rates";
-import { scaleLinear } from "d3-scale";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Card } from "../../components/Card";
 import { FillBar } from "../../components/FillBar";
@@ -16,7 +15,7 @@ import { type MachineState, useMachineState } from "./useMachineState";
 const FULL_SCALE_KPH = 25;
 const LOW_FUEL_PCT = 15;
 
-/** The target sits at the top of the dial. */
+/** The target sits at the top of the dial. With none, a reading does, until another runs off the end. */
 const RateGauge = ({
   sample,
   current,
@@ -24,6 +23,7 @@ const RateGauge = ({
   job,
 }: MachineState & { job?: Job }): ReactElement => {
   const format = useFormat();
+  const [reach, setReach] = useState(0);
   const unit = sample?.rateUnit ?? job?.rateUnit;
   if (!unit)
     return (
@@ -37,11 +37,8 @@ const RateGauge = ({
     job?.targetRate &&
     job.rateUnit &&
     convertRate(job.targetRate, job.rateUnit, unit, grain);
-  const fullScale = target
-    ? 2 * target
-    : scaleLinear([0, rate ?? 0], [0, 1])
-        .nice(1)
-        .domain()[1]!;
+  if (rate && rate > reach) setReach(2 * rate);
+  const fullScale = target ? 2 * target : reach;
   const measure = format.measures.rate(unit, grain);
   const figureOf = (value: number): string =>
     format.figure(value, measure, measure.toDisplay(value) >= 100 ? 0 : 1);
@@ -79,7 +76,7 @@ export const Gauges = ({
           share={(sample?.speedKph ?? 0) / FULL_SCALE_KPH}
           current={current}
         />
-        <RateGauge {...state} job={job} />
+        <RateGauge key={sample?.rateUnit} {...state} job={job} />
       </View>
       <Card>
         <View style={shared.row}>

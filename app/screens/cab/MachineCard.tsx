@@ -21,14 +21,15 @@ export const MachineCard = ({ machine, onOpen }: Props): ReactElement => {
   const silence = machine.hasDeviceKey
     ? "Its device hasn't reported yet"
     : "No device connected";
+  const footnote = [onOpen && model, doing && !(onOpen && online) && age]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Card style={shared.spread} onPress={onOpen}>
       <View style={[shared.fill, styles.lines]}>
         <Text style={shared.name}>{machine.name}</Text>
-        <Text style={shared.detail}>
-          {!doing ? silence : onOpen && online ? doing : `${doing} · ${age}`}
-        </Text>
-        {onOpen && model ? <Text style={shared.caption}>{model}</Text> : null}
+        <Text style={shared.detail}>{doing ?? silence}</Text>
+        {footnote ? <Text style={shared.caption}>{footnote}</Text> : null}
       </View>
       <View style={styles.state}>
         <View>

@@ -9,7 +9,7 @@ import { useForm } from "react-hook-form";
 import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
 import { TextField } from "../../components/form/TextField";
-import { toast } from "../../components/toast";
+import { toast, toastSaved } from "../../components/toast";
 import { useEditTarget } from "../../hooks/useEditTarget";
 import { useFormat } from "../../hooks/useFormat";
 import { useOutbox } from "../../hooks/useOutbox";
@@ -45,7 +45,7 @@ export const MachineEditorScreen = ({
   const submit = async (input: MachineInput): Promise<FormOutcome> => {
     const result = await save(input);
     if (!result.ok) return result.refusal;
-    toast("Machine saved");
+    toastSaved("Machine", result);
     if (!saved) return () => navigation.replace("Machine", { machineId: id });
   };
 
@@ -87,9 +87,9 @@ export const MachineEditorScreen = ({
       <NumberField
         control={control}
         name="widthM"
-        label="Implement width"
+        label="Working width"
         measure={format.measures.width}
-        hint={`Blank is ${format.width(DEFAULT_WIDTH_M)}. Finished jobs keep the width they had: edit a job to correct it.`}
+        hint={`Leave it blank for ${format.width(DEFAULT_WIDTH_M)}. Finished jobs keep theirs.`}
       />
       <TextField
         nullable

@@ -19,7 +19,7 @@ export const MachineScreen = ({
       actions={
         <IconAction
           icon="pencil-outline"
-          label="Edit"
+          label="Edit machine"
           onPress={() => navigation.navigate("MachineEditor", route.params)}
         />
       }

@@ -48,7 +48,7 @@ export const CoordinatesSheet = ({
     >
       <FieldFrame
         label={LABEL}
-        hint="One corner a line. Degrees, minutes and seconds work too."
+        hint="One corner per line. Minutes and seconds work too."
         problem={problem}
       >
         <TextBox

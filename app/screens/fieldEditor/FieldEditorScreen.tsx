@@ -4,7 +4,7 @@ import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { TextField } from "../../components/form/TextField";
 import type { MapHandle } from "../../components/map/MapView";
 import { Notice } from "../../components/Notice";
-import { toast } from "../../components/toast";
+import { toast, toastSaved } from "../../components/toast";
 import { usePosition } from "../../device/usePosition";
 import { useEditTarget } from "../../hooks/useEditTarget";
 import { useFormat } from "../../hooks/useFormat";
@@ -43,7 +43,7 @@ export const FieldEditorScreen = ({
     const result = await save(input);
     if (result.ok) {
       await clearDraft();
-      toast("Field saved");
+      toastSaved("Field", result);
       return isNew
         ? () => navigation.replace("FieldDetail", { fieldId: id })
         : undefined;

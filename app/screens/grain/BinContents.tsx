@@ -42,6 +42,7 @@ export const BinContents = ({ bin }: { bin: Bin }): ReactElement => {
       )}
       {asking && (
         <ConfirmSheet
+          destructive
           title={`Empty ${bin.name}?`}
           message={`Its ${format.mass(bin.currentT, bin.crop)} leave the bin, and this can't be undone. The loads still count for their fields' yield.`}
           confirmLabel="Empty"

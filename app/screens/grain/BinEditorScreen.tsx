@@ -8,7 +8,7 @@ import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
 import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
-import { toast } from "../../components/toast";
+import { toast, toastSaved } from "../../components/toast";
 import { useEditTarget } from "../../hooks/useEditTarget";
 import { useFormat } from "../../hooks/useFormat";
 import { useOutbox } from "../../hooks/useOutbox";
@@ -54,7 +54,7 @@ export const BinEditorScreen = ({
     input: z.infer<typeof binFormSchema>,
   ): Promise<FormOutcome> => {
     const result = await save(input);
-    return result.ok ? toast("Bin saved") : result.refusal;
+    return result.ok ? toastSaved("Bin", result) : result.refusal;
   };
 
   const deleteBin = async (): Promise<FormOutcome> => {

@@ -8,7 +8,7 @@ import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
 import { TextField } from "../../components/form/TextField";
 import { MissingRecord } from "../../components/MissingRecord";
-import { toast } from "../../components/toast";
+import { toast, toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { space } from "../../constants/theme";
 import { type EditTarget, useEditTarget } from "../../hooks/useEditTarget";
@@ -54,11 +54,7 @@ const LoadEditor = ({
   const submit = async (load: LoadInput): Promise<FormOutcome> => {
     const result = await save(load);
     if (!result.ok) return result.refusal;
-    toast(
-      result.sent
-        ? "Load saved"
-        : "Saved. It will be sent when there is signal.",
-    );
+    toastSaved("Load", result);
   };
 
   const deleteLoad = async (): Promise<FormOutcome> => {

@@ -46,7 +46,7 @@ const LoadCard = ({ load }: { load: Load }): ReactElement => {
           {format.relativeDay(load.ts, now())}, {format.time(load.ts)}
           {load.ticket ? ` · Ticket ${load.ticket}` : ""}
         </Text>
-        {waiting && <Pill label="Unsent" tone="neutral" />}
+        {waiting && <Pill label="Waiting" tone="neutral" />}
       </View>
     </Card>
   );

@@ -40,7 +40,7 @@ export const LoadOrigin = ({
     .sort(newestFirst)
     .map((season) => ({
       value: season.id,
-      label: `${seasonLabel(season)} · ${season.crop}`,
+      label: `${season.crop} ${seasonLabel(season)}`,
     }));
 
   return (

@@ -27,7 +27,7 @@ import { NumberField } from "../../components/form/NumberField";
 import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
-import { toast } from "../../components/toast";
+import { toast, toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { useEditTarget } from "../../hooks/useEditTarget";
 import { useFieldChoices } from "../../hooks/useFieldChoices";
@@ -100,7 +100,7 @@ export const JobEditorScreen = ({
   const seasons = choicesFrom(
     useAllRecords("seasons").filter((season) => season.fieldId === fieldId),
     null,
-    (season) => `${seasonLabel(season)} · ${season.crop}`,
+    (season) => `${season.crop} ${seasonLabel(season)}`,
   );
   const machine = useRecord("machines", machineId);
   const keptWidthM =
@@ -120,7 +120,7 @@ export const JobEditorScreen = ({
   const submit = async (input: JobInput): Promise<FormOutcome> => {
     const result = await save(input);
     if (!result.ok) return result.refusal;
-    toast("Job saved");
+    toastSaved("Job", result);
   };
 
   const deleteJob = async (): Promise<FormOutcome> => {

@@ -39,7 +39,7 @@ export const JobScreen = ({
         can(member.role, "jobs.edit") && (
           <IconAction
             icon="pencil-outline"
-            label="Edit"
+            label="Edit job"
             onPress={() => navigation.navigate("JobEditor", { jobId: job.id })}
           />
         )
@@ -57,7 +57,7 @@ export const JobScreen = ({
       <Card>
         <ListRow
           title={field.name}
-          detail={season && `${season.crop} · ${seasonLabel(season)}`}
+          detail={season && `${season.crop} ${seasonLabel(season)}`}
           trailing={<JobStatusPill status={job.status} />}
           onPress={
             field.deletedAt

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { Notice } from "../../components/Notice";
-import { toast } from "../../components/toast";
+import { toastSaved } from "../../components/toast";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useRecord } from "../../hooks/useRecords";
 
@@ -41,8 +41,7 @@ export const useStatusMove = (job: Job): StatusMove => {
     const result = await changeJobStatus(job.id, request);
     setBusy(false);
     if (!result.ok) setRefused({ request, refusal: result.refusal });
-    else if (!result.sent)
-      toast("Saved. It will be sent when there is signal.", "info");
+    else if (!result.sent) toastSaved("Status", result);
   };
 
   const outcome =

@@ -16,7 +16,7 @@ import { ChipsField } from "../../components/form/ChipsField";
 import { FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
 import { TextField } from "../../components/form/TextField";
-import { toast } from "../../components/toast";
+import { toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
 import { useFarm } from "../../hooks/useMembership";
@@ -77,7 +77,7 @@ export const FarmSettingsScreen = (): ReactElement => {
       ),
     );
     const result = await saveSettings({ ...settings, standardMoisture });
-    return result.ok ? toast("Settings saved") : result.refusal;
+    return result.ok ? toastSaved("Settings", result) : result.refusal;
   };
 
   return (

@@ -1,10 +1,10 @@
 import { CATEGORY_LABELS, choicesOf } from "@fencerow/core/labels/labels";
 import type { ObservationFilter } from "@fencerow/core/scouting/filter";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import type { Choice } from "../../components/choice";
 import { ChipMenu } from "../../components/ChipMenu";
-import { shared } from "../../constants/sharedStyles";
+import { space } from "../../constants/theme";
 import { useFieldChoices } from "../../hooks/useFieldChoices";
 import { useAllRecords } from "../../hooks/useRecords";
 import { DatesChip } from "./DatesChip";
@@ -44,7 +44,12 @@ export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
   );
 
   return (
-    <View style={shared.wrap}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.toEdges}
+      contentContainerStyle={styles.chips}
+    >
       {filter.alertId
         ? menu("alertId", "Source", "All observations", [
             { value: filter.alertId, label: "This alert" },
@@ -55,7 +60,7 @@ export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
         to={filter.to}
         onChange={(dates) => onChange({ ...filter, ...dates })}
       />
-      {menu("authorId", "Author", "Anyone", authors)}
+
       {menu(
         "category",
         "Category",
@@ -63,6 +68,12 @@ export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
         choicesOf(CATEGORY_LABELS),
       )}
       {menu("minSeverity", "Severity", "Any severity", SEVERITY_CHOICES)}
-    </View>
+      {menu("authorId", "Author", "By anyone", authors)}
+    </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({
+  toEdges: { marginHorizontal: -space.page },
+  chips: { paddingHorizontal: space.page, gap: 8 },
+});

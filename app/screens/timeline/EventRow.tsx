@@ -34,7 +34,7 @@ const Entry = ({ refId, facts, onPress, ...row }: EntryProps): ReactElement => (
       detail={joinWords(...facts)}
       trailing={
         useWaitingIds().has(refId) ? (
-          <Pill label="Unsent" tone="neutral" />
+          <Pill label="Waiting" tone="neutral" />
         ) : (
           onPress && <Icon name="chevron-right" color={palette.textFaint} />
         )

@@ -8,6 +8,9 @@ import { shared } from "../../constants/sharedStyles";
 import { palette, radius } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 
+/** "6:00 AM" is shortened to "6 AM", and "06:00" stays. */
+const ZERO_MINUTES = /:00(?=\s)/;
+
 export const SprayStrip = ({
   hours,
 }: {
@@ -44,7 +47,7 @@ export const SprayStrip = ({
               {before && format.weekday(before.at) === weekday ? " " : weekday}
             </Text>
             <Text style={[shared.caption, styles.time]}>
-              {format.time(hour.at)}
+              {format.time(hour.at).replace(ZERO_MINUTES, "")}
             </Text>
             <View
               style={[

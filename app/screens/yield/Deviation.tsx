@@ -14,6 +14,7 @@ interface Props {
 
 export const Deviation = ({ row, format, style }: Props): ReactElement => (
   <Text
+    aria-label={`deviation ${row.deviationPct === null ? "none" : deviationLabel(row, format)}`}
     style={[
       shared.strong,
       shared.figures,

@@ -93,12 +93,12 @@ export const ShareYield = ({
           onClose={close}
           actions={
             <>
+              <ActionButton look="text" label="Cancel" onPress={close} />
               <ActionButton
-                look="text"
+                look="outline"
                 label="Preview"
                 onPress={closeAnd(() => preview(pdf))}
               />
-              <ActionButton look="text" label="Cancel" onPress={close} />
             </>
           }
         >
@@ -111,19 +111,19 @@ export const ShareYield = ({
           <ListRow
             icon="microsoft-excel"
             title="Excel workbook"
-            detail="XLSX with Yield and Loads sheets"
+            detail="Yields and loads in one file"
             onPress={closeAnd(() => share(xlsx))}
           />
           <ListRow
             icon="file-delimited-outline"
             title="CSV of yields"
-            detail="One row a field"
+            detail="One row per field"
             onPress={closeAnd(() => share(yieldCsv))}
           />
           <ListRow
             icon="file-delimited-outline"
             title="CSV of loads"
-            detail="One row a load"
+            detail="One row per load"
             onPress={closeAnd(() => share(loadsCsv))}
           />
         </Sheet>

@@ -32,7 +32,7 @@ export const harvest = async (
 };
 
 export const rowOf = (page: Page, name: string) =>
-  button(page, new RegExp(`^${name}, `));
+  button(page, new RegExp(`^${name} weighed `));
 
 export const openHarvest = async (opening: Promise<Phone>) => {
   const phone = await opening;

@@ -125,7 +125,7 @@ export const ImportPreview = ({
             <SeasonFields control={form.control} />
             {unusable > 0 && (
               <Notice tone="watch">
-                {format.count(unusable, "shape")} can’t be imported. The list
+                {format.count(unusable, "shape")} can't be imported. The list
                 says why.
               </Notice>
             )}
@@ -136,7 +136,7 @@ export const ImportPreview = ({
               </Text>
               <ActionButton
                 look="text"
-                label={chosen[0] ? "Untick all" : "Tick all"}
+                label={chosen[0] ? "Clear" : "Tick all"}
                 onPress={() => tick(!chosen[0])}
               />
             </View>

@@ -11,7 +11,7 @@ import {
 } from "../../../components/form/FormScreen";
 import { TextField } from "../../../components/form/TextField";
 import { Notice } from "../../../components/Notice";
-import { toast } from "../../../components/toast";
+import { toast, toastSaved } from "../../../components/toast";
 import { useEditTarget } from "../../../hooks/useEditTarget";
 import { useOutbox } from "../../../hooks/useOutbox";
 import { useServices } from "../../../hooks/useServices";
@@ -73,11 +73,7 @@ export const ObservationEditorScreen = ({
     if (!result.ok) return result.refusal;
     form.reset(form.getValues());
     await forgetDraft();
-    toast(
-      result.sent
-        ? "Observation saved"
-        : "Saved. It will be sent when there is signal.",
-    );
+    toastSaved("Observation", result);
   };
 
   // Saving first means that nothing is sent on which the farm has no record.

@@ -1,21 +1,16 @@
-import {
-  type Bounds,
-  boundsAround,
-  pointOf,
-} from "@fencerow/core/geometry/shapes";
+import { boundsAround, pointOf } from "@fencerow/core/geometry/shapes";
 import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
 import type { Observation } from "@fencerow/core/records/observation";
 import { PDF_LIMITS } from "@fencerow/core/scouting/shareLimits";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { MapCorner } from "../../../components/map/MapCorner";
 import { MapNote } from "../../../components/map/MapNote";
-import { MapView } from "../../../components/map/MapView";
 import { zoneMark } from "../../../components/map/marks";
 import { severityColour } from "../../../constants/severityTones";
 import { radius } from "../../../constants/theme";
 import { useRecordsById } from "../../../hooks/useRecords";
-import { useFieldBackdrop, useViewBackdrop } from "../../../layers/useBackdrop";
+import { ScoutingMap } from "../ScoutingMap";
 
 const MOST_PINS = PDF_LIMITS.observations;
 /** More numbered discs than this would hide the ground on a phone. */
@@ -30,26 +25,23 @@ interface Props {
 export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
   const fieldsById = useRecordsById("fields");
   const alerts = useRecordsById("alerts");
-  const [view, setView] = useState<Bounds>();
+
   const { fields, frame } = useMemo(() => {
     const ids = new Set(matching.map(({ fieldId }) => fieldId));
     const fields = [...ids].flatMap((id) => fieldsById[id] ?? []);
     return { fields, frame: boundsAround(fields, matching.map(pointOf)) };
   }, [matching, fieldsById]);
-  const onlyField = fields.length === 1 ? fields[0] : undefined;
-  const ofField = useFieldBackdrop(onlyField);
-  const ofView = useViewBackdrop(onlyField ? null : view);
+
   const pinned = chosen.slice(0, MOST_PINS);
   const alertIds = new Set(pinned.map(({ alertId }) => alertId ?? ""));
 
   return (
-    <MapView
+    <ScoutingMap
       title="Observations to share"
       style={styles.map}
       frame={frame}
-      onViewChange={setView}
-      credit={ofField.credit}
-      layers={[ofView.layer, ofField.layer]}
+      field={fields.length === 1 ? fields[0] : undefined}
+
       outlines={fields.map(({ id, boundary }) => ({ id, boundary }))}
       zones={[...alertIds].flatMap((id) => alerts[id] ?? []).map(zoneMark)}
       pins={pinned.map((observation, index) => ({
@@ -65,7 +57,7 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
           <MapNote text={`The first ${MOST_PINS} are pinned`} />
         </MapCorner>
       )}
-    </MapView>
+    </ScoutingMap>
   );
 };
 

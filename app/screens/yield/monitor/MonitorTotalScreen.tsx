@@ -12,7 +12,7 @@ import {
 import { ListRow } from "../../../components/ListRow";
 import { MissingRecord } from "../../../components/MissingRecord";
 import { Notice } from "../../../components/Notice";
-import { toast } from "../../../components/toast";
+import { toastSaved } from "../../../components/toast";
 import { useOutbox } from "../../../hooks/useOutbox";
 import { useRecord } from "../../../hooks/useRecords";
 import { useStack } from "../../../navigation/useStack";
@@ -34,7 +34,7 @@ const MonitorTotalForm = ({ job }: { job: Job }): ReactElement => {
     values: Pick<Job, "monitorTotalT">,
   ): Promise<FormOutcome> => {
     const result = await save("jobs", job.id, values);
-    return result.ok ? toast("Monitor total saved") : result.refusal;
+    return result.ok ? toastSaved("Monitor total", result) : result.refusal;
   };
 
   return (
@@ -49,7 +49,7 @@ const MonitorTotalForm = ({ job }: { job: Job }): ReactElement => {
       <TotalField control={form.control} />
       {sentReadings(job) && (
         <Notice>
-          A typed total replaces the sum of this job's readings. Leave it empty
+          A typed total replaces the sum of this job's readings. Leave it blank
           to use them.
         </Notice>
       )}

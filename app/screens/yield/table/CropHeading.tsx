@@ -43,7 +43,7 @@ export const CropHeading = ({
     return (
       <Pressable
         role="button"
-        aria-label={`Sort ${table.crop} by ${name}${sorted ? `, now ${order}` : ""}`}
+        aria-label={`Sort ${table.crop} by ${name}${under ? `, ${under}` : ""}${sorted ? `, now ${order}` : ""}`}
         onPress={() => onSort(sortingAfterTap(sorting, column))}
         style={({ pressed }) => [
           styles.sorter,

@@ -12,11 +12,7 @@ import {
 } from "react-native";
 import { shared } from "../../../constants/sharedStyles";
 import { palette, radius, space, tones } from "../../../constants/theme";
-import {
-  deviationLabel,
-  gradeLabel,
-  gradeTone,
-} from "../../../reports/yield/headlines";
+import { gradeTone } from "../../../reports/yield/headlines";
 import { rowNotes } from "../../../reports/yield/rowNotes";
 import { Deviation } from "../Deviation";
 import { tableStyles, useColumnWidths } from "./columns";
@@ -54,21 +50,13 @@ export const YieldRow = ({
     loadCount > 0 && format.count(loadCount, "load"),
   ].filter(Boolean);
   const notes = rowNotes(line, table.basis, format);
-  const spoken = [
-    rowName(row),
-    weighed && `weighed ${figure(weighed)} ${measure.unit}`,
-    machine && `machine ${figure(machine)} ${measure.unit}`,
-    row.deviationPct !== null &&
-      `deviation ${deviationLabel(row, format)}, ${gradeLabel(row.grade)}`,
-    ...facts,
-    ...notes,
-    waiting && WAITING,
-  ];
+  const spoken = (column: string, tPerHa: number | null): string =>
+    `${column} ${tPerHa === null ? "none" : format.quantity(tPerHa, measure)},`;
 
   return (
     <Pressable
       role="button"
-      aria-label={spoken.filter(Boolean).join(", ")}
+
       onPress={onPress}
       style={({ pressed }) => [
         tableStyles.band,
@@ -88,6 +76,7 @@ export const YieldRow = ({
           {rowName(row)}
         </Text>
         <Text
+          aria-label={spoken("weighed", weighed)}
           style={[
             shared.strong,
             shared.figures,
@@ -98,6 +87,7 @@ export const YieldRow = ({
           {figure(weighed)}
         </Text>
         <Text
+          aria-label={spoken("machine", machine)}
           style={[
             shared.body,
             shared.figures,
