@@ -73,7 +73,7 @@ export const createLiveLink = ({
       socket?.send(
         JSON.stringify({ type: "subscribe" } satisfies Subscription),
       );
-    socket.onmessage = ({ data }: MessageEvent<string>) => {
+    socket.onmessage = ({ data }) => {
       const event = JSON.parse(data) as LiveEvent;
       if (event.type === "refused") return lose();
       // A link that drops straight after subscribing must still back off.
