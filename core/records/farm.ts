@@ -2,7 +2,7 @@ import { z } from "zod";
 import { knownZoneName } from "../units/zones";
 import { idSchema, instantSchema, nameSchema } from "./common";
 
-export const unitSystemSchema = z.enum(
+const unitSystemSchema = z.enum(
   ["metric", "imperial"],
   "Choose metric or imperial.",
 );
