@@ -1,17 +1,30 @@
 import { deflateSync } from "node:zlib";
+import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 
-const TIFF_TYPES = { Uint16Array: 3, Uint32Array: 4, Float64Array: 12 };
+type Pixels = Uint8Array | Uint16Array;
 
-const packTiles = (values, { width, height }, size) => {
+const TIFF_TYPES: Record<string, number> = {
+  Uint16Array: 3,
+  Uint32Array: 4,
+  Float64Array: 12,
+};
+
+const packTiles = (
+  values: Pixels,
+  { width, height }: SceneWindow,
+  size: number,
+) => {
+  const Tile = values instanceof Uint8Array ? Uint8Array : Uint16Array;
   const tiles = [];
   for (let top = 0; top < height; top += size) {
     for (let left = 0; left < width; left += size) {
-      const tile = new values.constructor(size * size);
+      const tile = new Tile(size * size);
       for (let row = 0; row < Math.min(size, height - top); row++) {
         const start = (top + row) * width + left;
         for (let column = 0; column < Math.min(size, width - left); column++) {
           tile[row * size + column] =
-            values[start + column] - (column ? values[start + column - 1] : 0);
+            values[start + column]! -
+            (column ? values[start + column - 1]! : 0);
         }
       }
       tiles.push(deflateSync(tile));
@@ -21,7 +34,11 @@ const packTiles = (values, { width, height }, size) => {
 };
 
 /** One 8- or 16-bit band as Sentinel-2 mirrors store it: header first, tiled, deflated, with a predictor. */
-export const writeGeoTiff = (values, window, tileSize = 64): Buffer => {
+export const writeGeoTiff = (
+  values: Pixels,
+  window: SceneWindow,
+  tileSize = 64,
+): Buffer => {
   const { epsg, west, north, cellM, width, height } = window;
   const tiles = packTiles(values, window, tileSize);
   const tileOffsets = new Uint32Array(tiles.length);
@@ -31,7 +48,7 @@ export const writeGeoTiff = (values, window, tileSize = 64): Buffer => {
     [1025, 0, 1, 1],
     [3072, 0, 1, epsg],
   ];
-  const tags = [
+  const tags: [number, Uint16Array | Uint32Array | Float64Array][] = [
     [256, Uint32Array.of(width)],
     [257, Uint32Array.of(height)],
     [258, Uint16Array.of(8 * values.BYTES_PER_ELEMENT)],
@@ -62,7 +79,7 @@ export const writeGeoTiff = (values, window, tileSize = 64): Buffer => {
   tags.forEach(([tag, data], index) => {
     const entry = 10 + 12 * index;
     header.writeUInt16LE(tag, entry);
-    header.writeUInt16LE(TIFF_TYPES[data.constructor.name], entry + 2);
+    header.writeUInt16LE(TIFF_TYPES[data.constructor.name]!, entry + 2);
     header.writeUInt32LE(data.length, entry + 4);
     const bytes = Buffer.from(data.buffer);
     if (bytes.length <= 4) return bytes.copy(header, entry + 8);

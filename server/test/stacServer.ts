@@ -1,14 +1,35 @@
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { createServer } from "node:http";
+import {
+  createServer,
+  type IncomingMessage,
+  type ServerResponse,
+} from "node:http";
+import type { AddressInfo } from "node:net";
 import { basename, join } from "node:path";
-import { boundsMeet } from "@fencerow/core/geometry/shapes";
+import { type Bounds, boundsMeet } from "@fencerow/core/geometry/shapes";
+
+interface StacItem {
+  bbox: Bounds;
+  properties: { datetime: string };
+  assets: Record<string, { href: string }>;
+}
+
+export interface ServedScene {
+  item: StacItem;
+  files: Record<string, Buffer>;
+}
+
+type Intercept = (
+  request: IncomingMessage,
+  response: ServerResponse,
+) => unknown;
 
 /** The scenes of a folder that holds `items.json` and the files that it names. */
 export const scenesInFolder = (folder: string) =>
   JSON.parse(readFileSync(join(folder, "items.json"), "utf8")).features.map(
-    (item) => {
-      const files = {};
+    (item: StacItem) => {
+      const files: ServedScene["files"] = {};
       for (const asset of Object.values(item.assets)) {
         const path = `/${basename(folder)}/${asset.href.replace("./", "")}`;
         files[path] = readFileSync(join(folder, asset.href));
@@ -23,20 +44,26 @@ export const scenesInFolder = (folder: string) =>
  * `scenes` is a list of `{ item, files }` and may be changed while it runs.
  * `intercept(request, response)` answers a request instead by returning something truthy.
  */
-export const startStacServer = async (scenes = [], { pageSize = 10 } = {}) => {
-  const search = (url: URL) => {
-    const bounds = url.searchParams.get("bbox").split(",").map(Number);
+export const startStacServer = async (
+  scenes: ServedScene[] = [],
+  { pageSize = 10 } = {},
+) => {
+  const search = (url: URL): object => {
+    const bounds = url.searchParams
+      .get("bbox")!
+      .split(",")
+      .map(Number) as Bounds;
     const [from, to] = url.searchParams
-      .get("datetime")
+      .get("datetime")!
       .split("/")
-      .map(Date.parse);
+      .map(Date.parse) as [number, number];
     const start = Number(url.searchParams.get("start"));
     const found = catalogue.scenes
       .map((scene) => scene.item)
       .filter(({ bbox, properties }) => {
         const time = Date.parse(properties.datetime);
         const [west, south, east, north] = bbox;
-        const halves =
+        const halves: Bounds[] =
           west > east
             ? [
                 [west, south, 180, north],
@@ -58,16 +85,16 @@ export const startStacServer = async (scenes = [], { pageSize = 10 } = {}) => {
     };
   };
 
-  const server = createServer((request, response) => {
-    catalogue.requests.push(request.url);
+  const server = createServer((request, response): unknown => {
+    catalogue.requests.push(request.url!);
     if (catalogue.intercept?.(request, response)) return;
-    const url = new URL(request.url, catalogue.url);
+    const url = new URL(request.url!, catalogue.url);
     if (url.pathname === "/search")
       return response.end(JSON.stringify(search(url)));
 
     const scene = catalogue.scenes.find(({ files }) => files[url.pathname]);
     if (!scene) return response.writeHead(404).end();
-    const file = scene.files[url.pathname];
+    const file = scene.files[url.pathname]!;
     const [first, last] = request.headers.range?.match(/\d+/g) ?? [];
     if (!first)
       return response.setHeader("content-length", file.length).end(file);
@@ -81,10 +108,10 @@ export const startStacServer = async (scenes = [], { pageSize = 10 } = {}) => {
   await once(server.listen(0, "127.0.0.1"), "listening");
 
   const catalogue = {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     scenes,
-    requests: [],
-    intercept: null,
+    requests: [] as string[],
+    intercept: null as Intercept | null,
     close: async () => {
       server.close();
       server.closeAllConnections();
