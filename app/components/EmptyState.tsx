@@ -33,12 +33,11 @@ export const EmptyState = ({
 
 const styles = StyleSheet.create({
   middle: {
-    flexGrow: 1,
     paddingHorizontal: 24,
-    paddingVertical: 32,
+    paddingTop: 56,
+    paddingBottom: 24,
     gap: 8,
     alignItems: "center",
-    justifyContent: "center",
   },
   halo: {
     padding: 20,

@@ -62,7 +62,7 @@ export const Gauge = ({
         {figure ?? BLANK}
       </Text>
       <Text maxFontSizeMultiplier={1.3} style={shared.detail}>
-        {unit}
+        {unit || " "}
       </Text>
     </View>
     <Text aria-hidden style={[shared.strong, shared.centred]}>

@@ -1,11 +1,10 @@
 import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import { sort } from "d3-array";
 import { type ReactElement, useMemo } from "react";
-import { Text } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { PageHeading } from "../../components/PageHeading";
 import { RecordList } from "../../components/RecordList";
 import { Screen } from "../../components/Screen";
-import { shared } from "../../constants/sharedStyles";
 import { useCan } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
 import { useStack } from "../../navigation/useStack";
@@ -42,9 +41,7 @@ const Fleet = (): ReactElement => {
         )}
         header={
           <>
-            <Text role="heading" style={shared.headline}>
-              Fleet
-            </Text>
+            <PageHeading title="Fleet" />
             {machines.length > 0 && <LinkNotice />}
           </>
         }

@@ -28,7 +28,7 @@ export const BinList = (): ReactElement => {
       empty={{
         icon: "silo",
         title: "No bins yet",
-        message: "Add your bins to see them fill as loads come in.",
+        message: "Add your bins, and watch them fill as the loads come in.",
       }}
     />
   );

@@ -5,6 +5,7 @@ import { seasonAfterMove } from "@fencerow/core/seasons/seasonAfterMove";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { PickerField } from "../../components/form/PickerField";
+import { NoFieldsNotice } from "../../components/NoFieldsNotice";
 import { useFieldChoices } from "../../hooks/useFieldChoices";
 import { useRecord, useRecords, useRecordsById } from "../../hooks/useRecords";
 import type { LoadForm } from "./loadForm";
@@ -45,6 +46,7 @@ export const LoadOrigin = ({
 
   return (
     <>
+      <NoFieldsNotice />
       <PickerField
         control={control}
         name="fieldId"

@@ -26,7 +26,7 @@ import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
 import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
-import { Notice } from "../../components/Notice";
+import { NoFieldsNotice } from "../../components/NoFieldsNotice";
 import { toast, toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { useEditTarget } from "../../hooks/useEditTarget";
@@ -146,16 +146,7 @@ export const JobEditorScreen = ({
           : undefined
       }
     >
-      {fields.length === 0 && (
-        <Notice
-          action={{
-            label: "Add field",
-            onPress: () => navigation.navigate("FieldEditor", {}),
-          }}
-        >
-          A job needs a field, and this farm has none yet.
-        </Notice>
-      )}
+      <NoFieldsNotice />
       <ChipsField
         control={control}
         name="type"

@@ -7,14 +7,13 @@ import {
 } from "@fencerow/core/labels/labels";
 import type { Job, JobStatus, JobType } from "@fencerow/core/records/job";
 import { type ReactElement, useMemo, useState } from "react";
-import { Text, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { ChipMenu } from "../../components/ChipMenu";
 import type { EmptyStateProps } from "../../components/EmptyState";
 import { JobCard } from "../../components/JobCard";
+import { PageHeading } from "../../components/PageHeading";
 import { RecordList } from "../../components/RecordList";
 import { Screen } from "../../components/Screen";
-import { shared } from "../../constants/sharedStyles";
 import { useCan } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
 import { useStack } from "../../navigation/useStack";
@@ -92,12 +91,9 @@ export const JobListScreen = (): ReactElement => {
         renderItem={(job) => <JobCard job={job} />}
         empty={empty}
         header={
-          <>
-            <Text role="heading" style={shared.headline}>
-              Jobs
-            </Text>
+          <PageHeading title="Jobs">
             {jobs.length > 0 && (
-              <View style={shared.wrap}>
+              <>
                 <ChipMenu
                   label="Status"
                   choices={STATUS_CHOICES}
@@ -112,9 +108,9 @@ export const JobListScreen = (): ReactElement => {
                   active={type !== "all"}
                   onChange={setType}
                 />
-              </View>
+              </>
             )}
-          </>
+          </PageHeading>
         }
       />
     </Screen>

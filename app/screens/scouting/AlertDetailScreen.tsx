@@ -103,5 +103,5 @@ export const AlertDetailScreen = ({
 const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   map: { flexGrow: 1, height: 250 },
-  rest: { paddingTop: 10, paddingBottom: 4 },
+  rest: { paddingTop: 0 },
 });

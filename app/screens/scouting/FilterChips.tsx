@@ -61,6 +61,7 @@ export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
         onChange={(dates) => onChange({ ...filter, ...dates })}
       />
 
+      {menu("authorId", "Author", "Anyone", authors)}
       {menu(
         "category",
         "Category",
@@ -68,7 +69,6 @@ export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
         choicesOf(CATEGORY_LABELS),
       )}
       {menu("minSeverity", "Severity", "Any severity", SEVERITY_CHOICES)}
-      {menu("authorId", "Author", "By anyone", authors)}
     </ScrollView>
   );
 };

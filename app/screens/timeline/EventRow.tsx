@@ -4,7 +4,6 @@ import {
   ALERT_STATUS_LABELS,
   CATEGORY_LABELS,
   JOB_TYPE_LABELS,
-  SEVERITY_LABELS,
 } from "@fencerow/core/labels/labels";
 import { joinWords } from "@fencerow/core/labels/text";
 import type { ReactElement } from "react";
@@ -23,15 +22,22 @@ interface EntryProps {
   icon: IconName;
   tone?: Tone;
   title: string;
+  when: string;
   facts: (string | false | null | undefined)[];
   onPress?: () => void;
 }
 
-const Entry = ({ refId, facts, onPress, ...row }: EntryProps): ReactElement => (
+const Entry = ({
+  refId,
+  when,
+  facts,
+  onPress,
+  ...row
+}: EntryProps): ReactElement => (
   <Card onPress={onPress}>
     <ListRow
       {...row}
-      detail={joinWords(...facts)}
+      detail={`${when}\n${joinWords(...facts)}`.trim()}
       trailing={
         useWaitingIds().has(refId) ? (
           <Pill label="Waiting" tone="neutral" />
@@ -54,11 +60,8 @@ const JobEntry = ({ refId, ts }: TimelineEvent): ReactElement | undefined => {
         icon="clipboard-check-outline"
         tone="good"
         title={`${JOB_TYPE_LABELS[job.type]} completed`}
-        facts={[
-          format.dayTime(ts),
-          job.product,
-          job.coveredHa > 0 && format.area(job.coveredHa),
-        ]}
+        when={format.dayTime(ts)}
+        facts={[job.product, job.coveredHa > 0 && format.area(job.coveredHa)]}
         onPress={() => stack.navigate("JobDetail", { jobId: refId })}
       />
     )
@@ -80,9 +83,9 @@ const ObservationEntry = ({
       refId={refId}
       icon="binoculars"
       title={`${CATEGORY_LABELS[observation.category]} observation`}
+      when={format.dayTime(ts)}
       facts={[
-        format.dayTime(ts),
-        SEVERITY_LABELS[observation.severity],
+        `${observation.severity} of 5`,
         photos > 0 && format.count(photos, "photo"),
         author?.displayName,
       ]}
@@ -104,8 +107,8 @@ const AlertEntry = ({ refId }: TimelineEvent): ReactElement | undefined => {
         icon="alert-outline"
         tone={alert.status === "open" ? ALERT_TONES[alert.severity] : "neutral"}
         title={`${ALERT_SEVERITY_LABELS[alert.severity]} alert`}
+        when={format.day(alert.imageDate)}
         facts={[
-          format.day(alert.imageDate),
           alert.wholeField ? "Whole field" : format.area(alert.areaHa),
           ALERT_STATUS_LABELS[alert.status],
         ]}
@@ -126,7 +129,8 @@ const LoadEntry = ({ refId, ts }: TimelineEvent): ReactElement => {
       icon="truck-outline"
       tone="neutral"
       title={load ? `Load of ${format.weight(load.netKg)}` : "Load taken"}
-      facts={[format.dayTime(ts), load && (bin?.name ?? "Off the farm")]}
+      when={format.dayTime(ts)}
+      facts={[load && (bin?.name ?? "Off the farm")]}
       onPress={load && (() => stack.navigate("LoadEditor", { loadId: refId }))}
     />
   );

@@ -1,9 +1,10 @@
 import type { TimelineEvent } from "@fencerow/core/api/timeline";
 import { choicesOf } from "@fencerow/core/labels/labels";
 import { type ReactElement, useMemo, useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { ChipMenu } from "../../components/ChipMenu";
 import { Notice } from "../../components/Notice";
+import { PageHeading } from "../../components/PageHeading";
 import { PartialSeasonsNotice } from "../../components/PartialSeasonsNotice";
 import { RecordList } from "../../components/RecordList";
 import { Screen } from "../../components/Screen";
@@ -63,8 +64,7 @@ export const TimelineScreen = ({
         }
         header={
           <>
-            <View style={shared.spread}>
-              <Text style={[shared.headline, shared.fill]}>{field?.name}</Text>
+            <PageHeading title={field?.name}>
               <ChipMenu
                 label="Show"
                 choices={SHOWN_CHOICES}
@@ -72,7 +72,7 @@ export const TimelineScreen = ({
                 active={shown !== "all"}
                 onChange={setShown}
               />
-            </View>
+            </PageHeading>
             {loadsMissing && (
               <Notice tone="watch">
                 Loads are listed once there is signal.

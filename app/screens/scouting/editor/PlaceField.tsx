@@ -22,6 +22,7 @@ import { PickerField } from "../../../components/form/PickerField";
 import { IconAction } from "../../../components/IconAction";
 import { MapCorner } from "../../../components/map/MapCorner";
 import { positionMark } from "../../../components/map/marks";
+import { NoFieldsNotice } from "../../../components/NoFieldsNotice";
 import { Notice } from "../../../components/Notice";
 import { severityColour } from "../../../constants/severityTones";
 import { palette, radius } from "../../../constants/theme";
@@ -98,17 +99,13 @@ export const PlaceField = ({
 
   return (
     <>
+      <NoFieldsNotice />
       {!alert && (
         <PickerField
           control={control}
           name="fieldId"
           label="Field"
           choices={choices}
-          hint={
-            fields.length === 0
-              ? "A manager must add a field first."
-              : undefined
-          }
         />
       )}
       <FieldFrame

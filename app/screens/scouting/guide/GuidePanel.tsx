@@ -6,7 +6,7 @@ import { type Destination, guidanceTo } from "@fencerow/core/scouting/guidance";
 import { placementText } from "@fencerow/core/scouting/wording";
 import { compassPoint } from "@fencerow/core/units/compass";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import {
   AccessibilityInfo,
   type StyleProp,
@@ -32,6 +32,7 @@ import { ScoutingMap } from "../ScoutingMap";
 import { BearingArrow } from "./BearingArrow";
 
 const SURROUNDINGS_M = 120;
+const WALKING_RANGE_M = 1500;
 /** Walking along a zone's edge goes in and out of it with every few fixes. */
 const TELL_AGAIN_MS = 60_000;
 
@@ -58,6 +59,11 @@ export const GuidePanel = ({
   const outline = destination.zone?.coordinates[0] ?? [destination.point];
   const arrival = destination.zone ? "You are in the zone" : "You have arrived";
 
+  // Only the first fix is framed, so that the map holds still during the walk.
+  const [start, setStart] = useState<typeof outline>();
+  if (!start && here && guidance)
+    setStart(guidance.distanceM <= WALKING_RANGE_M ? [here.point] : []);
+
   // GPS stops with the screen, and the scout would walk straight through the zone.
   useKeepAwake(focused && guidance?.arrived === false);
 
@@ -78,7 +84,10 @@ export const GuidePanel = ({
         style={mapStyle}
         field={field}
         alert={alert}
-        frame={padBounds(boundsOf(outline), SURROUNDINGS_M)}
+        frame={padBounds(
+          boundsOf([...outline, ...(start ?? [])]),
+          SURROUNDINGS_M,
+        )}
         spot={destination.zone ? null : destination.point}
         position={here}
         guide={
@@ -141,6 +150,6 @@ export const GuidePanel = ({
 };
 
 const styles = StyleSheet.create({
-  below: { paddingHorizontal: space.page, paddingTop: 12 },
+  below: { paddingHorizontal: space.page, paddingVertical: space.between },
   there: { borderColor: palette.good, backgroundColor: palette.goodTint },
 });

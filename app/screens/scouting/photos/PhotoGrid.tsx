@@ -13,23 +13,50 @@ import { palette, radius } from "../../../constants/theme";
 import { PhotoViewer } from "./PhotoViewer";
 import { usePhotoUri } from "./usePhotoUri";
 
-const Thumbnail = ({ photoKey }: { photoKey: string }): ReactElement => {
+interface ThumbnailProps {
+  photoKey: string;
+  name: string;
+  onPress: () => void;
+}
+
+const MISSING = "Not on this phone yet";
+
+const Thumbnail = ({
+  photoKey,
+  name,
+  onPress,
+}: ThumbnailProps): ReactElement => {
   const uri = usePhotoUri(photoKey);
-  if (uri === undefined) {
-    return <ActivityIndicator aria-hidden color={palette.textFaint} />;
-  }
-  return uri ? (
-    <Image
-      aria-hidden
-      source={{ uri }}
-      resizeMethod="resize"
-      style={StyleSheet.absoluteFill}
-    />
-  ) : (
-    <>
-      <Icon name="image-off-outline" color={palette.textSecondary} />
-      <Text style={[shared.detail, shared.centred]}>Not on this phone yet</Text>
-    </>
+  return (
+    <Pressable
+      role="button"
+      aria-label={uri === null ? `${name}: ${MISSING}` : name}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, pressed && shared.pressed]}
+    >
+      {uri === undefined && (
+        <ActivityIndicator aria-hidden color={palette.textFaint} />
+      )}
+      {uri === null && (
+        <>
+          <Icon name="image-off-outline" color={palette.textSecondary} />
+          <Text
+            maxFontSizeMultiplier={1.2}
+            style={[shared.detail, styles.missing]}
+          >
+            {MISSING}
+          </Text>
+        </>
+      )}
+      {uri && (
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Pressable>
   );
 };
 
@@ -44,14 +71,11 @@ export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
     <View style={styles.tiles}>
       {photoKeys.map((key, index) => (
         <View key={key} style={styles.third}>
-          <Pressable
-            role="button"
-            aria-label={`Photo ${index + 1}`}
+          <Thumbnail
+            photoKey={key}
+            name={`Photo ${index + 1}`}
             onPress={() => setOpened(key)}
-            style={({ pressed }) => [styles.tile, pressed && shared.pressed]}
-          >
-            <Thumbnail photoKey={key} />
-          </Pressable>
+          />
         </View>
       ))}
       {opened && photoKeys.includes(opened) && (
@@ -69,6 +93,7 @@ export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
   third: { width: "33.33%", padding: 3 },
+  missing: { paddingHorizontal: 8, textAlign: "center" },
   tile: {
     aspectRatio: 1,
     alignItems: "center",

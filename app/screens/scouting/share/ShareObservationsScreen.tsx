@@ -18,6 +18,7 @@ import { ShareBar } from "./ShareBar";
 
 export const ShareObservationsScreen = ({
   route,
+  navigation,
 }: ScreenProps<"ShareObservations">): ReactElement => {
   const format = useFormat();
   const ready = useListsReady("observations", "jobs");
@@ -72,7 +73,9 @@ export const ShareObservationsScreen = ({
         )}
         header={
           <>
-            <FilterChips filter={filter} onChange={setFilter} />
+            {(anyShown || filtered) && (
+              <FilterChips filter={filter} onChange={setFilter} />
+            )}
             <PartialSeasonsNotice />
             {anyShown && <ChosenMap matching={matching} chosen={chosen} />}
             {anyShown && (
@@ -101,7 +104,10 @@ export const ShareObservationsScreen = ({
             : "Record an observation first.",
           action: filtered
             ? { label: "Clear filters", onPress: () => setFilter({}) }
-            : undefined,
+            : {
+                label: "New observation",
+                onPress: () => navigation.navigate("ObservationEditor", {}),
+              },
         }}
       />
     </Screen>

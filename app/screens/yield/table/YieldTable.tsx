@@ -148,7 +148,7 @@ export const YieldTable = (): ReactElement => {
         message:
           "Add a field, then weigh its loads. Its yield shows here beside the combine's estimate.",
         action: {
-          label: "Add a field",
+          label: "Add field",
           onPress: () => stack.navigate("FieldEditor", {}),
         },
       }}
