@@ -2,7 +2,7 @@ import { DAY_MS } from "@fencerow/core/units/dates";
 import type { Device } from "../device/device";
 import type { Files } from "../device/files";
 import { newId } from "../services/ids";
-import { CACHE_FOLDER } from "../services/storageKeys";
+import { CACHE_FOLDER } from "../services/storage/keys";
 import type { Report } from "./page";
 import { numberPages } from "./pageNumbers";
 

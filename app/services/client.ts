@@ -7,13 +7,13 @@ import { accountChanged, type AccountStage } from "../store/accountSlice";
 import { serverReached, signalChanged } from "../store/connectionSlice";
 import { createPhoneStore, type PhoneStore } from "../store/phoneStore";
 import { connectApi } from "./api";
-import { clearCaches } from "./caches";
+import { clearCaches } from "./cache/clearCaches";
 import { createServerClock } from "./clock";
 import type { SyncFollower } from "./followers/follower";
 import type { OpenFarm } from "./openFarm";
 import { createSession, type Session } from "./session";
-import { PROFILE_KEY, TOKEN_KEY } from "./storageKeys";
-import { upgradeStore } from "./storeVersion";
+import { PROFILE_KEY, TOKEN_KEY } from "./storage/keys";
+import { upgradeStore } from "./storage/storeVersion";
 
 /** Everything of the app but its screens. Calls that need the server throw a `RequestError`. */
 export interface Client {

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "../device/storage";
-import { CLOCK_KEY } from "./storageKeys";
+import { CLOCK_KEY } from "./storage/keys";
 
 const WORTH_STORING_MS = 500;
 

@@ -2,7 +2,7 @@ import type { UnknownAction } from "@reduxjs/toolkit";
 import type { Device } from "../device/device";
 import type { PhoneState } from "../store/phoneStore";
 import type { Api } from "./api";
-import type { Places } from "./storageKeys";
+import type { Places } from "./storage/keys";
 
 /**
  * What the services of one member on one farm work with. Once `closed` has fired, their requests fail and

@@ -4,7 +4,7 @@ import type { Api } from "./api";
 import type { Grids } from "./cache/grids";
 import type { Photos } from "./cache/photos";
 import type { Replies } from "./cache/replies";
-import type { Kept } from "./kept";
+import type { Kept } from "./storage/kept";
 
 /** The open farm, for code outside React. */
 export interface FarmServices {

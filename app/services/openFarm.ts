@@ -12,13 +12,13 @@ import { createStoredCopy } from "./copy/storedCopy";
 import type { FarmScope } from "./farmScope";
 import type { FarmServices } from "./farmServices";
 import { followerRunner, type SyncFollower } from "./followers/follower";
-import { createKept, restoreKept } from "./kept";
+import { createKept, restoreKept } from "./storage/kept";
 import { createOutbox, type Outbox } from "./outbox/outbox";
 import { createQueue } from "./outbox/queue";
 import { createSender } from "./outbox/sender";
 import { stayCurrent } from "./stayCurrent";
 import { createSyncLoop, type SyncLoop } from "./syncLoop";
-import { createWorkStorage, type WorkStorage } from "./workStorage";
+import { createWorkStorage, type WorkStorage } from "./storage/workStorage";
 
 /** The long lists, which the first screen doesn't need. */
 const READ_AFTER_OPENING: RecordKind[] = [

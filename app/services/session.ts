@@ -9,11 +9,11 @@ import {
 } from "../store/accountSlice";
 import type { PhoneState, PhoneStore } from "../store/phoneStore";
 import type { Api, Caller } from "./api";
-import { clearCaches } from "./caches";
+import { clearCaches } from "./cache/clearCaches";
 import type { SyncFollower } from "./followers/follower";
 import { openFarm, type OpenFarm } from "./openFarm";
 import { coalesce, takeTurns } from "./pacing";
-import { placesOf, PROFILE_KEY, TOKEN_KEY } from "./storageKeys";
+import { placesOf, PROFILE_KEY, TOKEN_KEY } from "./storage/keys";
 
 export interface SessionParts {
   device: Device;

@@ -6,7 +6,7 @@ import type { Puller } from "./copy/puller";
 import { isFailure, refusalOf } from "./failures";
 import type { FarmScope } from "./farmScope";
 import type { RunFollowers } from "./followers/follower";
-import type { Kept } from "./kept";
+import type { Kept } from "./storage/kept";
 import type { Change } from "./outbox/change";
 import type { Queue } from "./outbox/queue";
 import type { Sender } from "./outbox/sender";

@@ -7,7 +7,7 @@ import {
   STAGES,
   WITHHELD_REASONS,
 } from "../yield/fieldYield";
-import { withheldSentence, type Wording } from "../yield/words";
+import { withheldSentence, type Wording } from "../yield/wording";
 
 const figure = z.number().nullable();
 

@@ -30,7 +30,7 @@ export const fillGaps = (image: SomeBands, other: SomeBands): void => {
 };
 
 /** Brings a scene from a neighbouring UTM zone onto the field's lattice, by nearest pixel. */
-export const resample = <Chosen extends SomeBands>(
+export const resampleBands = <Chosen extends SomeBands>(
   bands: Chosen,
   from: Lattice,
   to: Lattice,

@@ -1,7 +1,7 @@
 import { group } from "d3-array";
 import { createFormat } from "../units/format";
 import { createLedger } from "../yield/ledger";
-import { wordingFor } from "../yield/words";
+import { wordingFor } from "../yield/wording";
 
 const FIRST_LOAD_MS = Date.parse("2026-10-03T14:00:00Z");
 

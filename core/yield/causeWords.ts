@@ -2,7 +2,7 @@ import { type Basis, tonnesOnBasis } from "./basis";
 import type { Calibration } from "./calibration";
 import { type Cause, gapT } from "./causes";
 import type { FieldYield } from "./fieldYield";
-import { inWords, rowName, type Wording } from "./words";
+import { inWords, rowName, type Wording } from "./wording";
 
 const LOAD_COUNTS = ["one load", "two loads", "three loads", "four loads"];
 const MOST_NAMES = 3;

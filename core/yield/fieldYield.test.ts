@@ -4,7 +4,7 @@ import { cut, rowOf, wordingIn } from "../test/harvests";
 import { pondField, squareField } from "../test/shapes";
 import { HA_PER_AC, KG_PER_LB } from "../units/conversions";
 import { onBasis } from "./basis";
-import { basisLabel, stateLabel, withheldSentence } from "./words";
+import { basisLabel, stateLabel, withheldSentence } from "./wording";
 
 const metric = wordingIn("metric");
 const { format } = metric;

@@ -3,7 +3,7 @@ import type { Format } from "../units/format";
 import { type Basis, onBasis, tonnesOnBasis } from "./basis";
 import type { CombineWork } from "./cutting";
 import type { FieldYield } from "./fieldYield";
-import { basisLabel, type Wording } from "./words";
+import { basisLabel, type Wording } from "./wording";
 
 interface SumLine {
   label: string;

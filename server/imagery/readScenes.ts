@@ -1,6 +1,10 @@
 import { latticeCorners } from "@fencerow/core/grid/grid";
 import type { Band, Bands } from "@fencerow/core/imagery/bands";
-import { fillGaps, hasGaps, resample } from "@fencerow/core/imagery/mosaic";
+import {
+  fillGaps,
+  hasGaps,
+  resampleBands,
+} from "@fencerow/core/imagery/mosaic";
 import {
   placeWindow,
   type SceneWindow,
@@ -23,7 +27,7 @@ const readScene = async <Wanted extends Band>(
     marginM: 2 * cellM,
     maxCells: Infinity,
   });
-  return resample(await scene.read(own, bands), placeWindow(own), target);
+  return resampleBands(await scene.read(own, bands), placeWindow(own), target);
 };
 
 /** Joins one or more scenes into one image. Each is read only if those before it left gaps. */

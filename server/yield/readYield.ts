@@ -2,7 +2,7 @@ import { toYieldItem, type YieldReply } from "@fencerow/core/api/yield";
 import type { Farm } from "@fencerow/core/records/farm";
 import { createFormat } from "@fencerow/core/units/format";
 import { createLedger } from "@fencerow/core/yield/ledger";
-import { wordingFor } from "@fencerow/core/yield/words";
+import { wordingFor } from "@fencerow/core/yield/wording";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
 

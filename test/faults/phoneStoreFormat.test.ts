@@ -3,8 +3,8 @@ import {
   PROFILE_KEY,
   TOKEN_KEY,
   VERSION_KEY,
-} from "@fencerow/app/services/storageKeys";
-import { upgradeStore } from "@fencerow/app/services/storeVersion";
+} from "@fencerow/app/services/storage/keys";
+import { upgradeStore } from "@fencerow/app/services/storage/storeVersion";
 import type { TestMember } from "@fencerow/server/test/accounts";
 import { startTestServer } from "@fencerow/server/test/server";
 import { afterAll, expect, test } from "vitest";

@@ -14,7 +14,7 @@ import type { Format } from "@fencerow/core/units/format";
 import { html, type Markup } from "../markup";
 import { rampLegend } from "../picture/legend";
 import { mapPicture } from "../picture/mapPicture";
-import { nearestClearImage, type PictureSource } from "./pictureSource";
+import { loadNearestImage, type PictureSource } from "./pictureSource";
 
 /** Enough healthy crop around the zone to judge it against. */
 const SURROUNDINGS_M = 90;
@@ -28,8 +28,8 @@ export const alertEvidence = async (
   size: { width: number; height: number; maxCells: number },
 ): Promise<Markup> => {
   const { fieldId, baselineDate, imageDate } = alert;
-  const before = await nearestClearImage(source, fieldId, baselineDate, 0);
-  const after = await nearestClearImage(source, fieldId, imageDate, 0);
+  const before = await loadNearestImage(source, fieldId, baselineDate, 0);
+  const after = await loadNearestImage(source, fieldId, imageDate, 0);
 
   const picture = (
     caption: string,

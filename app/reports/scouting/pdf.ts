@@ -15,7 +15,7 @@ import { alertEvidence } from "./evidence";
 import { fieldMap } from "./fieldMap";
 import { FACTS_WIDTH, onePageHeights } from "./onePage";
 import { loadPhoto, type Shrunk } from "./photos";
-import { nearestClearImage, type PictureSource } from "./pictureSource";
+import { loadNearestImage, type PictureSource } from "./pictureSource";
 import { LEGEND_WIDTH, SCOUTING_STYLES, SIDE_GAP } from "./styles";
 
 export interface PdfRequest {
@@ -77,7 +77,7 @@ export const scoutingPdf = async (
     const { ground, lastSeenAt } = section;
     await advance(`Drawing ${ground.name}`);
     const date = format.calendarDate(lastSeenAt);
-    const image = await nearestClearImage(source, ground.fieldId, date);
+    const image = await loadNearestImage(source, ground.fieldId, date);
     const width = page.width - SIDE_GAP - (only ? FACTS_WIDTH : LEGEND_WIDTH);
     maps.set(
       section,

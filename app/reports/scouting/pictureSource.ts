@@ -22,7 +22,7 @@ export interface DatedImage {
 const NEAR_ENOUGH_DAYS = 60;
 
 /** The clear image nearest to a date, among those that can be had now. */
-export const nearestClearImage = async (
+export const loadNearestImage = async (
   source: PictureSource,
   fieldId: string,
   date: string,

@@ -11,7 +11,7 @@ import {
   basisLabel,
   stateLabel,
   withheldSentence,
-} from "@fencerow/core/yield/words";
+} from "@fencerow/core/yield/wording";
 import { type Sum, workingsOf } from "@fencerow/core/yield/workings";
 import { html, type Markup } from "../markup";
 import { figures, type Report, reportPage } from "../page";

@@ -10,7 +10,7 @@ import {
   type Grade,
 } from "@fencerow/core/yield/fieldYield";
 import type { CropTable } from "@fencerow/core/yield/table";
-import { GRADE_LABELS } from "@fencerow/core/yield/words";
+import { GRADE_LABELS } from "@fencerow/core/yield/wording";
 import type { Tone } from "../../constants/theme";
 
 // The screens and the PDFs both take their headline figures from here, so the two can't differ.

@@ -1,7 +1,7 @@
 import type { Format } from "@fencerow/core/units/format";
 import type { Basis } from "@fencerow/core/yield/basis";
 import type { TableLine } from "@fencerow/core/yield/table";
-import { stateLabel } from "@fencerow/core/yield/words";
+import { stateLabel } from "@fencerow/core/yield/wording";
 
 /** What a row says besides its figures: its state, and any moisture that it had to assume. */
 export const rowNotes = (

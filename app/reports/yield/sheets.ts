@@ -10,7 +10,7 @@ import {
   rowName,
   stateLabel,
   withheldSentence,
-} from "@fencerow/core/yield/words";
+} from "@fencerow/core/yield/wording";
 import { sort } from "d3-array";
 import { zoneName } from "../page";
 import type { Sources } from "./sources";

@@ -1,4 +1,4 @@
-import type { Wording } from "@fencerow/core/yield/words";
+import type { Wording } from "@fencerow/core/yield/wording";
 
 /** What every yield export needs beside its figures. */
 export interface Sources extends Wording {

@@ -2,7 +2,11 @@ import { BLANK } from "@fencerow/core/labels/text";
 import type { Load } from "@fencerow/core/records/load";
 import type { Format } from "@fencerow/core/units/format";
 import type { CropTable, TableLine } from "@fencerow/core/yield/table";
-import { basisLabel, GRADE_LABELS, rowName } from "@fencerow/core/yield/words";
+import {
+  basisLabel,
+  GRADE_LABELS,
+  rowName,
+} from "@fencerow/core/yield/wording";
 import { html, type Markup } from "../markup";
 import { type Report, reportPage } from "../page";
 import { CHART_NOTE } from "./chartLayout";

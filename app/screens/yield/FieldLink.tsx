@@ -1,7 +1,7 @@
 import type { Format } from "@fencerow/core/units/format";
 import { type Basis, onBasis } from "@fencerow/core/yield/basis";
 import type { FieldYield } from "@fencerow/core/yield/fieldYield";
-import { rowName } from "@fencerow/core/yield/words";
+import { rowName } from "@fencerow/core/yield/wording";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";

@@ -1,4 +1,4 @@
-import { wordingFor } from "@fencerow/core/yield/words";
+import { wordingFor } from "@fencerow/core/yield/wording";
 import { useFormat } from "../../hooks/useFormat";
 import { useFarm } from "../../hooks/useMembership";
 import {

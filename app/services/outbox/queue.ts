@@ -4,8 +4,8 @@ import {
   selectChanges,
 } from "../../store/outboxSlice";
 import type { FarmScope } from "../farmScope";
-import { readUnder } from "../storedJson";
-import type { WorkStorage } from "../workStorage";
+import { readUnder } from "../storage/readUnder";
+import type { WorkStorage } from "../storage/workStorage";
 import type { Change } from "./change";
 
 /** The outbox's items, one storage key each. Screens see a change only once it is stored. */

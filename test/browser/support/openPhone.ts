@@ -1,5 +1,5 @@
 import type { Browser, BrowserContextOptions } from "@playwright/test";
-import { TOKEN_KEY } from "../../../app/services/storageKeys";
+import { TOKEN_KEY } from "../../../app/services/storage/keys";
 import {
   DEFAULT_SWITCHES,
   type Permission,

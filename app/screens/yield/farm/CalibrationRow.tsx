@@ -1,7 +1,7 @@
 import type { Basis } from "@fencerow/core/yield/basis";
 import type { Calibration } from "@fencerow/core/yield/calibration";
 import { factorLabel, readsInWords } from "@fencerow/core/yield/causeWords";
-import type { Wording } from "@fencerow/core/yield/words";
+import type { Wording } from "@fencerow/core/yield/wording";
 import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../../../components/Icon";

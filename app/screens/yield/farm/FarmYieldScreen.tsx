@@ -1,7 +1,7 @@
 import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import { calibrations } from "@fencerow/core/yield/calibration";
 import { yieldTable } from "@fencerow/core/yield/table";
-import { basisLabel } from "@fencerow/core/yield/words";
+import { basisLabel } from "@fencerow/core/yield/wording";
 import { sort } from "d3-array";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Text } from "react-native";

@@ -11,7 +11,7 @@ import {
   GRADE_LABELS,
   rowName,
   stateLabel,
-} from "@fencerow/core/yield/words";
+} from "@fencerow/core/yield/wording";
 import { workingsOf } from "@fencerow/core/yield/workings";
 import { type ReactElement, useMemo } from "react";
 import { Text, View } from "react-native";

@@ -2,7 +2,7 @@ import { JOB_STATUS_LABELS } from "@fencerow/core/labels/labels";
 import { joinWords } from "@fencerow/core/labels/text";
 import { type HarvestJob, sentReadings } from "@fencerow/core/yield/cutting";
 import type { FieldYield } from "@fencerow/core/yield/fieldYield";
-import type { Wording } from "@fencerow/core/yield/words";
+import type { Wording } from "@fencerow/core/yield/wording";
 import type { ReactElement } from "react";
 import { ActionButton } from "../../../components/ActionButton";
 import { Card } from "../../../components/Card";

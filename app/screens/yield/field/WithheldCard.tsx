@@ -1,5 +1,5 @@
 import type { FieldYield } from "@fencerow/core/yield/fieldYield";
-import { withheldSentence } from "@fencerow/core/yield/words";
+import { withheldSentence } from "@fencerow/core/yield/wording";
 import type { ReactElement, ReactNode } from "react";
 import { ActionButton } from "../../../components/ActionButton";
 import { ListRow } from "../../../components/ListRow";

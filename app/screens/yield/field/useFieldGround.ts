@@ -6,7 +6,7 @@ import {
   viewsOf,
   type YieldMapView,
 } from "@fencerow/core/yield/mapViews";
-import { basisLabel } from "@fencerow/core/yield/words";
+import { basisLabel } from "@fencerow/core/yield/wording";
 import { useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";

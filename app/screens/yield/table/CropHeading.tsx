@@ -5,7 +5,7 @@ import {
   sortingAfterTap,
 } from "@fencerow/core/yield/sorting";
 import type { CropTable } from "@fencerow/core/yield/table";
-import { basisLabel } from "@fencerow/core/yield/words";
+import { basisLabel } from "@fencerow/core/yield/wording";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Card } from "../../../components/Card";

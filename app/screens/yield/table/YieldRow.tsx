@@ -1,7 +1,7 @@
 import { BLANK } from "@fencerow/core/labels/text";
 import type { Format } from "@fencerow/core/units/format";
 import type { CropTable, TableLine } from "@fencerow/core/yield/table";
-import { GRADE_LABELS, rowName } from "@fencerow/core/yield/words";
+import { GRADE_LABELS, rowName } from "@fencerow/core/yield/wording";
 import type { ReactElement } from "react";
 import {
   type DimensionValue,

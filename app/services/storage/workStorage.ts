@@ -1,6 +1,6 @@
-import type { StoredCopy } from "./copy/storedCopy";
-import type { FarmScope } from "./farmScope";
-import { takeTurns } from "./pacing";
+import type { StoredCopy } from "../copy/storedCopy";
+import type { FarmScope } from "../farmScope";
+import { takeTurns } from "../pacing";
 
 /** Storage for what exists only on this phone. Writes keep their order, and caches make room for them. */
 export interface WorkStorage {

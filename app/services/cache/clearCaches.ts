@@ -1,5 +1,5 @@
-import type { Device } from "../device/device";
-import { CACHE_FOLDER, COPY_PREFIX, PROFILE_KEY } from "./storageKeys";
+import type { Device } from "../../device/device";
+import { CACHE_FOLDER, COPY_PREFIX, PROFILE_KEY } from "../storage/keys";
 
 /** The profile goes last, so one that is left over at start-up shows that this was cut short. */
 export const clearCaches = async ({

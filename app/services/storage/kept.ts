@@ -1,6 +1,6 @@
-import { valuesKept } from "../store/keptSlice";
-import type { FarmScope } from "./farmScope";
-import { readUnder } from "./storedJson";
+import { valuesKept } from "../../store/keptSlice";
+import type { FarmScope } from "../farmScope";
+import { readUnder } from "./readUnder";
 import type { WorkStorage } from "./workStorage";
 
 /** Small JSON values that outlive the app: preferences and drafts in progress. */

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../device/storage";
+import type { KeyValueStorage } from "../../device/storage";
 
 /** Every JSON value under the prefix, each with the rest of its key. */
 export const readUnder = async <Value>(

@@ -1,5 +1,5 @@
-import type { Device } from "../device/device";
-import { VERSION_KEY } from "./storageKeys";
+import type { Device } from "../../device/device";
+import { VERSION_KEY } from "./keys";
 
 type StoredData = Pick<Device, "storage" | "files">;
 
