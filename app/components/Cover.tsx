@@ -34,7 +34,7 @@ export const Cover = ({
       contentContainerStyle={styles.cover}
     >
       <View role="dialog" aria-modal aria-label={title} style={shared.fill}>
-        <View style={styles.bar}>
+        <View style={styles.band}>
           <IconAction icon="close" label={closeLabel} onPress={onClose} />
           <View style={shared.fill}>
             <Text role="heading" style={[shared.headline, shared.centred]}>
@@ -55,7 +55,7 @@ export const Cover = ({
 const styles = StyleSheet.create({
   // On iOS Paper passes a height on to its inner view, but not a flex.
   cover: { height: "100%", backgroundColor: palette.ground },
-  bar: {
+  band: {
     flexDirection: "row",
     alignItems: "center",
     minHeight: 56,

@@ -4,7 +4,7 @@ import { Dialog, Portal } from "react-native-paper";
 import { shared } from "../constants/sharedStyles";
 import { radius, space } from "../constants/theme";
 import { ActionButton } from "./ActionButton";
-import { useKeyboardHeight } from "./useKeyboardHeight";
+import { useKeyboardHeight } from "../hooks/useKeyboardHeight";
 
 interface Props {
   title: string;

@@ -35,6 +35,8 @@ export const shared = StyleSheet.create({
     alignItems: "center",
     gap: 8,
   },
+  pair: { flexDirection: "row", gap: space.between },
+  wholeRow: { width: "100%" },
   stack: { gap: space.between },
   page: {
     paddingHorizontal: space.page,

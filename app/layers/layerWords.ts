@@ -1,6 +1,10 @@
 import type { FieldImagery } from "@fencerow/core/api/layers";
 import { CLOUD } from "@fencerow/core/grid/grid";
-import { JOB_TYPE_LABELS, seasonLabel } from "@fencerow/core/labels/labels";
+import {
+  cropAndSeason,
+  JOB_TYPE_LABELS,
+  seasonLabel,
+} from "@fencerow/core/labels/labels";
 import { joinWords } from "@fencerow/core/labels/text";
 import type { Format } from "@fencerow/core/units/format";
 import { type FieldLayer, meanOf } from "./fieldLayer";
@@ -39,7 +43,7 @@ export const layerSubject = (
   }
   return season
     ? {
-        full: `${season.crop} ${seasonLabel(season)}`,
+        full: cropAndSeason(season),
         short: seasonLabel(season),
       }
     : null;

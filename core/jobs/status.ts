@@ -1,7 +1,7 @@
 import type { Refusal } from "../api/envelopes";
 import { fieldRefusal } from "../api/invalid";
 import type { Job, JobStatus, StatusRequest } from "../records/job";
-import { isOnline } from "../telemetry/online";
+import { isMachineOnline } from "../telemetry/online";
 import { machineClash, type MachineUse, type TimedJob } from "./runningTimes";
 
 export const NEXT_STATUSES: Record<JobStatus, readonly JobStatus[]> = {
@@ -90,7 +90,7 @@ export const statusRefusal = (
   if (clash || change.manual || job.machineId === null) return clash;
 
   // Judged at the time of the tap, which may reach the server much later.
-  return isOnline(facts.lastSeenAt, Date.parse(change.at))
+  return isMachineOnline(facts.lastSeenAt, Date.parse(change.at))
     ? null
     : {
         code: "machine_offline",

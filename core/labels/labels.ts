@@ -91,6 +91,11 @@ export const seasonLabel = ({
 }: Pick<Season, "year" | "cropNumber">): string =>
   cropNumber > 1 ? `${year}, crop ${cropNumber}` : String(year);
 
+/** "Corn 2026" */
+export const cropAndSeason = (
+  season: Pick<Season, "crop" | "year" | "cropNumber">,
+): string => `${season.crop} ${seasonLabel(season)}`;
+
 /** A table of labels as the choices of a picker, in the table's order. */
 export const choicesOf = <Value extends string>(
   labels: Record<Value, string>,

@@ -1,3 +1,5 @@
+import { sort } from "d3-array";
+
 /**
  * A key that sorts names as people read them: without case or accents, and "Field 2" before "Field 10".
  * Intl.Collator would cross into Java for every comparison on Android.
@@ -9,3 +11,7 @@ export const nameOrder = (name: string): string =>
   )
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+
+export const sortByName = <Item extends { name: string }>(
+  items: readonly Item[],
+): Item[] => sort(items, ({ name }) => nameOrder(name));

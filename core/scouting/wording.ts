@@ -1,7 +1,7 @@
 import {
   CATEGORY_LABELS,
+  cropAndSeason,
   JOB_TYPE_LABELS,
-  seasonLabel,
   SEVERITY_LABELS,
 } from "../labels/labels";
 import type { HealthAlert } from "../records/alert";
@@ -21,13 +21,9 @@ export const severityText = (severity: number): string =>
 export const entryTitle = ({ category, ground }: Entry): string =>
   `${CATEGORY_LABELS[category]} in ${ground.name}`;
 
-/** Corn 2026 */
-export const cropText = (ground: Ground): string =>
-  `${ground.crop} ${seasonLabel(ground)}`;
-
 /** Mill Pond · Corn 2026 · 7.2 ha */
 export const groundText = (ground: Ground, format: Format): string =>
-  `${ground.name} · ${cropText(ground)} · ${format.area(ground.areaHa)}`;
+  `${ground.name} · ${cropAndSeason(ground)} · ${format.area(ground.areaHa)}`;
 
 export const placementText = (
   { accuracyM }: Pick<Observation, "accuracyM">,
@@ -63,7 +59,7 @@ export const entryFacts = (entry: Entry, format: Format): Fact[] => [
   [
     "Crop",
     [
-      cropText(entry.ground),
+      cropAndSeason(entry.ground),
       entry.plantedAt
         ? `Planted ${format.date(entry.plantedAt)}`
         : "No planting recorded",

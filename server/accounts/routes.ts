@@ -3,6 +3,7 @@ import {
   profileSchema,
   signInSchema,
 } from "@fencerow/core/api/account";
+import { fieldRefusal } from "@fencerow/core/api/invalid";
 import { z } from "zod";
 import { publish } from "../events/events";
 import { readFarm } from "../farms/farm";
@@ -56,11 +57,7 @@ export const accountRoutes = (api: Api): void => {
       await limits.guessing(email, networkOf(ip));
       const token = await redeemCode(api.context, email, code);
       if (!token) {
-        throw new Refused(401, {
-          code: "wrong_code",
-          message: WRONG_CODE,
-          fields: { code: WRONG_CODE },
-        });
+        throw new Refused(401, fieldRefusal("wrong_code", "code", WRONG_CODE));
       }
       await limits.signedIn(email, networkOf(ip));
       return { token };

@@ -1,3 +1,4 @@
+import { fieldRefusal } from "@fencerow/core/api/invalid";
 import { farmSchema, newFarmSchema } from "@fencerow/core/records/farm";
 import { joinFarmSchema, type Member } from "@fencerow/core/records/member";
 import { limitAttempts } from "../accounts/attempts";
@@ -111,11 +112,10 @@ export const onboardingRoutes = (api: Api): void => {
           .forShare()
           .executeTakeFirst();
         if (!farm) {
-          throw new Refused(404, {
-            code: "wrong_join_code",
-            message: WRONG_JOIN_CODE,
-            fields: { joinCode: WRONG_JOIN_CODE },
-          });
+          throw new Refused(
+            404,
+            fieldRefusal("wrong_join_code", "joinCode", WRONG_JOIN_CODE),
+          );
         }
         const member = await addMember(db, {
           ...values,

@@ -4,7 +4,7 @@ import {
   type SampleInput,
   sampleInputSchema,
 } from "@fencerow/core/records/sample";
-import { isOnline } from "@fencerow/core/telemetry/online";
+import { isMachineOnline } from "@fencerow/core/telemetry/online";
 import type { FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 import { RateLimiterMemory } from "rate-limiter-flexible";
@@ -88,7 +88,7 @@ export const serveIntake = (api: Api): void => {
     const newest = samples.find(
       ({ ts }) => Date.parse(ts) === newestMs.get(keyHash),
     );
-    if (newest && isOnline(newest.ts, clock.now().getTime())) {
+    if (newest && isMachineOnline(newest.ts, clock.now().getTime())) {
       void announce({ farmId, sample: sampleOf(machineId, newest) });
     }
     if (isBacklog) await catchUpFarm(context, farmId);

@@ -6,7 +6,8 @@ import {
   type UseFormReturn,
   useFormState,
 } from "react-hook-form";
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { shared } from "../../constants/sharedStyles";
 import { useStack } from "../../navigation/useStack";
 import { ActionButton } from "../ActionButton";
 import { ConfirmSheet } from "../ConfirmSheet";
@@ -109,7 +110,7 @@ export const FormScreen = <Values extends FieldValues, Parsed>({
       footer={
         <>
           {problem && (
-            <View style={styles.wholeRow}>
+            <View style={shared.wholeRow}>
               <Notice tone="alert">{problem}</Notice>
             </View>
           )}
@@ -140,5 +141,3 @@ export const FormScreen = <Values extends FieldValues, Parsed>({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ wholeRow: { width: "100%" } });

@@ -2,7 +2,10 @@ import { courseBetween } from "@fencerow/core/geometry/measure";
 import { pointOf } from "@fencerow/core/geometry/shapes";
 import type { Job } from "@fencerow/core/records/job";
 import type { Sample } from "@fencerow/core/records/sample";
-import { isOnline, SAMPLE_INTERVAL_MS } from "@fencerow/core/telemetry/online";
+import {
+  isMachineOnline,
+  SAMPLE_INTERVAL_MS,
+} from "@fencerow/core/telemetry/online";
 import type { Scene } from "@fencerow/map/protocol";
 import { useState } from "react";
 import { useLiveLink, useLiveSample } from "../../hooks/useLive";
@@ -27,7 +30,7 @@ export const useMachineMark = (job: Job | undefined): Scene["machine"] => {
   if (last?.sample.ts !== sample.ts) {
     const followsOn =
       last?.sample.machineId === sample.machineId &&
-      isOnline(last.sample.ts, Date.parse(sample.ts));
+      isMachineOnline(last.sample.ts, Date.parse(sample.ts));
     const moved = followsOn
       ? courseBetween(pointOf(last.sample), pointOf(sample))
       : null;
@@ -41,6 +44,6 @@ export const useMachineMark = (job: Job | undefined): Scene["machine"] => {
   return {
     point: pointOf(sample),
     headingDeg: last?.headingDeg ?? null,
-    stale: !linked || !isOnline(sample.ts, now),
+    stale: !linked || !isMachineOnline(sample.ts, now),
   };
 };

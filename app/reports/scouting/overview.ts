@@ -1,7 +1,11 @@
-import { CATEGORY_LABELS, SEVERITY_LABELS } from "@fencerow/core/labels/labels";
+import {
+  CATEGORY_LABELS,
+  cropAndSeason,
+  SEVERITY_LABELS,
+} from "@fencerow/core/labels/labels";
 import { categorySchema, SEVERITIES } from "@fencerow/core/records/observation";
 import type { Entry, Summary } from "@fencerow/core/scouting/summary";
-import { cropText, severityText } from "@fencerow/core/scouting/wording";
+import { severityText } from "@fencerow/core/scouting/wording";
 import type { Format } from "@fencerow/core/units/format";
 import { severityTone } from "../../constants/severityTones";
 import type { Tone } from "../../constants/theme";
@@ -51,7 +55,7 @@ const fieldsTable = ({ sections }: Summary, format: Format): Markup =>
       const { category, severity } = entries[0]!;
       return html`<tr>
         <td><b>${ground.name}</b></td>
-        <td>${cropText(ground)}</td>
+        <td>${cropAndSeason(ground)}</td>
         <td class="number">${format.area(ground.areaHa)}</td>
         <td class="tight ${severityTone(severity)}">
           ${CATEGORY_LABELS[category]}, ${severityText(severity)}

@@ -7,7 +7,7 @@ import { Card } from "../../components/Card";
 import { FillBar } from "../../components/FillBar";
 import { Icon } from "../../components/Icon";
 import { shared } from "../../constants/sharedStyles";
-import { palette, space } from "../../constants/theme";
+import { palette } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { Gauge } from "./Gauge";
 import { type MachineState, useMachineState } from "./useMachineState";
@@ -66,7 +66,7 @@ export const Gauges = ({
   const fuelPct = sample?.fuelPct ?? null;
   return (
     <>
-      <View style={styles.pair}>
+      <View style={shared.pair}>
         <Gauge
           caption="Speed"
           figure={
@@ -111,6 +111,5 @@ export const Gauges = ({
 };
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: space.between },
   greyed: { color: palette.textFaint },
 });

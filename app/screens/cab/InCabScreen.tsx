@@ -1,5 +1,4 @@
-import { nameOrder } from "@fencerow/core/labels/nameOrder";
-import { sort } from "d3-array";
+import { sortByName } from "@fencerow/core/labels/nameOrder";
 import { type ReactElement, useMemo } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { PageHeading } from "../../components/PageHeading";
@@ -15,10 +14,7 @@ import { MachineCard } from "./MachineCard";
 const Fleet = (): ReactElement => {
   const stack = useStack();
   const machines = useRecords("machines");
-  const sorted = useMemo(
-    () => sort(machines, ({ name }) => nameOrder(name)),
-    [machines],
-  );
+  const sorted = useMemo(() => sortByName(machines), [machines]);
   return (
     <Screen
       scroll={false}

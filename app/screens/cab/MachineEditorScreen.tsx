@@ -49,7 +49,7 @@ export const MachineEditorScreen = ({
     if (!saved) return () => navigation.replace("Machine", { machineId: id });
   };
 
-  const deleteMachine = async (): Promise<FormOutcome> => {
+  const removeMachine = async (): Promise<FormOutcome> => {
     const result = await remove("machines", id);
     if (!result.ok) return result.refusal;
     toast("Machine deleted");
@@ -67,7 +67,7 @@ export const MachineEditorScreen = ({
           title: `Delete ${saved.name}?`,
           message:
             "Its device key stops working. Its past jobs keep their records.",
-          onConfirm: deleteMachine,
+          onConfirm: removeMachine,
         }
       }
     >

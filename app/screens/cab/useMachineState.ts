@@ -2,7 +2,7 @@ import { pointOf } from "@fencerow/core/geometry/shapes";
 import { ACTIVITY_LABELS } from "@fencerow/core/labels/labels";
 import type { Sample } from "@fencerow/core/records/sample";
 import { fieldAt } from "@fencerow/core/scouting/placing";
-import { isOnline } from "@fencerow/core/telemetry/online";
+import { isMachineOnline } from "@fencerow/core/telemetry/online";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat";
@@ -33,7 +33,7 @@ export const useMachineState = (machineId: string): MachineState => {
     () => sample && fieldAt(fields, pointOf(sample)),
     [fields, sample],
   );
-  const online = isOnline(sample?.ts ?? null, nowMs);
+  const online = isMachineOnline(sample?.ts ?? null, nowMs);
   const ageOf = (ts: string): string =>
     online
       ? `${Math.max(0, differenceInSeconds(nowMs, ts, { roundingMethod: "round" }))} s ago`

@@ -59,7 +59,7 @@ export const FieldEditorScreen = ({
       : { code, message: `Not saved. ${message}` };
   };
 
-  const deleteField = async (): Promise<FormOutcome> => {
+  const removeField = async (): Promise<FormOutcome> => {
     const result = await remove("fields", id);
     if (!result.ok) return result.refusal;
     await clearDraft();
@@ -81,7 +81,7 @@ export const FieldEditorScreen = ({
               title: `Delete ${record.name}?`,
               message:
                 "It leaves your fields and the map. Its jobs, loads and past yields are kept.",
-              onConfirm: deleteField,
+              onConfirm: removeField,
             }
           : undefined
       }

@@ -5,7 +5,7 @@ import { type Control, type Path, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
-import { space } from "../../constants/theme";
+import { shared } from "../../constants/sharedStyles";
 import { useRecords } from "../../hooks/useRecords";
 import { useThisYear } from "../../hooks/useToday";
 
@@ -44,7 +44,7 @@ export const SeasonFields = <
   ]);
 
   return (
-    <View style={styles.pair}>
+    <View style={shared.pair}>
       {typing ? (
         <TextField
           {...crop}
@@ -76,7 +76,6 @@ export const SeasonFields = <
 };
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: space.between },
   wide: { flex: 3 },
   narrow: { flex: 2 },
 });

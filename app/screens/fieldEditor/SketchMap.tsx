@@ -10,7 +10,7 @@ import { MapCorner } from "../../components/map/MapCorner";
 import { MapNote } from "../../components/map/MapNote";
 import { type MapHandle, MapView } from "../../components/map/MapView";
 import { positionMark } from "../../components/map/marks";
-import { useKeyboardHeight } from "../../components/useKeyboardHeight";
+import { useKeyboardHeight } from "../../hooks/useKeyboardHeight";
 import type { Position } from "../../device/usePosition";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
 import { frameFor } from "./frameFor";

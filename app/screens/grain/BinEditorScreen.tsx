@@ -57,7 +57,7 @@ export const BinEditorScreen = ({
     return result.ok ? toastSaved("Bin", result) : result.refusal;
   };
 
-  const deleteBin = async (): Promise<FormOutcome> => {
+  const removeBin = async (): Promise<FormOutcome> => {
     const result = await remove("bins", id);
     return result.ok ? toast("Bin deleted") : result.refusal;
   };
@@ -72,7 +72,7 @@ export const BinEditorScreen = ({
         bin && {
           title: `Delete ${bin.name}?`,
           message: "Its past loads stay, and still count for yield.",
-          onConfirm: deleteBin,
+          onConfirm: removeBin,
         }
       }
     >

@@ -1,5 +1,4 @@
-import { nameOrder } from "@fencerow/core/labels/nameOrder";
-import { sort } from "d3-array";
+import { sortByName } from "@fencerow/core/labels/nameOrder";
 import { type ReactElement, useMemo } from "react";
 import { Text, View } from "react-native";
 import { Card } from "../../components/Card";
@@ -15,7 +14,7 @@ export const BinList = (): ReactElement => {
   return (
     <RecordList
       kinds={["bins"]}
-      data={useMemo(() => sort(bins, ({ name }) => nameOrder(name)), [bins])}
+      data={useMemo(() => sortByName(bins), [bins])}
       renderItem={(bin) => (
         <Card onPress={() => stack.navigate("BinEditor", { binId: bin.id })}>
           <View style={shared.spread}>

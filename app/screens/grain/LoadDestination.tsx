@@ -1,12 +1,11 @@
-import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import { cropKey } from "@fencerow/core/units/crops";
-import { sort } from "d3-array";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { PickerField } from "../../components/form/PickerField";
 import { Notice } from "../../components/Notice";
+import { useChoices } from "../../hooks/useChoices";
 import { useFormat } from "../../hooks/useFormat";
-import { useAllRecords, useRecord } from "../../hooks/useRecords";
+import { useRecord } from "../../hooks/useRecords";
 import type { LoadForm } from "./loadForm";
 
 export const LoadDestination = ({
@@ -16,12 +15,7 @@ export const LoadDestination = ({
 }): ReactElement => {
   const format = useFormat();
   const [binId, seasonId] = useWatch({ control, name: ["binId", "seasonId"] });
-  const bins = sort(
-    useAllRecords("bins").filter(
-      ({ id, deletedAt }) => !deletedAt || id === binId,
-    ),
-    ({ name }) => nameOrder(name),
-  );
+  const bins = useChoices("bins", binId);
   const bin = useRecord("bins", binId);
   const crop = useRecord("seasons", seasonId)?.crop;
 
@@ -31,10 +25,7 @@ export const LoadDestination = ({
         control={control}
         name="binId"
         label="Bin"
-        choices={[
-          { value: null, label: "None, off the farm" },
-          ...bins.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        choices={[{ value: null, label: "None, off the farm" }, ...bins]}
         hint={
           bin &&
           `Room for ${format.mass(bin.capacityT - bin.currentT, bin.crop)} more`

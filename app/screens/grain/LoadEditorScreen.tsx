@@ -2,7 +2,7 @@ import { type LoadInput, loadInputSchema } from "@fencerow/core/records/load";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { DateField } from "../../components/form/DateField";
 import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
 import { NumberField } from "../../components/form/NumberField";
@@ -10,7 +10,6 @@ import { TextField } from "../../components/form/TextField";
 import { MissingRecord } from "../../components/MissingRecord";
 import { toast, toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
-import { space } from "../../constants/theme";
 import { type EditTarget, useEditTarget } from "../../hooks/useEditTarget";
 import { useFormat } from "../../hooks/useFormat";
 import { useOutbox } from "../../hooks/useOutbox";
@@ -57,7 +56,7 @@ const LoadEditor = ({
     toastSaved("Load", result);
   };
 
-  const deleteLoad = async (): Promise<FormOutcome> => {
+  const removeLoad = async (): Promise<FormOutcome> => {
     const result = await remove("loads", id);
     return result.ok ? toast("Load deleted") : result.refusal;
   };
@@ -73,7 +72,7 @@ const LoadEditor = ({
           ? {
               title: "Delete this load?",
               message: `Its ${format.weight(record.netKg)} will no longer count for the field or its bin.`,
-              onConfirm: deleteLoad,
+              onConfirm: removeLoad,
             }
           : undefined
       }
@@ -81,7 +80,7 @@ const LoadEditor = ({
       <LoadOrigin form={form} saved={record} />
       <LoadDestination form={form} />
       <LoadWeights form={form} />
-      <View style={styles.pair}>
+      <View style={shared.pair}>
         <NumberField
           control={control}
           name="moisturePct"
@@ -125,7 +124,3 @@ export const LoadEditorScreen = ({
     <MissingRecord what="load" />
   );
 };
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: space.between },
-});

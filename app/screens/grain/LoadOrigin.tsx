@@ -1,17 +1,14 @@
-import { seasonLabel } from "@fencerow/core/labels/labels";
-import type { Season } from "@fencerow/core/records/field";
+import { cropAndSeason } from "@fencerow/core/labels/labels";
 import type { Load } from "@fencerow/core/records/load";
+import { latestSeasonFirst } from "@fencerow/core/seasons/order";
 import { seasonAfterMove } from "@fencerow/core/seasons/seasonAfterMove";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { PickerField } from "../../components/form/PickerField";
 import { NoFieldsNotice } from "../../components/NoFieldsNotice";
-import { useFieldChoices } from "../../hooks/useFieldChoices";
+import { useChoices } from "../../hooks/useChoices";
 import { useRecord, useRecords, useRecordsById } from "../../hooks/useRecords";
 import type { LoadForm } from "./loadForm";
-
-const newestFirst = (a: Season, b: Season): number =>
-  b.year - a.year || b.cropNumber - a.cropNumber;
 
 /** The field and season that a load counts for. */
 export const LoadOrigin = ({
@@ -24,7 +21,7 @@ export const LoadOrigin = ({
   const { control } = form;
   const fieldId = useWatch({ control, name: "fieldId" });
   const fields = useRecordsById("fields");
-  const fieldChoices = useFieldChoices(fieldId);
+  const fieldChoices = useChoices("fields", fieldId);
   const seasons = useRecords("seasons");
   const savedSeason = useRecord("seasons", saved?.seasonId);
 
@@ -38,10 +35,10 @@ export const LoadOrigin = ({
 
   const seasonChoices = seasons
     .filter((season) => season.fieldId === fieldId)
-    .sort(newestFirst)
+    .sort(latestSeasonFirst)
     .map((season) => ({
       value: season.id,
-      label: `${season.crop} ${seasonLabel(season)}`,
+      label: cropAndSeason(season),
     }));
 
   return (

@@ -3,11 +3,10 @@ import { BLANK } from "@fencerow/core/labels/text";
 import type { CapturedWeights, Weight } from "@fencerow/core/scale/capture";
 import { type ReactElement, useRef } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { Card } from "../../components/Card";
 import { NumberField } from "../../components/form/NumberField";
 import { shared } from "../../constants/sharedStyles";
-import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import type { LoadForm } from "./loadForm";
 import { ScaleCard } from "./scale/ScaleCard";
@@ -61,7 +60,7 @@ export const LoadWeights = ({ form }: { form: LoadForm }): ReactElement => {
     <>
       <ScaleCard onCapture={capture} />
       <Card>
-        <View style={styles.pair}>
+        <View style={shared.pair}>
           {weightField("grossKg", "Gross")}
           {weightField("tareKg", "Tare")}
         </View>
@@ -77,7 +76,3 @@ export const LoadWeights = ({ form }: { form: LoadForm }): ReactElement => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: space.between },
-});

@@ -3,10 +3,9 @@ import { DEFAULT_WIDTH_M } from "@fencerow/core/coverage/swaths";
 import { RATE_UNITS_OF_JOB } from "@fencerow/core/jobs/jobTypes";
 import {
   choicesOf,
+  cropAndSeason,
   JOB_TYPE_LABELS,
-  seasonLabel,
 } from "@fencerow/core/labels/labels";
-import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import {
   type JobInput,
   jobInputSchema,
@@ -15,11 +14,9 @@ import {
 import type { RateUnit } from "@fencerow/core/records/sample";
 import { rateUnitIn } from "@fencerow/core/units/rates";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { sort } from "d3-array";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
-import type { Choice } from "../../components/choice";
+import { View } from "react-native";
 import { ChipsField } from "../../components/form/ChipsField";
 import { DateField } from "../../components/form/DateField";
 import { type FormOutcome, FormScreen } from "../../components/form/FormScreen";
@@ -30,24 +27,13 @@ import { NoFieldsNotice } from "../../components/NoFieldsNotice";
 import { toast, toastSaved } from "../../components/toast";
 import { shared } from "../../constants/sharedStyles";
 import { useEditTarget } from "../../hooks/useEditTarget";
-import { useFieldChoices } from "../../hooks/useFieldChoices";
+import { choicesFrom, useChoices } from "../../hooks/useChoices";
 import { useFormat } from "../../hooks/useFormat";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useAllRecords, useRecord } from "../../hooks/useRecords";
 import { useServices } from "../../hooks/useServices";
 import type { ScreenProps } from "../../types/navigation";
 import { DayForecast } from "../weather/DayForecast";
-
-/** By name. A deleted record is offered only while it is the one chosen. */
-const choicesFrom = <Item extends { id: string; deletedAt?: string | null }>(
-  records: readonly Item[],
-  chosenId: string | null | undefined,
-  nameOf: (record: Item) => string,
-): Choice<string | null>[] =>
-  sort(
-    records.filter(({ id, deletedAt }) => !deletedAt || id === chosenId),
-    (record) => nameOrder(nameOf(record)),
-  ).map((record) => ({ value: record.id, label: nameOf(record) }));
 
 export const JobEditorScreen = ({
   route,
@@ -84,23 +70,20 @@ export const JobEditorScreen = ({
     name: ["type", "fieldId", "machineId", "operatorId", "scheduledFor"],
   });
 
-  const fields = useFieldChoices(fieldId);
-  const machines = choicesFrom(
-    useAllRecords("machines"),
-    machineId,
-    ({ name }) => name,
-  );
+  const fields = useChoices("fields", fieldId);
+  const machines = useChoices("machines", machineId);
   const operators = choicesFrom(
-    useAllRecords("members").filter(
-      (member) => can(member.role, "jobs.move") || member.id === operatorId,
-    ),
+    useAllRecords("members")
+      .filter(
+        (member) => can(member.role, "jobs.move") || member.id === operatorId,
+      )
+      .map((member) => ({ ...member, name: member.displayName })),
     operatorId,
-    ({ displayName }) => displayName,
   );
   const seasons = choicesFrom(
-    useAllRecords("seasons").filter((season) => season.fieldId === fieldId),
-    null,
-    (season) => `${season.crop} ${seasonLabel(season)}`,
+    useAllRecords("seasons")
+      .filter((season) => season.fieldId === fieldId)
+      .map((season) => ({ id: season.id, name: cropAndSeason(season) })),
   );
   const machine = useRecord("machines", machineId);
   const keptWidthM =
@@ -123,7 +106,7 @@ export const JobEditorScreen = ({
     toastSaved("Job", result);
   };
 
-  const deleteJob = async (): Promise<FormOutcome> => {
+  const removeJob = async (): Promise<FormOutcome> => {
     const result = await remove("jobs", id);
     if (!result.ok) return result.refusal;
     toast("Job deleted");
@@ -141,7 +124,7 @@ export const JobEditorScreen = ({
           ? {
               title: "Delete this job?",
               message: "Its history, coverage and machine figures go with it.",
-              onConfirm: deleteJob,
+              onConfirm: removeJob,
             }
           : undefined
       }
@@ -191,7 +174,7 @@ export const JobEditorScreen = ({
       />
       <TextField nullable control={control} name="product" label="Product" />
       {units.length > 0 && (
-        <View style={[shared.row, styles.pair]}>
+        <View style={shared.pair}>
           <NumberField
             control={control}
             name="targetRate"
@@ -217,5 +200,3 @@ export const JobEditorScreen = ({
     </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

@@ -1,6 +1,6 @@
 import { can, canMoveJob } from "@fencerow/core/access/roles";
 import { isFinished } from "@fencerow/core/jobs/progress";
-import { JOB_TYPE_LABELS, seasonLabel } from "@fencerow/core/labels/labels";
+import { cropAndSeason, JOB_TYPE_LABELS } from "@fencerow/core/labels/labels";
 import { type ReactElement, useState } from "react";
 import { Card } from "../../components/Card";
 import { IconAction } from "../../components/IconAction";
@@ -57,7 +57,7 @@ export const JobScreen = ({
       <Card>
         <ListRow
           title={field.name}
-          detail={season && `${season.crop} ${seasonLabel(season)}`}
+          detail={season && cropAndSeason(season)}
           trailing={<JobStatusPill status={job.status} />}
           onPress={
             field.deletedAt

@@ -1,10 +1,11 @@
 import type { Refusal } from "@fencerow/core/api/envelopes";
 import type { Job, JobStatus, StatusRequest } from "@fencerow/core/records/job";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { Notice } from "../../components/Notice";
 import { toastSaved } from "../../components/toast";
+import { shared } from "../../constants/sharedStyles";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useRecord } from "../../hooks/useRecords";
 
@@ -55,12 +56,10 @@ export const useStatusMove = (job: Job): StatusMove => {
       />
     ) : (
       refused && (
-        <View style={styles.wholeRow}>
+        <View style={shared.wholeRow}>
           <Notice tone="alert">{refused.refusal.message}</Notice>
         </View>
       )
     );
   return { move, busy, outcome };
 };
-
-const styles = StyleSheet.create({ wholeRow: { width: "100%" } });

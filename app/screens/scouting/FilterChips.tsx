@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { Choice } from "../../components/choice";
 import { ChipMenu } from "../../components/ChipMenu";
 import { space } from "../../constants/theme";
-import { useFieldChoices } from "../../hooks/useFieldChoices";
+import { useChoices } from "../../hooks/useChoices";
 import { useAllRecords } from "../../hooks/useRecords";
 import { DatesChip } from "./DatesChip";
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export const FilterChips = ({ filter, onChange }: Props): ReactElement => {
-  const fields = useFieldChoices(filter.fieldId);
+  const fields = useChoices("fields", filter.fieldId);
   const authors = useAllRecords("members").map((member) => ({
     value: member.id,
     label: member.displayName,

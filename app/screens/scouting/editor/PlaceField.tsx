@@ -28,7 +28,7 @@ import { severityColour } from "../../../constants/severityTones";
 import { palette, radius } from "../../../constants/theme";
 import type { Fix } from "../../../device/location";
 import { usePosition } from "../../../device/usePosition";
-import { useFieldChoices } from "../../../hooks/useFieldChoices";
+import { useChoices } from "../../../hooks/useChoices";
 import { useFormat } from "../../../hooks/useFormat";
 import { useRecord, useRecords } from "../../../hooks/useRecords";
 import { NoPositionNotice } from "../NoPositionNotice";
@@ -49,7 +49,7 @@ export const PlaceField = ({
   });
   const { errors } = useFormState({ control, name: "lat" });
   const fields = useRecords("fields");
-  const choices = useFieldChoices(fieldId);
+  const choices = useChoices("fields", fieldId);
   const field = useRecord("fields", fieldId);
   const alert = useRecord("alerts", alertId);
   const point: LonLat | undefined = lat === undefined ? undefined : [lon, lat];

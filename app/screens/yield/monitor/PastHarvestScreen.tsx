@@ -1,5 +1,4 @@
 import { statusRefusal } from "@fencerow/core/jobs/status";
-import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import type { Season } from "@fencerow/core/records/field";
 import type { StrayCut } from "@fencerow/core/records/job";
 import {
@@ -8,7 +7,6 @@ import {
   pastHarvestSchema,
 } from "@fencerow/core/yield/monitorForms";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { sort } from "d3-array";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Text } from "react-native";
@@ -21,9 +19,10 @@ import { PickerField } from "../../../components/form/PickerField";
 import { MissingRecord } from "../../../components/MissingRecord";
 import { toast } from "../../../components/toast";
 import { shared } from "../../../constants/sharedStyles";
+import { useChoices } from "../../../hooks/useChoices";
 import { useFormat } from "../../../hooks/useFormat";
 import { useOutbox } from "../../../hooks/useOutbox";
-import { useRecord, useRecords } from "../../../hooks/useRecords";
+import { useRecord } from "../../../hooks/useRecords";
 import { useServices } from "../../../hooks/useServices";
 import { newId } from "../../../services/ids";
 import type { ScreenProps } from "../../../types/navigation";
@@ -40,7 +39,7 @@ const PastHarvestForm = ({
   const services = useServices();
   const format = useFormat();
   const { save, changeJobStatus } = useOutbox();
-  const machines = useRecords("machines");
+  const machines = useChoices("machines");
   const loads = useLoadsBySeason().get(season.id) ?? [];
   const [id] = useState(newId);
   const form = useForm({
@@ -108,13 +107,7 @@ const PastHarvestForm = ({
         control={form.control}
         name="machineId"
         label="Combine"
-        choices={[
-          ...sort(machines, ({ name }) => nameOrder(name)).map((machine) => ({
-            value: machine.id,
-            label: machine.name,
-          })),
-          { value: null, label: "Not one of the farm's" },
-        ]}
+        choices={[...machines, { value: null, label: "Not one of the farm's" }]}
       />
       {!stray && <TotalField control={form.control} />}
       <DateField
