@@ -27,7 +27,7 @@ import {
   rankLabel,
 } from "./headlines";
 import { bar, methodNote, YIELD_STYLES } from "./pageParts";
-import type { Sources } from "./sources";
+import type { YieldSources } from "./sources";
 
 /** With no yield map the picture is the boundary, over imagery where there is some. */
 export interface FieldGround {
@@ -101,7 +101,7 @@ const comparison = (account: FieldAccount, format: Format): Markup => {
 
 const loadsTable = (
   { row, loads }: FieldAccount,
-  { format, binName }: Sources,
+  { format, binName }: YieldSources,
 ): Markup => {
   const { weight } = format.measures;
   const moisture = (pct: number | null): string =>
@@ -140,7 +140,7 @@ const loadsTable = (
 export const fieldReport = (
   account: FieldAccount,
   ground: FieldGround,
-  sources: Sources,
+  sources: YieldSources,
 ): Report => {
   const { row, basis, causes, loads } = account;
   const { format, farmName, now } = sources;

@@ -2,7 +2,7 @@ import type { Load } from "@fencerow/core/records/load";
 import { palette } from "../../constants/theme";
 import { html, type Markup } from "../markup";
 import { DEVIATION_NOTE } from "./headlines";
-import type { Sources } from "./sources";
+import type { YieldSources } from "./sources";
 
 export const YIELD_STYLES = `
 h2 small { margin-left: 8px; font-size: 12px; font-weight: 400; color: ${palette.textSecondary} }
@@ -25,7 +25,7 @@ export const bar = (share: number, own = true): Markup =>
 /** For a reader who doesn't have the app. */
 export const methodNote = (
   loads: readonly Load[],
-  { format, waitingIds }: Sources,
+  { format, waitingIds }: YieldSources,
 ): Markup => {
   const waiting = loads.filter(({ id }) => waitingIds.has(id)).length;
   return html`<p class="faint method keep">

@@ -13,7 +13,7 @@ import {
 } from "@fencerow/core/yield/wording";
 import { sort } from "d3-array";
 import { zoneName } from "../page";
-import type { Sources } from "./sources";
+import type { YieldSources } from "./sources";
 
 export interface SheetColumn {
   heading: string;
@@ -76,7 +76,7 @@ const entriesOf = (tables: readonly CropTable[]): Entry[] =>
 
 export const yieldSheet = (
   tables: readonly CropTable[],
-  sources: Sources,
+  sources: YieldSources,
 ): DataSheet => {
   const { format } = sources;
   const { area, percent } = format.measures;
@@ -122,7 +122,7 @@ export const yieldSheet = (
 
 export const cropsSheet = (
   tables: readonly CropTable[],
-  { format }: Sources,
+  { format }: YieldSources,
 ): DataSheet => {
   const { measures } = format;
   const { plain, measured, byUnit } = columnsOver(tables);
@@ -154,7 +154,7 @@ export const cropsSheet = (
 export const loadsSheet = (
   tables: readonly CropTable[],
   loads: readonly Load[],
-  { format, binName, waitingIds }: Sources,
+  { format, binName, waitingIds }: YieldSources,
 ): DataSheet => {
   const { weight, percent } = format.measures;
   const entries = new Map(

@@ -19,7 +19,7 @@ import {
 } from "./headlines";
 import { bar, methodNote, YIELD_STYLES } from "./pageParts";
 import { rowNotes } from "./rowNotes";
-import type { Sources } from "./sources";
+import type { YieldSources } from "./sources";
 
 /** A table this short moves whole to the next page. */
 const UNSPLIT_ROWS = 8;
@@ -139,7 +139,7 @@ export const tableReport = (
   year: number,
   tables: readonly CropTable[],
   loads: readonly Load[],
-  sources: Sources,
+  sources: YieldSources,
 ): Report => {
   const { format, farmName, now } = sources;
   return reportPage({

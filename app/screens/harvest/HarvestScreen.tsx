@@ -6,8 +6,8 @@ import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { space } from "../../constants/theme";
 import { useStack } from "../../navigation/useStack";
-import { BinList } from "../grain/BinList";
-import { LoadList } from "../grain/LoadList";
+import { BinList } from "./BinList";
+import { LoadList } from "./LoadList";
 import { YieldTable } from "../yield/table/YieldTable";
 
 const SECTION_LABELS = { yield: "Yield", loads: "Loads", bins: "Bins" };

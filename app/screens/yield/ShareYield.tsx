@@ -11,9 +11,9 @@ import type { Report } from "../../reports/page";
 import { useExport } from "../../reports/useExport";
 import { sheetsToXlsx, sheetToCsv } from "../../reports/yield/sheetFiles";
 import { cropsSheet, loadsSheet, yieldSheet } from "../../reports/yield/sheets";
-import type { Sources } from "../../reports/yield/sources";
+import type { YieldSources } from "../../reports/yield/sources";
 import { useLoadsBySeason } from "./useLedger";
-import { useSources } from "./useSources";
+import { useYieldSources } from "./useYieldSources";
 
 interface Props {
   year: number;
@@ -22,7 +22,7 @@ interface Props {
   /** The rows on the screen, in its order. */
   tables: readonly CropTable[];
   makeReport: (
-    sources: Sources,
+    sources: YieldSources,
     loads: Load[],
     step: Step,
   ) => Report | Promise<Report>;
@@ -36,7 +36,7 @@ export const ShareYield = ({
 }: Props): ReactElement => {
   const [open, setOpen] = useState(false);
   const { share, preview, overlay } = useExport();
-  const sources = useSources();
+  const sources = useYieldSources();
   const loadsBySeason = useLoadsBySeason();
 
   const stem = (what: string): string =>

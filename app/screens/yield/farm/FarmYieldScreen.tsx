@@ -17,7 +17,7 @@ import type { ScreenProps } from "../../../types/navigation";
 import { useBasis } from "../BasisMenu";
 import { PartialSeason } from "../PartialSeason";
 import { useLedger } from "../useLedger";
-import { useSources } from "../useSources";
+import { useYieldSources } from "../useYieldSources";
 import { CalibrationRow } from "./CalibrationRow";
 import { ComparisonChart } from "./ComparisonChart";
 
@@ -27,7 +27,7 @@ export const FarmYieldScreen = ({
   const { year } = route.params;
   const ledger = useLedger();
   const basis = useBasis();
-  const wording = useSources();
+  const wording = useYieldSources();
   const { format } = wording;
   const [crop, setCrop] = useState<string>();
   const tables = useMemo(

@@ -5,7 +5,7 @@ import type { FieldYield } from "@fencerow/core/yield/fieldYield";
 import type { ReactElement, ReactNode } from "react";
 import { ActionButton } from "../../../components/ActionButton";
 import { useStack } from "../../../navigation/useStack";
-import type { Sources } from "../../../reports/yield/sources";
+import type { YieldSources } from "../../../reports/yield/sources";
 import { FieldLink } from "../FieldLink";
 import { Finding } from "./Finding";
 import { LoadLine } from "./LoadLine";
@@ -15,7 +15,7 @@ const MOST_FIELDS = 4;
 interface Props {
   cause: Cause;
   account: FieldAccount;
-  sources: Sources;
+  sources: YieldSources;
 }
 
 export const CauseCard = ({

@@ -11,7 +11,7 @@ import { shared } from "../../../constants/sharedStyles";
 import { useRecord } from "../../../hooks/useRecords";
 import type { ScreenProps } from "../../../types/navigation";
 import { useLoadsBySeason } from "../useLedger";
-import { useSources } from "../useSources";
+import { useYieldSources } from "../useYieldSources";
 import { LoadLine } from "./LoadLine";
 
 /** Oldest first, to be read against a pile of tickets. */
@@ -22,7 +22,7 @@ export const FieldLoadsScreen = ({
   const { seasonId } = route.params;
   const season = useRecord("seasons", seasonId);
   const field = useRecord("fields", season?.fieldId);
-  const sources = useSources();
+  const sources = useYieldSources();
   const unsorted = useLoadsBySeason().get(seasonId);
   const loads = useMemo(() => sort(unsorted ?? [], ({ ts }) => ts), [unsorted]);
   if (!season || !field) return <MissingRecord what="season" />;

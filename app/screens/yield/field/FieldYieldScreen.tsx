@@ -32,7 +32,7 @@ import { useBasis } from "../BasisMenu";
 import { PartialSeason } from "../PartialSeason";
 import { ShareYield } from "../ShareYield";
 import { useLedger, useLoadsBySeason } from "../useLedger";
-import { useSources } from "../useSources";
+import { useYieldSources } from "../useYieldSources";
 import { useWaitingSeasons } from "../useWaitingSeasons";
 import { BenchmarkCard } from "./BenchmarkCard";
 import { CauseCard } from "./CauseCard";
@@ -57,7 +57,7 @@ const FieldHarvest = ({
   season,
 }: Props): ReactElement => {
   const { row, basis, figures, table, causes } = account;
-  const sources = useSources();
+  const sources = useYieldSources();
   const { format } = sources;
   const ground = useFieldGround(account, field, season);
   const waiting = useWaitingSeasons().has(season.id);

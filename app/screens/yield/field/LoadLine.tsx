@@ -3,14 +3,14 @@ import type { Load } from "@fencerow/core/records/load";
 import type { ReactElement } from "react";
 import { ListRow } from "../../../components/ListRow";
 import { useStack } from "../../../navigation/useStack";
-import type { Sources } from "../../../reports/yield/sources";
+import type { YieldSources } from "../../../reports/yield/sources";
 
 export const LoadLine = ({
   load,
   sources: { format, binName, waitingIds },
 }: {
   load: Load;
-  sources: Sources;
+  sources: YieldSources;
 }): ReactElement => {
   const stack = useStack();
   const moisture =

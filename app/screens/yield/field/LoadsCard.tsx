@@ -5,7 +5,7 @@ import { ActionButton } from "../../../components/ActionButton";
 import { Card } from "../../../components/Card";
 import { shared } from "../../../constants/sharedStyles";
 import { useStack } from "../../../navigation/useStack";
-import type { Sources } from "../../../reports/yield/sources";
+import type { YieldSources } from "../../../reports/yield/sources";
 import { LoadLine } from "./LoadLine";
 
 const SHOWN = 4;
@@ -15,7 +15,7 @@ export const LoadsCard = ({
   sources,
 }: {
   account: FieldAccount;
-  sources: Sources;
+  sources: YieldSources;
 }): ReactElement => {
   const stack = useStack();
   const { id: seasonId, fieldId } = row.season;

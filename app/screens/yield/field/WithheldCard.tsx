@@ -5,7 +5,7 @@ import { ActionButton } from "../../../components/ActionButton";
 import { ListRow } from "../../../components/ListRow";
 import { useRecords } from "../../../hooks/useRecords";
 import { useStack } from "../../../navigation/useStack";
-import type { Sources } from "../../../reports/yield/sources";
+import type { YieldSources } from "../../../reports/yield/sources";
 import { Finding } from "./Finding";
 
 const TYPE_TOTAL = "Type the monitor's total";
@@ -16,7 +16,7 @@ export const WithheldCard = ({
   sources,
 }: {
   row: FieldYield;
-  sources: Sources;
+  sources: YieldSources;
 }): ReactElement | null => {
   const stack = useStack();
   const strays = useRecords("strays");

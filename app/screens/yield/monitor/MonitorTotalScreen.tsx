@@ -17,13 +17,13 @@ import { useOutbox } from "../../../hooks/useOutbox";
 import { useRecord } from "../../../hooks/useRecords";
 import { useStack } from "../../../navigation/useStack";
 import type { ScreenProps } from "../../../types/navigation";
-import { useSources } from "../useSources";
+import { useYieldSources } from "../useYieldSources";
 import { TotalField } from "./TotalField";
 
 const MonitorTotalForm = ({ job }: { job: Job }): ReactElement => {
   const stack = useStack();
   const { save } = useOutbox();
-  const { format, machineName } = useSources();
+  const { format, machineName } = useYieldSources();
   const field = useRecord("fields", job.fieldId);
   const form = useForm({
     resolver: zodResolver(monitorTotalSchema),

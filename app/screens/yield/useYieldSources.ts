@@ -7,9 +7,9 @@ import {
   useWaitingIds,
 } from "../../hooks/useRecords";
 import { useServices } from "../../hooks/useServices";
-import type { Sources } from "../../reports/yield/sources";
+import type { YieldSources } from "../../reports/yield/sources";
 
-export const useSources = (): Sources => {
+export const useYieldSources = (): YieldSources => {
   const bins = useRecordsById("bins");
   return {
     ...wordingFor(useFormat(), useAllRecords("machines")),
