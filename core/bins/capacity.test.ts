@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { binContentT, overfillRefusal } from "./capacity";
+import { binContentT, emptyingTime, overfillRefusal } from "./capacity";
 
 const emptiedAt = "2026-08-01T00:00:00.000Z";
 const bin = {
@@ -36,4 +36,16 @@ test("a bin holds its own loads since it was emptied", () => {
     load(70, { binId: null }),
   ];
   expect(binContentT(bin, loads)).toBe(0.3);
+});
+
+test("emptying takes out a waiting load that is dated ahead of the clock", () => {
+  const ahead = [
+    { binId: "north", netKg: 9000, ts: "2026-10-04T12:00:00.000Z" },
+  ];
+  const emptiedAt = emptyingTime(
+    { id: "north" },
+    ahead,
+    "2026-10-03T12:00:00.000Z",
+  );
+  expect(binContentT({ id: "north", emptiedAt }, ahead)).toBe(0);
 });

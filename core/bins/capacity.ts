@@ -26,6 +26,17 @@ export const binContentT = (
   loads.reduce((grams, load) => grams + gramsInBin(bin, load), 0) /
   GRAMS_PER_TONNE;
 
+/** Now, unless a load that waits on a phone whose clock ran fast is dated later still. */
+export const emptyingTime = (
+  bin: Pick<Bin, "id">,
+  loads: readonly BinLoad[],
+  now: string,
+): string =>
+  loads.reduce(
+    (latest, { binId, ts }) => (binId === bin.id && ts > latest ? ts : latest),
+    now,
+  );
+
 /** On an edit, `before` is the load as `bin.currentT` counts it now. Exactly full is allowed. */
 export const overfillRefusal = (
   bin: Pick<Bin, "id" | "name" | "capacityT" | "currentT" | "emptiedAt">,

@@ -191,3 +191,13 @@ test("a load can't name another field's season", async () => {
   expect(status).toBe(404);
   expect(body.fields).toHaveProperty("seasonId");
 });
+
+test("a load dated in the future counts as weighed now, so emptying its bin takes it out", async () => {
+  const bin = await newBin();
+  await tip(9000, bin, { ts: "2099-01-01T00:00:00Z" });
+  expect(await contentOf(bin)).toBe(9);
+  await manager.ok("PATCH", `/bins/${bin.id}`, {
+    emptiedAt: new Date(server.clock.now()).toISOString(),
+  });
+  expect(await contentOf(bin)).toBe(0);
+});

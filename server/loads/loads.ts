@@ -6,6 +6,7 @@ import { recountBin } from "../bins/content";
 import { seasonOfRecord } from "../fields/seasonOfRecord";
 import { enforce } from "../http/refusals";
 import { requireRecord, type DeletableSource } from "../records/source";
+import { notAfter } from "../records/write";
 
 export const loads: DeletableSource<"loads"> = {
   kind: "loads",
@@ -19,14 +20,15 @@ export const loads: DeletableSource<"loads"> = {
     db.selectFrom("loads").selectAll().where("id", "in", ids).execute(),
 
   save: async (write, { stamp, input, before }) => {
-    const { db, member } = write;
+    const { db, member, now } = write;
     const load = {
       ...stamp,
       ...input,
       seasonId: await seasonOfRecord(write, input, before),
       authorId: before?.authorId ?? member.id,
       netKg: input.grossKg - input.tareKg,
-      ts: input.ts ?? before?.ts ?? stamp.editedAt,
+      // A later time would keep the load in its bin through every emptying until then.
+      ts: notAfter(now, input.ts ?? before?.ts ?? stamp.editedAt),
     };
     if (load.binId) {
       const bin = await requireRecord(write, bins, load.binId, "binId");

@@ -1,3 +1,4 @@
+import { emptyingTime } from "@fencerow/core/bins/capacity";
 import type { Bin } from "@fencerow/core/records/bin";
 import { type ReactElement, useState } from "react";
 import { Text } from "react-native";
@@ -13,13 +14,17 @@ import { BinFill } from "./BinFill";
 
 export const BinContents = ({ bin }: { bin: Bin }): ReactElement => {
   const format = useFormat();
-  const { now } = useServices();
+  const { now, records } = useServices();
   const { save } = useOutbox();
   const [asking, setAsking] = useState(false);
 
   const empty = async (): Promise<void> => {
     const result = await save("bins", bin.id, {
-      emptiedAt: new Date(now()).toISOString(),
+      emptiedAt: emptyingTime(
+        bin,
+        records("loads"),
+        new Date(now()).toISOString(),
+      ),
     });
     if (result.ok) toast("Bin emptied");
     else toast(result.refusal.message, "error");
