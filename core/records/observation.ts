@@ -10,6 +10,7 @@ import {
 } from "./common";
 
 export const MAX_PHOTOS = 10;
+export const TOO_MANY_PHOTOS = `An observation holds ${MAX_PHOTOS} photos at most, counting any from another phone.`;
 
 export const categorySchema = z.enum(
   ["weeds", "insects", "disease", "nutrient", "water", "other"],
@@ -37,10 +38,7 @@ export const observationInputSchema = z.object({
     .max(5, SEVERITY_MESSAGE),
   note: text(10_000).default(""),
   /** The phone proposes each key, so a photo is listed before it is uploaded. */
-  photoKeys: z
-    .array(idSchema)
-    .max(MAX_PHOTOS, `An observation holds ${MAX_PHOTOS} photos at most.`)
-    .default([]),
+  photoKeys: z.array(idSchema).max(MAX_PHOTOS, TOO_MANY_PHOTOS).default([]),
   createdAt: instantSchema.optional(),
 });
 export type ObservationInput = z.infer<typeof observationInputSchema>;

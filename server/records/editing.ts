@@ -120,8 +120,9 @@ export const editRecord = async <Kind extends WritableKind>(
     before,
   });
   if (someLost) await source.superseded?.(write, changeTo(patch));
-  return Object.keys(won).length > 0
-    ? save(write, source, hooks, changeTo(won))
+  const values = { ...won, ...source.merge?.(patch, before) };
+  return Object.keys(values).length > 0
+    ? save(write, source, hooks, changeTo(values))
     : before;
 };
 

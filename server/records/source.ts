@@ -45,6 +45,8 @@ export interface EditableSource<
   mayEdit?: (member: Member, record: RecordOf[Kind]) => boolean;
   /** Checks the rules, then inserts or updates. */
   save: (write: Write, change: Change<Kind>) => Promise<void>;
+  /** Those of a patch's values that are joined with the stored ones, whichever edit is later. */
+  merge?: (patch: object, before: RecordOf[Kind]) => Partial<InputOf[Kind]>;
   /** Called with the whole of an edit that lost any value to a later one. */
   superseded?: (write: Write, change: Change<Kind>) => Promise<void>;
 }

@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { startingValues } from "@fencerow/app/services/outbox/inputs";
+import { refusedDraftOf } from "@fencerow/app/services/outbox/ordering";
 import { DAY_MS, MINUTE_MS } from "@fencerow/core/units/dates";
 import { jobValues } from "@fencerow/server/test/machines";
 import { startTestServer } from "@fencerow/server/test/server";
@@ -66,6 +69,50 @@ test("a photo added with no signal stays beside a teammate's later note", async 
   phone.link.plan = () => null;
   await phone.sync();
   expect(await manager.list("observations")).toMatchObject(both);
+});
+
+/** With no signal, one phone adds a photo, and later another adds one and takes off `removed` old ones. The later is sent first. */
+const addPhotosOnTwoPhones = async (count: number, removed: number) => {
+  const { manager, field, phone } = await farmWithPhone(server);
+  const old = Array.from({ length: count }, () => randomUUID());
+  const { id } = await manager.create(
+    "observations",
+    observationValues(field.id, { photoKeys: old }),
+  );
+  const other = await phoneOf(server, manager);
+  const added = [];
+  for (const [each, kept] of [
+    [phone, old],
+    [other, old.slice(removed)],
+  ] as const) {
+    await each.sync();
+    each.setSignal(false);
+    const key = await each.takePhoto();
+    await each.writes().save("observations", id, { photoKeys: [...kept, key] });
+    added.unshift(key);
+    server.clock.advance(MINUTE_MS);
+  }
+  for (const each of [other, phone]) {
+    each.setSignal(true);
+    await each.sync();
+  }
+  return { manager, phone, photoKeys: [...old.slice(removed), ...added] };
+};
+
+test("photos added to one observation on two phones both stay, and a removed one stays removed", async () => {
+  const { manager, phone, photoKeys } = await addPhotosOnTwoPhones(2, 1);
+  expect(await manager.list("observations")).toMatchObject([{ photoKeys }]);
+  expect(phone.records("observations")).toMatchObject([{ photoKeys }]);
+});
+
+test("when two phones' photos come to eleven, the refused draft reopens with them all", async () => {
+  const { phone, photoKeys } = await addPhotosOnTwoPhones(9, 0);
+  const [record] = phone.records("observations");
+  const draft = refusedDraftOf(phone.unsent(), record.id);
+  expect(draft?.refused.refusal?.message).toContain("10 photos at most");
+  expect(startingValues("observations", record, draft)).toMatchObject({
+    photoKeys,
+  });
 });
 
 test("a harvest started with no signal stays in its season, though the field has moved on by the time it is sent", async () => {

@@ -2,6 +2,7 @@ import type { Refusal } from "@fencerow/core/api/envelopes";
 import type { StatusChange } from "@fencerow/core/jobs/status";
 import type { FarmSettings } from "@fencerow/core/records/farm";
 import type { InputOf, WritableKind } from "@fencerow/core/records/kinds";
+import { withOthersPhotos } from "./differences";
 
 export type Write<Kind extends WritableKind = WritableKind> = {
   [K in Kind]: {
@@ -11,6 +12,8 @@ export type Write<Kind extends WritableKind = WritableKind> = {
     values: InputOf[K];
     /** Which of the values go out. An update sends only what it changed. */
     names: string[];
+    /** The photos that an observation had when this edit changed them. */
+    seenPhotoKeys?: string[];
   };
 }[Kind];
 
@@ -61,3 +64,10 @@ export const sentValuesOf = <Kind extends WritableKind>({
   Object.fromEntries(
     Object.entries(values).filter(([name]) => names.includes(name)),
   ) as Partial<InputOf[Kind]>;
+
+/** The values that a write will set on the record as it is now. */
+export const valuesSetOn = <Kind extends WritableKind>(
+  record: object | undefined,
+  write: Write<Kind>,
+): Partial<InputOf[Kind]> =>
+  withOthersPhotos(sentValuesOf(write), write.seenPhotoKeys, record);

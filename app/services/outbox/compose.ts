@@ -11,7 +11,7 @@ import type { Overlay } from "../../store/overlay/overlay";
 import type { PhoneState } from "../../store/phoneStore";
 import { selectOverlay } from "../../store/records";
 import type { Intent, Write } from "./change";
-import { changedNames } from "./differences";
+import { changedNames, photoKeysOf } from "./differences";
 import { INPUT_SCHEMAS, startingValues } from "./inputs";
 import type { RefusedDraft } from "./ordering";
 import { EDIT_RULES, machineUse, removalRefusal } from "./rules";
@@ -91,6 +91,10 @@ export const composeWrite = <Kind extends WritableKind>(
         kind,
         values: input,
         names,
+        ...(before &&
+          names.includes("photoKeys") && {
+            seenPhotoKeys: photoKeysOf(before),
+          }),
       } as Write),
       id,
       editedAt,

@@ -11,7 +11,7 @@ import { loadInputSchema } from "@fencerow/core/records/load";
 import { machineInputSchema } from "@fencerow/core/records/machine";
 import { observationInputSchema } from "@fencerow/core/records/observation";
 import type { z } from "zod";
-import { sentValuesOf } from "./change";
+import { valuesSetOn } from "./change";
 import type { RefusedDraft } from "./ordering";
 
 export const INPUT_SCHEMAS: {
@@ -37,8 +37,8 @@ export const startingValues = <Kind extends WritableKind>(
     ([name]) => name in INPUT_SCHEMAS[kind].shape,
   );
   const edits = draft ? [draft.refused, ...draft.laterEdits] : [];
-  return Object.assign(
+  return edits.reduce<object>(
+    (values, edit) => ({ ...values, ...valuesSetOn(values, edit) }),
     Object.fromEntries(own),
-    ...edits.map((edit) => sentValuesOf(edit)),
   ) as InputOf[Kind];
 };

@@ -17,7 +17,8 @@ const requestOf = (
       return { method: "POST", path: `/${kind}`, body };
     }
     case "update": {
-      const body = { ...sentValuesOf(change), editedAt };
+      const { seenPhotoKeys } = change;
+      const body = { ...sentValuesOf(change), seenPhotoKeys, editedAt };
       return { method: "PATCH", path: `/${kind}/${id}`, body };
     }
     case "remove":

@@ -4,7 +4,7 @@ import type { WritableKind } from "@fencerow/core/records/kinds";
 import type { Member } from "@fencerow/core/records/member";
 import { max } from "d3-array";
 import {
-  sentValuesOf,
+  valuesSetOn,
   type Change,
   type Write,
 } from "../../services/outbox/change";
@@ -27,7 +27,7 @@ const layWrite = <Kind extends WritableKind>(
     : write.action === "update";
   if (overtaken) return;
   const record = DERIVE[write.kind](records, {
-    input: { ...write.values, ...before, ...sentValuesOf(write) },
+    input: { ...write.values, ...before, ...valuesSetOn(before, write) },
     before,
     stamp: {
       id,

@@ -1,4 +1,7 @@
-import { MAX_PHOTOS } from "@fencerow/core/records/observation";
+import {
+  MAX_PHOTOS,
+  TOO_MANY_PHOTOS,
+} from "@fencerow/core/records/observation";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
@@ -42,7 +45,7 @@ export const PhotosField = ({
   const [cameraOpen, setCameraOpen] = useState(false);
   const [adding, setAdding] = useState(false);
   const [problem, setProblem] = useState<keyof typeof PROBLEMS>();
-  const room = MAX_PHOTOS - photoKeys.length;
+  const room = Math.max(0, MAX_PHOTOS - photoKeys.length);
 
   const change = (edit: (keys: string[]) => string[]): void =>
     form.setValue("photoKeys", edit(form.getValues("photoKeys") ?? []), {
@@ -85,7 +88,10 @@ export const PhotosField = ({
   };
 
   return (
-    <FieldFrame label={`Photos (${photoKeys.length} of ${MAX_PHOTOS})`}>
+    <FieldFrame
+      label={`Photos (${photoKeys.length} of ${MAX_PHOTOS})`}
+      problem={photoKeys.length > MAX_PHOTOS ? TOO_MANY_PHOTOS : undefined}
+    >
       <View style={shared.stack}>
         {photoKeys.length > 0 && (
           <PhotoGrid photoKeys={photoKeys} onRemove={remove} />

@@ -2,7 +2,10 @@ import type { ObservationInput } from "@fencerow/core/records/observation";
 import type { FarmServices } from "../../../services/farmServices";
 
 type Kept = FarmServices["kept"];
-export type ObservationDraft = Partial<ObservationInput>;
+export type ObservationDraft = Partial<ObservationInput> & {
+  /** The photos that the observation had when its editor opened. */
+  seenPhotoKeys?: string[];
+};
 
 const NAME = "draft/observations";
 

@@ -8,6 +8,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { useServices } from "../../../hooks/useServices";
 import { useStack } from "../../../navigation/useStack";
+import { withOthersPhotos } from "../../../services/outbox/differences";
 import {
   keepDraft,
   type ObservationDraft,
@@ -36,6 +37,7 @@ export const useObservationForm = (
   const { kept } = useServices();
   const stack = useStack();
   const [draft, setDraft] = useState(() => unsavedObservations(kept)[id]);
+  const [seenPhotoKeys] = useState(start.photoKeys);
   const form: ObservationForm = useForm({
     resolver: zodResolver(observationInputSchema),
     // Every part is named, or an input that adds its own would count as a change.
@@ -48,7 +50,7 @@ export const useObservationForm = (
       severity: undefined,
       note: "",
       photoKeys: [],
-      ...(draft ?? start),
+      ...(draft ? withOthersPhotos(draft, draft.seenPhotoKeys, start) : start),
     },
   });
 
@@ -57,10 +59,10 @@ export const useObservationForm = (
       form.subscribe({
         formState: { values: true, isDirty: true },
         callback: ({ values, isDirty }) => {
-          if (isDirty) void keepDraft(kept, id, values);
+          if (isDirty) void keepDraft(kept, id, { ...values, seenPhotoKeys });
         },
       }),
-    [form, kept, id],
+    [form, kept, id, seenPhotoKeys],
   );
 
   // Whether the guard stopped the leaving is known only after every listener has run.
@@ -77,7 +79,7 @@ export const useObservationForm = (
   return {
     form,
     restored: draft !== undefined,
-    keepNow: () => keepDraft(kept, id, form.getValues()),
+    keepNow: () => keepDraft(kept, id, { ...form.getValues(), seenPhotoKeys }),
     forgetDraft: () => {
       setDraft(undefined);
       return keepDraft(kept, id, null);
