@@ -80,6 +80,7 @@ const harvest: Job = {
   meanRateUnit: "t/ha",
   machineT: 27,
   machineBu: null,
+  unreadHa: 0,
   seasonCutHa: 3,
   layersVersion: "1",
 };

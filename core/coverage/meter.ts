@@ -9,25 +9,30 @@ import { meteredHa, type Swath } from "./swaths";
 /** Running totals as a cab display keeps them: neither cleaned nor corrected for overlap. */
 export interface Meter {
   workedMs: number;
+  /** Ground worked with no reading. */
+  unreadHa: number;
   byUnit: Partial<Record<RateUnit, { areaHa: number; rateTimesHa: number }>>;
 }
 
-export const EMPTY_METER: Meter = { workedMs: 0, byUnit: {} };
+export const EMPTY_METER: Meter = { workedMs: 0, unreadHa: 0, byUnit: {} };
 
 export const addToMeter = (meter: Meter, swaths: readonly Swath[]): Meter => {
-  let { workedMs } = meter;
+  let { workedMs, unreadHa } = meter;
   const byUnit = { ...meter.byUnit };
   for (const swath of swaths) {
     workedMs += swath.toMs - swath.fromMs;
-    if (swath.rate === null || swath.rateUnit === null) continue;
-    const total = byUnit[swath.rateUnit];
     const areaHa = meteredHa(swath);
+    if (swath.rate === null || swath.rateUnit === null) {
+      unreadHa += areaHa;
+      continue;
+    }
+    const total = byUnit[swath.rateUnit];
     byUnit[swath.rateUnit] = {
       areaHa: (total?.areaHa ?? 0) + areaHa,
       rateTimesHa: (total?.rateTimesHa ?? 0) + swath.rate * areaHa,
     };
   }
-  return { workedMs, byUnit };
+  return { workedMs, unreadHa, byUnit };
 };
 
 /** Adds up the readings that can be put in one unit. Null when there are none. */
@@ -46,7 +51,12 @@ const totalIn = ({ byUnit }: Meter, unit: RateUnit, crop?: string) => {
 
 type MeterFigures = Pick<
   Job,
-  "workedHours" | "meanRate" | "meanRateUnit" | "machineT" | "machineBu"
+  | "workedHours"
+  | "unreadHa"
+  | "meanRate"
+  | "meanRateUnit"
+  | "machineT"
+  | "machineBu"
 >;
 
 export const readMeter = (
@@ -66,6 +76,7 @@ export const readMeter = (
   const bushels = job.type === "harvest" ? totalIn(meter, "bu/ac") : null;
   return {
     workedHours: meter.workedMs / HOUR_MS,
+    unreadHa: meter.unreadHa,
     meanRate,
     meanRateUnit: meanRate === null ? null : unit!,
     machineT: mass && mass.rateTimesHa,

@@ -106,6 +106,8 @@ export const jobSchema = z.object({
   coveredHa: z.number(),
   overlapHa: z.number(),
   workedHours: z.number(),
+  /** Ground worked while the device sent positions but no rate or yield. */
+  unreadHa: z.number(),
   /** Area-weighted, in `meanRateUnit`. On a harvest job only managers get it. */
   meanRate: z.number().nullable(),
   meanRateUnit: rateUnitSchema.nullable(),

@@ -87,6 +87,7 @@ export const recordsOf = (harvests) => {
         seasonCutHa: job.coveredHa ?? areaHa,
         workedHours: 4,
         machineBu: null,
+        unreadHa: 0,
         monitorTotalT: null,
         ...job,
       })),

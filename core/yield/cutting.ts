@@ -16,6 +16,7 @@ export type HarvestJob = Pick<
   | "coveredHa"
   | "seasonCutHa"
   | "workedHours"
+  | "unreadHa"
   | "machineT"
   | "machineBu"
   | "monitorTotalT"
@@ -49,6 +50,17 @@ export interface Grain {
 
 export const sentReadings = (job: HarvestJob): boolean =>
   Boolean(job.machineT || job.machineBu);
+
+const UNREAD_UP_TO_SHARE = 0.02;
+
+export const unreadHaOf = (jobs: readonly HarvestJob[]): number =>
+  sum(jobs, (job) => job.unreadHa);
+
+/** The odd lost reading is noise. Past that, the monitor was off while grain came in. */
+export const readingsDroppedOut = (
+  jobs: readonly HarvestJob[],
+  trackedHa: number | null,
+): boolean => unreadHaOf(jobs) > UNREAD_UP_TO_SHARE * (trackedHa ?? 0);
 
 export const jobTonnes = (
   job: HarvestJob,

@@ -4,6 +4,7 @@ import { cut, rowOf, wordingIn } from "../test/harvests";
 import { pondField, squareField } from "../test/shapes";
 import { HA_PER_AC, KG_PER_LB } from "../units/conversions";
 import { onBasis } from "./basis";
+import { canMatchToScale } from "./scaleMatch";
 import { basisLabel, stateLabel, withheldSentence } from "./wording";
 
 const metric = wordingIn("metric");
@@ -187,6 +188,16 @@ describe("a deviation is withheld", () => {
       withheld: { reason },
     });
     expect(stateLabel(row, format)).toBe(label);
+  });
+
+  test("once over 2% of the cut has no yield reading, until a total is typed", () => {
+    const rowWith = (more) => rowOf({ loads: [100], jobs: [cut(98, more)] });
+    expect(rowWith({ unreadHa: 0.19 }).grade).toBe("good");
+    expect(rowWith({ unreadHa: 0.21 }).deviationPct).toBeNull();
+
+    const typed = rowWith({ unreadHa: 3, monitorTotalT: 100 });
+    expect(typed.deviationPct).toBe(0);
+    expect(canMatchToScale(typed)).toBe(false);
   });
 
   test("for bushels of a crop that has no bushel weight, saying so", () => {

@@ -7,6 +7,7 @@ import {
   type Grain,
   type HarvestJob,
   jobTonnes,
+  readingsDroppedOut,
   sumCutting,
 } from "./cutting";
 import { dryShare, weigh, type WeighedLoad, type Weighing } from "./weighing";
@@ -27,6 +28,7 @@ export const WITHHELD_REASONS = [
   "no_machine_data",
   "job_without_figure",
   "cut_without_job",
+  "readings_dropped_out",
   "tracks_incomplete",
   "bushels_without_moisture",
 ] as const;
@@ -121,11 +123,16 @@ export const fieldYield = (records: SeasonRecords): FieldYield => {
   const silentJobs = jobs.filter(
     (job) => job.status === "done" && jobTonnes(job, grain) === null,
   );
+  const partlyReadJobs = jobs.filter(
+    (job) => job.unreadHa > 0 && job.monitorTotalT === null,
+  );
 
   const missingGrain = (): Withheld | null => {
     if (strays.length > 0) return because("cut_without_job", [], strays);
     if (machineT === null) return null;
     if (silentJobs.length > 0) return because("job_without_figure", silentJobs);
+    if (readingsDroppedOut(partlyReadJobs, trackedHa))
+      return because("readings_dropped_out", partlyReadJobs);
     const tracksFallShort =
       stage === "finished" &&
       typedJobs.length === 0 &&
@@ -147,7 +154,8 @@ export const fieldYield = (records: SeasonRecords): FieldYield => {
 
   const tracksTellAll =
     trackedHa !== null &&
-    !missing &&
+    (!missing ||
+      (missing.reason === "readings_dropped_out" && stage !== "finished")) &&
     jobs.every(
       (job) =>
         job.coveredHa > 0 ||

@@ -1,6 +1,6 @@
 import { M2_PER_HA } from "../geometry/measure";
 import { cellAreaM2, type Grid } from "../grid/grid";
-import { sentReadings } from "./cutting";
+import { readingsDroppedOut, sentReadings } from "./cutting";
 import type { FieldYield } from "./fieldYield";
 
 /** The grain on a t/ha grid. */
@@ -14,11 +14,16 @@ export const mapTonnes = (grid: Grid): number => {
 };
 
 /** Spreading all the grain over part of the ground, or part of it over all, would paint false yields. */
-export const canMatchToScale = (row: FieldYield): boolean =>
-  row.stage === "finished" &&
-  row.weighing.loadCount > 0 &&
-  row.cutHa !== null &&
-  row.cutting.combines.every(({ jobs }) => jobs.every(sentReadings));
+export const canMatchToScale = (row: FieldYield): boolean => {
+  const jobs = row.cutting.combines.flatMap((combine) => combine.jobs);
+  return (
+    row.stage === "finished" &&
+    row.weighing.loadCount > 0 &&
+    row.cutHa !== null &&
+    jobs.every(sentReadings) &&
+    !readingsDroppedOut(jobs, row.cutHa)
+  );
+};
 
 export interface MatchedMap {
   grid: Grid;

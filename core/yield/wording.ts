@@ -1,5 +1,6 @@
 import type { Format } from "../units/format";
 import { type Basis, BASIS_LABELS, basisFor } from "./basis";
+import { unreadHaOf } from "./cutting";
 import type { CropTerms, FieldYield, Grade, Withheld } from "./fieldYield";
 
 export interface Wording {
@@ -27,6 +28,7 @@ const WITHHELD_LABELS: Record<Withheld["reason"], string> = {
   no_machine_data: "No machine data",
   job_without_figure: "Machine data missing",
   cut_without_job: "Machine data missing",
+  readings_dropped_out: "Machine data missing",
   tracks_incomplete: "Machine data missing",
   bushels_without_moisture: "Moisture needed",
 };
@@ -84,6 +86,8 @@ export const withheldSentence = (
       return `${combines} finished a job here with no yield figure, so the machine total is short.`;
     case "cut_without_job":
       return `${combines} cut here under no job, so the machine total is short.`;
+    case "readings_dropped_out":
+      return `${combines} cut ${format.area(unreadHaOf(row.withheld.jobs))} here with no yield reading, so the machine total is short.`;
     case "tracks_incomplete":
       return `The tracks of ${combines} cover only ${format.area(row.cutting.trackedHa ?? 0)} of ${format.area(row.season.areaHa)}, and the scale is well ahead. Some readings are missing.`;
     case "bushels_without_moisture":

@@ -1,7 +1,8 @@
 import type { Job } from "@fencerow/core/records/job";
 import type { ColumnType, Generated } from "kysely";
 
-type Defaulted = "status" | "coveredHa" | "overlapHa" | "workedHours";
+type Defaulted =
+  "status" | "coveredHa" | "overlapHa" | "workedHours" | "unreadHa";
 
 export interface JobsTables {
   jobs: Omit<Job, Defaulted | "statusChanges"> & {

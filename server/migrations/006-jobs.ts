@@ -24,6 +24,7 @@ create table jobs (
   covered_ha double precision not null default 0,
   overlap_ha double precision not null default 0,
   worked_hours double precision not null default 0,
+  unread_ha double precision not null default 0,
   mean_rate double precision,
   mean_rate_unit text,
   machine_t double precision,

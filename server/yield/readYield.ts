@@ -47,6 +47,7 @@ export const readYield = async (
         "coveredHa",
         "seasonCutHa",
         "workedHours",
+        "unreadHa",
         "machineT",
         "machineBu",
         "monitorTotalT",

@@ -142,3 +142,28 @@ test("is for the farm's own managers, and refuses a season that is not a year", 
   expect((await scout.get("/yield")).status).toBe(403);
   expect((await manager.get("/yield?season=last")).status).toBe(400);
 });
+
+test("withholds the deviation when a combine's positions go on but its yield readings stop", async () => {
+  const { manager, field, row } = await farmWithField();
+  const combine = await newMachine(server.url, manager, {
+    name: "Combine 1",
+    widthM: 10,
+  });
+  await startJob(
+    manager,
+    jobValues(field.id, { machineId: combine.id }),
+    START_MS,
+  );
+  await combine.send(
+    drive({ from: [0, -500], metres: 1000 }).map((sample, step) =>
+      step > 70 ? { ...sample, appliedRate: null } : sample,
+    ),
+  );
+  await manager.create("loads", loadValues(field.id, 10_000));
+
+  const item = await row();
+  expect(item.deviationPct).toBeNull();
+  expect(JSON.stringify(item)).toContain(
+    "Combine 1 cut 0.30 ha here with no yield reading",
+  );
+});

@@ -110,6 +110,7 @@ export const DERIVE: {
     meanRateUnit: null,
     machineT: null,
     machineBu: null,
+    unreadHa: 0,
     seasonCutHa: null,
     layersVersion: null,
     ...before,
