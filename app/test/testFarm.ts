@@ -33,7 +33,7 @@ const stored = (name: string) => ({
 });
 const planted = { crop: "Corn", boundary: squareField, areaHa: 79.7 };
 
-export const PROFILE = {
+const PROFILE = {
   user: { id: userId, email: "someone@example.test" },
   member: {
     id: authorId,

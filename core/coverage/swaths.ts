@@ -3,12 +3,12 @@ import type { Point } from "../geometry/shapes";
 import { lonLatToCell } from "../grid/grid";
 import type { RunningTime } from "../jobs/runningTimes";
 import type { Activity, RateUnit, SampleInput } from "../records/sample";
+import { KPH_PER_MPS } from "../units/conversions";
 import { CELL_M, type Ground } from "./ground";
 
 export const DEFAULT_WIDTH_M = 12;
 export const MAX_GAP_MS = 15_000;
 const MAX_SPEED_KPH = 60;
-const KPH_PER_MPS = 3.6;
 
 /** What coverage needs of a sample. */
 export type TrackPoint = Omit<SampleInput, "ts" | "fuelPct" | "engineRpm"> & {

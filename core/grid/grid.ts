@@ -44,6 +44,10 @@ export const cellToLonLat = (
   placing[3] + column * placing[4] + row * placing[5],
 ];
 
+/** `cell` counts row by row, as a grid's values do. */
+export const cellCentre = ({ width, placing }: Lattice, cell: number): LonLat =>
+  cellToLonLat(placing, [(cell % width) + 0.5, Math.floor(cell / width) + 0.5]);
+
 const determinant = (placing: Placing): number =>
   placing[1] * placing[5] - placing[2] * placing[4];
 

@@ -1,4 +1,4 @@
-import { cellToLonLat, type Lattice, lonLatToCell } from "../grid/grid";
+import { cellCentre, type Lattice, lonLatToCell } from "../grid/grid";
 import { type Bands, SCENE_CLASS } from "./bands";
 
 /** Any choice of bands that includes red, which tells where there is data. */
@@ -38,11 +38,7 @@ export const resampleBands = <Chosen extends SomeBands>(
   const sources = Int32Array.from(
     { length: to.width * to.height },
     (_, cell) => {
-      const centre = cellToLonLat(to.placing, [
-        (cell % to.width) + 0.5,
-        Math.floor(cell / to.width) + 0.5,
-      ]);
-      const [column, row] = lonLatToCell(from.placing, centre);
+      const [column, row] = lonLatToCell(from.placing, cellCentre(to, cell));
       return Math.floor(row) * from.width + Math.floor(column);
     },
   );

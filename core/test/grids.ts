@@ -1,6 +1,6 @@
 import { polygonBounds } from "../geometry/shapes";
 import { latticeOver } from "../grid/derive";
-import { cellToLonLat, NO_DATA, polygonMask } from "../grid/grid";
+import { cellCentre, NO_DATA, polygonMask } from "../grid/grid";
 
 /** One row of cells, about 10 m each. */
 export const rowGrid = (...values) => ({
@@ -15,15 +15,7 @@ export const fieldGrid = (boundary, valueAt, edge = 100) => {
   const lattice = latticeOver(polygonBounds(boundary), edge, edge);
   const values = Float32Array.from(
     polygonMask(lattice, boundary),
-    (inside, cell) =>
-      inside
-        ? valueAt(
-            cellToLonLat(lattice.placing, [
-              (cell % edge) + 0.5,
-              Math.floor(cell / edge) + 0.5,
-            ]),
-          )
-        : NO_DATA,
+    (inside, cell) => (inside ? valueAt(cellCentre(lattice, cell)) : NO_DATA),
   );
   return { ...lattice, values };
 };

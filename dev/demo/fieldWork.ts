@@ -1,3 +1,4 @@
+import { MAX_BATCH_SAMPLES } from "@fencerow/core/api/telemetry";
 import type { LonLat } from "@fencerow/core/geometry/shapes";
 import { ACTIVITY_OF_JOB } from "@fencerow/core/jobs/jobTypes";
 import type { JobInput, JobStatus } from "@fencerow/core/records/job";
@@ -17,8 +18,6 @@ export interface Work {
   /** Breaks off at this time, leaving the job in this status. */
   unfinished?: { atMs: number; status: "in_progress" | "paused" };
 }
-
-const BATCH = 5000;
 
 export const driveField = ({
   job,
@@ -63,8 +62,16 @@ export const recordWork = async (
   await move("in_progress", from);
   if (unfinished?.status !== "in_progress")
     await move(unfinished?.status ?? "done", to);
-  for (let sent = 0; job.machineId && sent < track.length; sent += BATCH) {
-    await rig.device("POST", "/telemetry", track.slice(sent, sent + BATCH));
+  for (
+    let sent = 0;
+    job.machineId && sent < track.length;
+    sent += MAX_BATCH_SAMPLES
+  ) {
+    await rig.device(
+      "POST",
+      "/telemetry",
+      track.slice(sent, sent + MAX_BATCH_SAMPLES),
+    );
   }
   rig.freeFromMs = Date.parse(to);
 };

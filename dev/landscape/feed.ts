@@ -1,5 +1,5 @@
 import { centreOf } from "@fencerow/core/geometry/shapes";
-import { cellToLonLat } from "@fencerow/core/grid/grid";
+import { cellCentre } from "@fencerow/core/grid/grid";
 import { type Bands, SCENE_CLASS } from "@fencerow/core/imagery/bands";
 import {
   placeWindow,
@@ -32,16 +32,9 @@ const isCloudy = (pass: number): boolean =>
   pass === -3 || (Math.abs(pass) > 4 && randomFor(pass, 1)() < 0.12);
 
 const surveyWindow = (window: SceneWindow): Ground[] => {
-  const { width, height, placing } = placeWindow(window);
-  return Array.from({ length: width * height }, (_, cell) =>
-    groundAt(
-      ...toSurvey(
-        cellToLonLat(placing, [
-          (cell % width) + 0.5,
-          Math.floor(cell / width) + 0.5,
-        ]),
-      ),
-    ),
+  const lattice = placeWindow(window);
+  return Array.from({ length: window.width * window.height }, (_, cell) =>
+    groundAt(...toSurvey(cellCentre(lattice, cell))),
   );
 };
 

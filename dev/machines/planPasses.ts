@@ -13,6 +13,7 @@ import type {
   SampleInput,
 } from "@fencerow/core/records/sample";
 import { SAMPLE_INTERVAL_MS } from "@fencerow/core/telemetry/online";
+import { roundTo, KPH_PER_MPS } from "@fencerow/core/units/conversions";
 import { bisectLeft, cumsum, least, pairs, range } from "d3-array";
 import { randomLcg, randomNormal } from "d3-random";
 import {
@@ -81,9 +82,6 @@ const stopsAlong = (
   });
 };
 
-const round = (value: number, digits: number): number =>
-  Number(value.toFixed(digits));
-
 /** Every 5 s sample of one machine working a whole field. */
 export const planPasses = ({
   boundary,
@@ -110,7 +108,9 @@ export const planPasses = ({
   const stopsOf = ({ kind, points }: Leg): Point[] => {
     const phase = random() * 2 * Math.PI;
     const stepM =
-      (speedKph / 3.6) * STEP_S * (kind === "turn" ? TURN_SPEED_SHARE : 1);
+      (speedKph / KPH_PER_MPS) *
+      STEP_S *
+      (kind === "turn" ? TURN_SPEED_SHARE : 1);
     const stops = stopsAlong(points, stepM, (step, steps) =>
       step === 0 || step === steps - 1
         ? 0.7
@@ -157,13 +157,13 @@ export const planPasses = ({
     ]);
     samples.push({
       ts: new Date(startMs + samples.length * SAMPLE_INTERVAL_MS).toISOString(),
-      lat: round(lat, 7),
-      lon: round(lon, 7),
-      speedKph: round(kph, 2),
+      lat: roundTo(lat, 7),
+      lon: roundTo(lon, 7),
+      speedKph: roundTo(kph, 2),
       activity: working ? activity : "idle",
-      appliedRate: reading === null ? null : round(Math.max(0, reading), 3),
+      appliedRate: reading === null ? null : roundTo(Math.max(0, reading), 3),
       rateUnit: reading === null ? null : rate!.unit,
-      fuelPct: round(94 - ((samples.length * FUEL_PCT_PER_SAMPLE) % 75), 1),
+      fuelPct: roundTo(94 - ((samples.length * FUEL_PCT_PER_SAMPLE) % 75), 1),
       engineRpm: Math.round((working ? 2050 : 1500) + 25 * noise()),
       widthM: null,
     });
@@ -183,7 +183,12 @@ export const planPasses = ({
           : 1 + 0.015 * noise();
       const reading =
         working && rate ? rate.at(toLonLat(middle)) * share : null;
-      report(stop, (distance(here, stop) / STEP_S) * 3.6, working, reading);
+      report(
+        stop,
+        (distance(here, stop) / STEP_S) * KPH_PER_MPS,
+        working,
+        reading,
+      );
       here = stop;
     }
   }

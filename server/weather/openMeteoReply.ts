@@ -1,4 +1,8 @@
-import { KM_PER_MI, MM_PER_IN } from "@fencerow/core/units/conversions";
+import {
+  KM_PER_MI,
+  KPH_PER_MPS,
+  MM_PER_IN,
+} from "@fencerow/core/units/conversions";
 import { MEASURES } from "@fencerow/core/units/measures";
 import type { Forecast, Sky } from "@fencerow/core/weather/forecast";
 import { z } from "zod";
@@ -29,7 +33,7 @@ const TEMPERATURE = quantity([-100, 70], {
 });
 const WIND = quantity([0, 500], {
   "km/h": 1,
-  "m/s": 3.6,
+  "m/s": KPH_PER_MPS,
   "mp/h": KM_PER_MI,
   mph: KM_PER_MI,
   kn: 1.852,
