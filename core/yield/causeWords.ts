@@ -27,7 +27,7 @@ export const gapClause = (
 export const factorLabel = (
   factor: number,
   { format }: Pick<Wording, "format">,
-): string => `× ${format.number(factor, 3)}`;
+): string => `×\u00a0${format.number(factor, 3)}`;
 
 /** "reads 7.5% high" */
 export const readsInWords = (

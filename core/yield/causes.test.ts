@@ -141,7 +141,7 @@ describe("the same combine", () => {
       {
         heading: "Combine 1 may need calibrating",
         text: expect.stringMatching(
-          /on B and C, and reads 7.5% high .* × 0.931/,
+          /reads 7.5% high across this field, B and C\. .* ×\s0.931/,
         ),
       },
     ]);

@@ -183,7 +183,7 @@ test("a region and the legend give areas and means, and the PDF repeats them off
     .toBe(true);
   await phone.goOffline();
 
-  await page.getByRole("button", { name: "area in each class" }).click();
+  await page.getByRole("button", { name: /^Vegetation index/ }).click();
   const classes = page.getByRole("dialog").getByRole("listitem");
   await expect(classes).toHaveText([
     /0.8 and over15.2 ha97%/,

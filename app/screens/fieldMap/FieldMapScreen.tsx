@@ -127,12 +127,12 @@ const FieldMap = ({
             )
           }
         >
-          <SeasonCurveCard {...choice} />
           {!spot && !drawing.ring && (
             <Text style={[shared.caption, shared.centred]}>
               Tap the map to read every layer at that spot.
             </Text>
           )}
+          <SeasonCurveCard {...choice} />
         </MapPanel>
       </View>
       {overlay}

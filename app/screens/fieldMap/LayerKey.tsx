@@ -61,7 +61,7 @@ export const LayerKey = ({ shown, side }: Props): ReactElement => {
     <>
       <Pressable
         role="button"
-        aria-label={`${caption}: area in each class`}
+        accessibilityHint="Opens the area in each class"
         onPress={() => setOpen(true)}
         style={({ pressed }) => [styles.key, pressed && shared.pressed]}
       >

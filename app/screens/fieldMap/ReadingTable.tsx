@@ -22,7 +22,9 @@ interface Props {
   read: (layer: FieldLayer) => string[] | null;
 }
 
-const unbroken = (words: string): string => words.replaceAll(" ", "\u00a0");
+// A line may break after a dash even with a fixed space behind it, unless they are joined.
+const unbroken = (words: string): string =>
+  words.replaceAll(" ", "\u00a0").replaceAll("–", "–\u2060");
 
 const ReadingRow = ({
   sources,
@@ -87,6 +89,10 @@ export const ReadingTable = ({
     );
   });
 
+  if (rows.length === 0)
+    return (
+      <Text style={shared.detail}>This field has no layers to read yet.</Text>
+    );
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={styles.cells}>

@@ -76,7 +76,7 @@ export const FarmMap = ({ fields, alerts }: Props): ReactElement => {
       </MapView>
       <View style={styles.key}>
         <Text style={shared.caption}>
-          Vegetation index in each field’s latest clear image
+          Vegetation index in each field's latest clear image
         </Text>
         <Legend scale={INDEX_SCALE} />
       </View>

@@ -4,14 +4,14 @@ import { worstAlertFirst } from "@fencerow/core/scouting/alerts";
 import { HOUR_MS } from "@fencerow/core/units/dates";
 import { least, rollup, sort, sum } from "d3-array";
 import { type ReactElement, useMemo, useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { Card } from "../../components/Card";
+import { PageHeading } from "../../components/PageHeading";
 import { RecordList } from "../../components/RecordList";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { Stats } from "../../components/Stats";
-import { shared } from "../../constants/sharedStyles";
 import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useCan } from "../../hooks/useMembership";
@@ -104,19 +104,18 @@ export const FieldsScreen = (): ReactElement => {
         )
       }
     >
-      <View style={[shared.spread, styles.top, showsMap && styles.aboveMap]}>
-        <Text role="heading" style={shared.headline}>
-          Fields
-        </Text>
-        {hasFields && (
-          <Segments
-            label="Show fields as"
-            choices={VIEWS}
-            value={view}
-            onChange={setView}
-            style={styles.views}
-          />
-        )}
+      <View style={[styles.top, showsMap && styles.aboveMap]}>
+        <PageHeading title="Fields">
+          {hasFields && (
+            <Segments
+              label="Show fields as"
+              choices={VIEWS}
+              value={view}
+              onChange={setView}
+              style={styles.views}
+            />
+          )}
+        </PageHeading>
       </View>
       {showsMap ? (
         <FarmMap fields={fields} alerts={open} />
@@ -154,9 +153,8 @@ export const FieldsScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   top: {
-    minHeight: 58,
     paddingHorizontal: space.page,
-    paddingTop: space.between,
+    paddingTop: 12,
     marginBottom: space.tight,
   },
   aboveMap: { marginBottom: space.between },

@@ -9,7 +9,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useRecord } from "../../hooks/useRecords";
 import { coverageKey } from "../../layers/coverageClasses";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
-import { useGrid } from "../../layers/useGrid";
+import { layerProblem, useGrid } from "../../layers/useGrid";
 import { useJobLayers } from "../../layers/useLayerLists";
 import { Card } from "../../components/Card";
 import { FullScreenButton } from "../../components/map/FullScreenButton";
@@ -34,7 +34,10 @@ export const JobCoverageMap = ({
   const coverage = useGrid(layers.data?.coveragePath);
   const machine = useMachineMark(job);
   const problem =
-    coverage.problem ?? (layers.data ? null : layers.error?.message);
+    !layers.data && layers.error
+      ? layerProblem(layers.error)
+      : coverage.problem;
+  const retry = layers.data ? coverage.retry : () => void layers.refresh();
 
   return (
     <Card style={styles.flush}>
@@ -55,8 +58,19 @@ export const JobCoverageMap = ({
         machine={machine}
       >
         <MapCorner at="topLeft">
-          {!job.layersVersion && <MapNote text="No ground covered yet" />}
-          {problem && <MapNote text={problem} />}
+          {!job.layersVersion ? (
+            <MapNote text="No ground covered yet" />
+          ) : problem ? (
+            <MapNote
+              text={problem}
+              action={{ label: "Retry", onPress: retry }}
+            />
+          ) : (
+            !coverage.grid &&
+            (layers.loading || coverage.loading) && (
+              <MapNote busy text="Loading the coverage" />
+            )
+          )}
         </MapCorner>
         {job.layersVersion && (
           <MapCorner at="topRight">

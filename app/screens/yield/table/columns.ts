@@ -2,20 +2,27 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { palette, space } from "../../../constants/theme";
 
 export interface ColumnWidths {
-  field: number;
+  field: number | "100%";
   weighed: number;
   machine: number;
   deviation: number;
 }
 
-/** The least widths. They grow with the text size, until the figures wrap under the field's name. */
+const LEAST = { field: 80, weighed: 62, machine: 60, deviation: 66 };
+
+/** The columns grow with the text size, until the figures need a line of their own under the field's name. */
 export const useColumnWidths = (): ColumnWidths => {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const room = width - 2 * (space.page + space.inCard + 1);
+  const figures = LEAST.weighed + LEAST.machine + LEAST.deviation;
+  const grown = (least: number): number =>
+    Math.floor(least * Math.min(fontScale, room / figures));
   return {
-    field: 80 * fontScale,
-    weighed: 62 * fontScale,
-    machine: 60 * fontScale,
-    deviation: 66 * fontScale,
+    field:
+      (LEAST.field + figures) * fontScale > room ? "100%" : grown(LEAST.field),
+    weighed: grown(LEAST.weighed),
+    machine: grown(LEAST.machine),
+    deviation: grown(LEAST.deviation),
   };
 };
 

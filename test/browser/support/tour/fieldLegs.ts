@@ -32,7 +32,7 @@ export const maps: Leg = {
       [button("Close"), button(/^Slough Quarter/)],
       / · wind /,
     ),
-    stop("FieldDetail: classes", [button(/area in each class/)], /mean 0\.\d/),
+    stop("FieldDetail: classes", [button(/^Vegetation index/)], /mean 0\.\d/),
     stop(
       "FieldDetail: satellite",
       [button("Close"), radio("Satellite")],
