@@ -6,7 +6,7 @@ import { CLOUD_RIM_M, type FieldFrame } from "./fieldFrame";
 import { ALERT_DROP, atLeast } from "./thresholds";
 
 export const INDEX_BANDS = ["blue", "red", "nir", "sceneClass"] as const;
-type IndexBands = Pick<Bands, (typeof INDEX_BANDS)[number]>;
+export type IndexBands = Pick<Bands, (typeof INDEX_BANDS)[number]>;
 
 const MIN_CLEAR_PCT = 80;
 

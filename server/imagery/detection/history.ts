@@ -1,11 +1,15 @@
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
-import { type Baseline, INDEX_BANDS } from "@fencerow/core/imagery/fieldImage";
+import {
+  type Baseline,
+  INDEX_BANDS,
+  type IndexBands,
+} from "@fencerow/core/imagery/fieldImage";
 import { max } from "d3-array";
 import type { Db } from "../../database/tables";
 import { FeedUnreachable } from "../../feeds/feedFaults";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
-import { type JudgedDay, judgeDay, sceneIdsOf } from "./judgeDay";
+import { type JudgedDay, judgeDay, readDay, sceneIdsOf } from "./judgeDay";
 import type { Run } from "./run";
 import type { Site } from "./survey";
 
@@ -70,7 +74,8 @@ export const historyOf = (
       ([date, scenes]) => known.get(date)?.sceneIds !== sceneIdsOf(scenes),
     )
     .map(([date]) => date)
-    .filter((date) => date >= firstDay);
+    .filter((date) => date >= firstDay)
+    .sort();
   let held: Baseline | null = null;
 
   const baselineFor = async (date: string) => {
@@ -81,6 +86,19 @@ export const historyOf = (
     return held?.date === lastClear ? held : loadBaseline(db, site, lastClear);
   };
 
+  // The next date's tiles are fetched and inflated while this date is being judged.
+  let ahead: { date: string; bands: Promise<IndexBands> } | null = null;
+  const read = async (date: string) => {
+    const bands = await (ahead?.date === date
+      ? ahead.bands
+      : readDay(site, date));
+    const next = pending[pending.indexOf(date) + 1];
+    ahead = next ? { date: next, bands: readDay(site, next) } : null;
+    // A failure is thrown when its date's turn comes.
+    ahead?.bands.catch(() => {});
+    return bands;
+  };
+
   return {
     fieldId: site.fieldId,
     pending: new Set(pending),
@@ -88,6 +106,7 @@ export const historyOf = (
       const { day, lastClear } = await judgeDay(
         site,
         date,
+        await read(date),
         await baselineFor(date),
         today,
       );

@@ -4,6 +4,7 @@ import { isFresh } from "@fencerow/core/imagery/alertRules";
 import {
   type Baseline,
   INDEX_BANDS,
+  type IndexBands,
   judgeImage,
 } from "@fencerow/core/imagery/fieldImage";
 import { findDrops } from "@fencerow/core/imagery/zones";
@@ -22,17 +23,23 @@ export interface JudgedDay {
 export const sceneIdsOf = (scenes: readonly Scene[]): string =>
   JSON.stringify(scenes.map(({ id }) => id));
 
+export const readDay = (
+  { scenes, frame }: Site,
+  date: string,
+): Promise<IndexBands> =>
+  readScenes(scenes.get(date)!, frame.window, INDEX_BANDS);
+
 /** Makes one field's layers for one day, and compares them with the last clear image. */
 export const judgeDay = async (
   site: Site,
   date: string,
+  bands: IndexBands,
   baseline: Baseline | null,
   today: string,
 ): Promise<{ day: JudgedDay; lastClear: Baseline | null }> => {
   const { fieldId, seasonId, boundaryNumber, frame } = site;
   const scenes = site.scenes.get(date)!;
   const sceneIds = sceneIdsOf(scenes);
-  const bands = await readScenes(scenes, frame.window, INDEX_BANDS);
   const { index, seen, ...summary } = judgeImage(frame, date, bands, baseline);
   const indexGrid = encodeGrid({ ...frame.lattice, values: index });
   const hash = createHash("sha1").update(sceneIds).update(indexGrid);

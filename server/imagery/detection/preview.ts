@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { addCalendarDays } from "@fencerow/core/units/dates";
 import { createImageWriter } from "./imageWriter";
-import { judgeDay } from "./judgeDay";
+import { judgeDay, readDay } from "./judgeDay";
 import type { Run } from "./run";
 import { byDistrict, survey } from "./survey";
 import { dueWatches } from "./watches";
@@ -22,7 +22,8 @@ export const preview = async (run: Run): Promise<void> => {
     for (const site of sites) {
       for (const date of [...site.scenes.keys()].sort().reverse()) {
         await setImmediate();
-        const { image } = (await judgeDay(site, date, null, today)).day;
+        const bands = await readDay(site, date);
+        const { image } = (await judgeDay(site, date, bands, null, today)).day;
         await writer.add({
           image: { ...image, provisional: true },
           findings: [],

@@ -42,7 +42,7 @@ const runsAlong = (
     const tile = Math.floor(pixel / tileSize);
     if (run?.tile !== tile)
       runs.push((run = { tile, start: cell, pixels: [] }));
-    run.pixels.push(pixel % tileSize);
+    run.pixels.push((pixel - tile * tileSize) | 0);
   }
   return runs;
 };
@@ -85,8 +85,13 @@ const copyBlock = (
   width: number,
 ): void => {
   for (let row = 0; row < rows.length; row++) {
-    const from = rows[row]! * tileWidth;
-    const to = (top + row) * width + left;
+    const from = (rows[row]! * tileWidth) | 0;
+    const to = ((top + row) * width + left) | 0;
+    // A coarser band, as the scene classes are, repeats its rows.
+    if (row > 0 && rows[row] === rows[row - 1]) {
+      values.copyWithin(to, to - width, to - width + columns.length);
+      continue;
+    }
     for (let column = 0; column < columns.length; column++) {
       const stored = tile[from + columns[column]!]!;
       if (stored !== noData) values[to + column] = stored * scale + offset;

@@ -50,7 +50,9 @@ const openSource = async (download: Download, url: URL) => {
       whole || end <= head.bytes.length
         ? head.bytes.subarray(slice.offset, end)
         : (await range(slice.offset, slice.length)).bytes;
-    return { ...slice, data: new Uint8Array(bytes).buffer };
+    const isAlone = bytes.length === bytes.buffer.byteLength;
+    const { buffer } = isAlone ? bytes : new Uint8Array(bytes);
+    return { ...slice, data: buffer };
   };
   const tiff = await GeoTIFF.fromSource({
     fetchSlice,
