@@ -14,6 +14,7 @@ import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
 import { AlertCard } from "../scouting/AlertCard";
 import { WeatherCard } from "../weather/WeatherCard";
+import { CheckImagery } from "./CheckImagery";
 import { FieldLinks } from "./FieldLinks";
 import { HEALTH_TONES, imageGapNote } from "./health";
 
@@ -33,6 +34,7 @@ export const FieldRecords = memo(
     const stack = useStack();
     const format = useFormat();
     const seesYield = useCan("harvest.read");
+    const canEdit = useCan("fields.edit");
     const gap = imageGapNote(field, useToday(), format);
     const recentJobs = jobs
       .filter(({ status }) => status !== "cancelled")
@@ -92,6 +94,7 @@ export const FieldRecords = memo(
             )}
           </Card>
         )}
+        {canEdit && <CheckImagery field={field} />}
       </View>
     );
   },
