@@ -20,7 +20,14 @@ const VISITS: Record<
   string,
   [params: object | null, ...steps: (RegExp | string)[]]
 > = {
-  Fields: [null, /Mill Pond/, "Map", /latest clear image/, "Menu", /New load/],
+  Fields: [
+    null,
+    /Mill Pond/,
+    "Map",
+    /latest clear image/,
+    "Menu",
+    /Unsent work/,
+  ],
   FieldDetail: [field, /Recent jobs/, "Change", "Coverage", "Yield"],
   FieldMap: [
     { ...field, spot: POINT },
@@ -114,7 +121,7 @@ const press = (start: string) => {
 test.each(Object.keys(VISITS))("%s draws with native views", async (name) => {
   const [params, ...steps] = VISITS[name]!;
   const stack = await open(name, params);
-  for (const chart of screen.queryAllByRole("slider"))
+  for (const chart of screen.queryAllByRole("adjustable"))
     fireEvent(chart, "layout", { nativeEvent: { layout: { width: 300 } } });
   for (const step of steps) {
     if (typeof step === "string") await press(step);

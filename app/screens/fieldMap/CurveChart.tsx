@@ -123,7 +123,8 @@ export const CurveChart = memo(
     return (
       <View
         accessible
-        role="slider"
+        // iOS makes nothing of role="slider", which a browser still gets from this.
+        accessibilityRole="adjustable"
         aria-label="Date on the season curve"
         aria-valuemin={0}
         aria-valuemax={points.length - 1}

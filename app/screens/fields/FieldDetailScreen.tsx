@@ -1,10 +1,11 @@
 import type { LonLat } from "@fencerow/core/geometry/shapes";
 import type { Field } from "@fencerow/core/records/field";
 import type { ReactElement } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { IconAction } from "../../components/IconAction";
 import { FullScreenButton } from "../../components/map/FullScreenButton";
 import { MissingRecord } from "../../components/MissingRecord";
+import { PullToRefresh } from "../../components/PullToRefresh";
 import { Screen } from "../../components/Screen";
 import { useCan } from "../../hooks/useMembership";
 import { useRecord } from "../../hooks/useRecords";
@@ -57,7 +58,7 @@ const FieldDetail = ({ field }: { field: Field }): ReactElement => {
         </>
       }
     >
-      <ScrollView refreshControl={<RefreshControl {...refresh} />}>
+      <ScrollView refreshControl={<PullToRefresh {...refresh} />}>
         <FieldLayerMap
           title="Field map"
           style={styles.map}
