@@ -46,6 +46,8 @@ export const RecordList = <Item extends { id: string }>({
       renderItem={({ item, index }) => renderItem(item, index)}
       // Holding the old first row in place would hide a record just added above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // The default on a phone. In a browser it is twice this.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.margins}
       ItemSeparatorComponent={joined ? undefined : Gap}

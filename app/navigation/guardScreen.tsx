@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { ErrorState } from "../components/ErrorState";
 import { Screen } from "../components/Screen";
+import { PausedWhileCovered } from "./PausedWhileCovered";
 
 const Fault = ({ resetErrorBoundary }: FallbackProps): ReactElement => (
   <Screen title="Something went wrong">
@@ -19,5 +20,7 @@ export const guardScreen = ({
 }: {
   children: ReactElement;
 }): ReactElement => (
-  <ErrorBoundary FallbackComponent={Fault}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Fault}>
+    <PausedWhileCovered>{children}</PausedWhileCovered>
+  </ErrorBoundary>
 );

@@ -33,6 +33,31 @@ test("an operator sees no Edit or Delete controls on Field Detail", async ({
   }
 });
 
+test("a list keeps its rows and its place under another screen, and catches up on return", async ({
+  server,
+  openApp,
+}) => {
+  const manager = await server.newManager();
+  for (let number = 1; number <= 40; number++)
+    await manager.create("fields", fieldValues({ name: `Strip ${number}` }));
+  const { page } = await openApp(manager);
+  await page.getByRole("button", { name: "Strip 8" }).click();
+  const { id } = (await manager.list("fields")).find(
+    ({ name }) => name === "Strip 8",
+  );
+  await manager.ok("PATCH", `/fields/${id}`, { name: "Strip 8 east" });
+  await expect(
+    page.getByRole("heading", { name: "Strip 8 east" }),
+  ).toBeVisible();
+  await expect(page.getByText("Strip 8", { exact: true })).toHaveCount(1);
+  await expect(page.getByText("Strip 40")).toHaveCount(0);
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(
+    page.getByRole("button", { name: "Strip 8 east" }),
+  ).toBeInViewport();
+});
+
 test("Fields shows each field's index and alert, as a list and as a map", async ({
   mappedFarm,
   openApp,
