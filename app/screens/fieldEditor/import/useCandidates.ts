@@ -6,7 +6,8 @@ import { useOutbox } from "../../../hooks/useOutbox";
 import { useServices } from "../../../hooks/useServices";
 import { newId } from "../../../services/ids";
 
-const SAVED_AT_ONCE = 20;
+/** Each batch waits a few seconds for the server, and what is left then goes out behind the screen. */
+const SAVED_AT_ONCE = 100;
 const SLIVER_HA = 0.01;
 
 const doubtAbout = ({ name, areaHa }: ImportedShape, freeName: string) => {
