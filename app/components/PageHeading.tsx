@@ -11,7 +11,7 @@ interface Props {
 
 /** As tall without its filters as with them, so that nothing jumps when they come. */
 export const PageHeading = ({ title, children }: Props): ReactElement => (
-  <View style={[shared.wrap, styles.line]}>
+  <View style={[shared.wrap, styles.band]}>
     <Text role="heading" style={[shared.headline, styles.words]}>
       {title}
     </Text>
@@ -20,6 +20,6 @@ export const PageHeading = ({ title, children }: Props): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  line: { minHeight: TOUCH_TARGET, alignContent: "center" },
+  band: { minHeight: TOUCH_TARGET, alignContent: "center" },
   words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import {
   MAX_GAP_MS,
   type TrackPoint,
 } from "@fencerow/core/coverage/swaths";
-import { boundsOf } from "@fencerow/core/geometry/shapes";
+import { boundsOf, pointOf } from "@fencerow/core/geometry/shapes";
 import { type Job, strayCutSchema } from "@fencerow/core/records/job";
 import { DAY_MS } from "@fencerow/core/units/dates";
 import { type Expression, sql } from "kysely";
@@ -39,9 +39,7 @@ const unclaimedTrack = async (db: Db, machineId: string, period: Period) =>
   );
 
 const fieldsAround = (db: Db, machineId: string, points: TrackPoint[]) => {
-  const [west, south, east, north] = boundsOf(
-    points.map(({ lon, lat }) => [lon, lat]),
-  );
+  const [west, south, east, north] = boundsOf(points.map(pointOf));
   const reachesBounds = sql<boolean>`jsonb_path_exists(
     boundary,
     'strict $.coordinates[0] ? (@[*][0] >= $west && @[*][0] <= $east && @[*][1] >= $south && @[*][1] <= $north)',

@@ -2,6 +2,7 @@ import type { TrackPoint } from "@fencerow/core/coverage/swaths";
 import {
   boundsMeet,
   boundsOf,
+  pointOf,
   polygonBounds,
 } from "@fencerow/core/geometry/shapes";
 import type { Field } from "@fencerow/core/records/field";
@@ -29,7 +30,7 @@ export const saveUnclaimedDays = async (
     ({ ms }) => ms - (ms % DAY_MS),
   )) {
     if (dayMs < fromMs) continue;
-    const bounds = boundsOf(points.map(({ lon, lat }) => [lon, lat]));
+    const bounds = boundsOf(points.map(pointOf));
     await db
       .insertInto("unclaimedDays")
       .values({

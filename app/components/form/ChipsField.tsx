@@ -1,16 +1,7 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { ChipGroup } from "../ChipGroup";
-import type { Choice } from "../choice";
-import { FieldFrame, type FieldProps } from "./FieldFrame";
-
-interface Props<Values extends FieldValues, Parsed, Value> extends FieldProps<
-  Values,
-  Parsed
-> {
-  choices: readonly Choice<Value>[];
-  onChosen?: (value: Value) => void;
-}
+import { type ChoiceFieldProps, FieldFrame } from "./FieldFrame";
 
 export const ChipsField = <Values extends FieldValues, Parsed, Value>({
   control,
@@ -18,7 +9,7 @@ export const ChipsField = <Values extends FieldValues, Parsed, Value>({
   choices,
   onChosen,
   ...frame
-}: Props<Values, Parsed, Value>): ReactElement => {
+}: ChoiceFieldProps<Values, Parsed, Value>): ReactElement => {
   const { field, fieldState } = useController({ control, name });
   const choose = (value: Value): void => {
     if (value === field.value) return;

@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import { shared } from "../../constants/sharedStyles";
 import { palette, space } from "../../constants/theme";
+import type { Choice } from "../choice";
 
 interface Captions {
   label: string;
@@ -22,6 +23,15 @@ export interface FieldProps<
 > extends Captions {
   control: Control<Values, unknown, Parsed>;
   name: Path<Values>;
+}
+
+export interface ChoiceFieldProps<
+  Values extends FieldValues,
+  Parsed,
+  Value,
+> extends FieldProps<Values, Parsed> {
+  choices: readonly Choice<Value>[];
+  onChosen?: (value: Value) => void;
 }
 
 export const FieldFrame = ({

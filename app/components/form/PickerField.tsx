@@ -5,18 +5,9 @@ import { Platform, StyleSheet, View } from "react-native";
 import { shared } from "../../constants/sharedStyles";
 import { palette, TOUCH_TARGET } from "../../constants/theme";
 import { ActionButton } from "../ActionButton";
-import type { Choice } from "../choice";
 import { Sheet } from "../Sheet";
-import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { type ChoiceFieldProps, FieldFrame } from "./FieldFrame";
 import { ValueButton } from "./ValueButton";
-
-interface Props<Values extends FieldValues, Parsed, Value> extends FieldProps<
-  Values,
-  Parsed
-> {
-  choices: readonly Choice<Value>[];
-  onChosen?: (value: Value) => void;
-}
 
 const NOT_CHOSEN = "Choose…";
 
@@ -28,7 +19,7 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
   style,
   choices,
   onChosen,
-}: Props<Values, Parsed, Value>): ReactElement => {
+}: ChoiceFieldProps<Values, Parsed, Value>): ReactElement => {
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const chosen = choices.findIndex((choice) => choice.value === field.value);
@@ -57,7 +48,7 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
       prompt={label}
       selectedValue={chosen}
       onValueChange={choose}
-      style={[shared.body, styles.picker]}
+      style={[shared.body, styles.menu]}
       itemStyle={shared.headline}
     >
       {(beganUnchosen || chosen < 0) && (
@@ -109,7 +100,7 @@ export const PickerField = <Values extends FieldValues, Parsed, Value>({
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 8 },
-  picker: {
+  menu: {
     minHeight: TOUCH_TARGET,
     borderWidth: 0,
     backgroundColor: palette.surface,

@@ -1,4 +1,8 @@
-import { JOB_TYPE_LABELS, seasonLabel } from "@fencerow/core/labels/labels";
+import {
+  cropAndSeason,
+  JOB_TYPE_LABELS,
+  seasonLabel,
+} from "@fencerow/core/labels/labels";
 import type { Format } from "@fencerow/core/units/format";
 import type { FieldImage } from "@fencerow/core/api/layers";
 import type { Season } from "@fencerow/core/records/field";
@@ -49,15 +53,12 @@ const jobStops = weakMapMemoize((jobs: Job[], format: Format): Stop[] =>
 );
 
 const seasonStops = weakMapMemoize((seasons: Season[]): Stop[] =>
-  seasons.map((season) => {
-    const label = seasonLabel(season);
-    return {
-      id: season.id,
-      label,
-      detail: season.crop,
-      name: `${season.crop} ${label}`,
-    };
-  }),
+  seasons.map((season) => ({
+    id: season.id,
+    label: seasonLabel(season),
+    detail: season.crop,
+    name: cropAndSeason(season),
+  })),
 );
 
 /** Picks what the layer shows: a date for imagery, a job for coverage and rate, a season for yield. */
