@@ -9,7 +9,7 @@ import {
 import { TouchableRipple } from "react-native-paper";
 import { shared } from "../constants/sharedStyles";
 import { palette, radius, TOUCH_TARGET } from "../constants/theme";
-import { InFootBar } from "./FootBar";
+import { InButtonRow } from "./ButtonRow";
 import { Icon, type IconName } from "./Icon";
 
 interface Props {
@@ -49,7 +49,7 @@ export const ActionButton = ({
       style={[
         styles.face,
         look !== "text" && styles.roomy,
-        use(InFootBar) && styles.wide,
+        use(InButtonRow) && styles.wide,
         large && styles.tall,
         look === "solid" && { backgroundColor: accent },
         look === "outline" && {

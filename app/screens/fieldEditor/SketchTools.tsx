@@ -1,9 +1,8 @@
 import { type ReactElement, type RefObject, useState } from "react";
-import { View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { ButtonRow } from "../../components/ButtonRow";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import type { MapHandle } from "../../components/map/MapView";
-import { shared } from "../../constants/sharedStyles";
 import type { Position } from "../../device/usePosition";
 import { CoordinatesSheet } from "./CoordinatesSheet";
 import { frameFor } from "./frameFor";
@@ -48,22 +47,20 @@ export const SketchTools = ({ sketch, position, map }: Props): ReactElement => {
 
   return (
     <>
-      <View style={shared.row}>
+      <ButtonRow>
         <ActionButton
           look="outline"
           icon="walk"
           label="Walk it"
-          style={shared.fill}
           onPress={points[0] ? () => setSheet("walk") : beginWalk}
         />
         <ActionButton
           look="outline"
           icon="keyboard-outline"
           label="Coordinates"
-          style={shared.fill}
           onPress={() => setSheet("coordinates")}
         />
-      </View>
+      </ButtonRow>
       {sheet === "walk" && (
         <ConfirmSheet
           title="Walk a new boundary?"

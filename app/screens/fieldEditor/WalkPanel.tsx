@@ -1,10 +1,9 @@
 import { type LonLat, pointOf } from "@fencerow/core/geometry/shapes";
 import { isGoodFix, isStep } from "@fencerow/core/geometry/walk";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { ButtonRow } from "../../components/ButtonRow";
 import { Notice } from "../../components/Notice";
-import { shared } from "../../constants/sharedStyles";
 import { useDevice } from "../../device/DeviceContext";
 import { useKeepAwake } from "../../device/useKeepAwake";
 import type { Position } from "../../device/usePosition";
@@ -67,12 +66,11 @@ export const WalkPanel = ({
 
   return (
     <>
-      <View style={shared.row}>
+      <ButtonRow>
         <ActionButton
           look="outline"
           icon={paused ? "play" : "pause"}
           label={paused ? "Resume" : "Pause"}
-          style={shared.fill}
           onPress={() => {
             if (paused) void position.ask();
             setPaused(!paused);
@@ -81,10 +79,9 @@ export const WalkPanel = ({
         <ActionButton
           icon="flag-checkered"
           label="Finish walk"
-          style={shared.fill}
           onPress={onFinish}
         />
-      </View>
+      </ButtonRow>
       {paused ? (
         <Notice icon="pause">
           Paused. A straight line will join your last point to where you resume.

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { ButtonRow } from "../../components/ButtonRow";
 import { Card } from "../../components/Card";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
@@ -53,21 +54,19 @@ export const RegionCard = ({
             : "Tap three or more corners on the map. Drag one to move it."}
         </Text>
       )}
-      <View style={shared.row}>
+      <ButtonRow>
         <ActionButton
           look="outline"
           label={drawing.ring?.selected == null ? "Undo point" : "Remove point"}
           disabled={!drawing.ring?.points.length}
-          style={shared.fill}
           onPress={drawing.removePoint}
         />
         <ActionButton
           look="outline"
           label="Clear region"
-          style={shared.fill}
           onPress={drawing.toggle}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 };

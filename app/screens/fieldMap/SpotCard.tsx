@@ -3,6 +3,7 @@ import type { LonLat } from "@fencerow/core/geometry/shapes";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { ButtonRow } from "../../components/ButtonRow";
 import { Card } from "../../components/Card";
 import { IconAction } from "../../components/IconAction";
 import { shared } from "../../constants/sharedStyles";
@@ -53,19 +54,17 @@ export const SpotCard = ({
       ) : (
         <Text style={shared.detail}>This spot is outside the field.</Text>
       )}
-      <View style={shared.row}>
+      <ButtonRow>
         <ActionButton
           look="outline"
           label="Guide me here"
-          style={shared.fill}
           onPress={() => stack.navigate("Guide", place)}
         />
         <ActionButton
           label="Record here"
-          style={shared.fill}
           onPress={() => stack.navigate("ObservationEditor", place)}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 };

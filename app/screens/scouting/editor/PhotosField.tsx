@@ -6,6 +6,7 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { FieldFrame } from "../../../components/form/FieldFrame";
 import { Notice } from "../../../components/Notice";
 import { shared } from "../../../constants/sharedStyles";
@@ -108,12 +109,11 @@ export const PhotosField = ({
             {PROBLEMS[problem]}
           </Notice>
         )}
-        <View style={shared.row}>
+        <ButtonRow>
           <ActionButton
             look="outline"
             icon="camera-outline"
             label="Camera"
-            style={shared.fill}
             disabled={adding || room === 0}
             onPress={() => void open("camera")}
           />
@@ -121,12 +121,11 @@ export const PhotosField = ({
             look="outline"
             icon="image-multiple-outline"
             label="Gallery"
-            style={shared.fill}
             busy={adding}
             disabled={room === 0}
             onPress={() => void open("gallery")}
           />
-        </View>
+        </ButtonRow>
       </View>
       {cameraOpen && (
         <CameraCover

@@ -1,7 +1,8 @@
 import type { FieldAccount } from "@fencerow/core/yield/fieldAccount";
 import type { ReactElement } from "react";
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
 import { shared } from "../../../constants/sharedStyles";
 import { useStack } from "../../../navigation/useStack";
@@ -33,23 +34,21 @@ export const LoadsCard = ({
         .map((load) => (
           <LoadLine key={load.id} load={load} sources={sources} />
         ))}
-      <View style={shared.row}>
+      <ButtonRow>
         {hasMore && (
           <ActionButton
             look="outline"
-            style={shared.fill}
             label={`All ${sources.format.count(loads.length, "load")}`}
             onPress={() => stack.navigate("FieldLoads", { seasonId })}
           />
         )}
         <ActionButton
           look="outline"
-          style={shared.fill}
           icon="plus"
           label="Add load"
           onPress={() => stack.navigate("LoadEditor", { fieldId, seasonId })}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 };
