@@ -92,6 +92,19 @@ describe("a job's figures", () => {
     );
   });
 
+  test("lose no step where a long job is read in pages", async () => {
+    const { combine, start } = await harvestFarm(server);
+    await combine.send([
+      ...drive({ startMs: after(3 * 3600 - 40) }),
+      ...drive({ from: [50, 0], startMs: after(20 * 3600) }),
+    ]);
+    expect(await start()).toMatchObject({
+      coveredHa: near(0.2),
+      overlapHa: 0,
+      machineT: near(2),
+    });
+  });
+
   test("take the job's width, else the machine's, else 12 m", async () => {
     const { manager, combine, start, read } = await harvestFarm(server);
     const job = await start({ widthM: 6 });
