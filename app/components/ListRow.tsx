@@ -55,7 +55,7 @@ export const ListRow = ({
 const styles = StyleSheet.create({
   entry: {
     minHeight: TOUCH_TARGET,
-    paddingVertical: 2,
+    paddingVertical: 4,
     gap: 12,
     flexDirection: "row",
     alignItems: "center",

@@ -44,7 +44,7 @@ export const RegionCard = ({
           label="Means in the region"
           sources={sources}
           selections={selections}
-          headings={["Region", "Rest", "Difference"]}
+          headings={["Region", "Rest", "Diff."]}
           read={(layer) => regionTexts(layer, region, format)}
         />
       ) : (

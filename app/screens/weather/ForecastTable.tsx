@@ -1,7 +1,7 @@
 import { orBlank } from "@fencerow/core/labels/text";
 import type { Sky } from "@fencerow/core/weather/forecast";
 import type { ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { Card } from "../../components/Card";
 import { shared } from "../../constants/sharedStyles";
 import { palette, space } from "../../constants/theme";
@@ -18,6 +18,9 @@ export interface ForecastRow {
   rainMm: number | null;
 }
 
+/** With less room, or larger text, the figures go under their time. */
+const ONE_LINE_WIDTH = 340;
+
 export const ForecastTable = ({
   title,
   rows,
@@ -26,7 +29,9 @@ export const ForecastTable = ({
   rows: ForecastRow[];
 }): ReactElement | null => {
   const { measures, figure, percent } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   if (rows.length === 0) return null;
+  const when = width / fontScale < ONE_LINE_WIDTH ? styles.above : styles.when;
 
   const headings = [
     `Temp.\n${measures.temperature.unit}`,
@@ -49,7 +54,7 @@ export const ForecastTable = ({
     <Card title={title}>
       <View role="table" aria-label={title}>
         <View role="row" style={styles.cells}>
-          <Text role="columnheader" style={[shared.caption, styles.when]}>
+          <Text role="columnheader" style={[shared.caption, when]}>
             When
           </Text>
           {headings.map((words) => (
@@ -69,7 +74,7 @@ export const ForecastTable = ({
             role="row"
             style={[styles.cells, styles.ruled]}
           >
-            <View role="rowheader" style={[styles.when, styles.withSky]}>
+            <View role="rowheader" style={[when, styles.withSky]}>
               <SkyIcon sky={row.sky} size={22} />
               <Text style={[shared.detail, shared.fill]}>{row.when}</Text>
             </View>
@@ -95,12 +100,18 @@ export const ForecastTable = ({
 };
 
 const styles = StyleSheet.create({
-  cells: { flexDirection: "row", alignItems: "center", paddingVertical: 7 },
+  cells: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingVertical: 7,
+  },
   ruled: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
   },
-  when: { flex: 2.7 },
+  when: { flex: 2.5 },
+  above: { width: "100%" },
   withSky: { flexDirection: "row", alignItems: "center", gap: space.tight + 2 },
   cell: { flex: 1, textAlign: "right" },
   reading: { color: palette.text },

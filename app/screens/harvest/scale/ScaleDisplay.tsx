@@ -7,6 +7,7 @@ import type { ScaleReading } from "@fencerow/core/scale/reading";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { Notice } from "../../../components/Notice";
 import { Pill } from "../../../components/Pill";
 import { shared } from "../../../constants/sharedStyles";
@@ -74,7 +75,6 @@ export const ScaleDisplay = ({
     <ActionButton
       look="outline"
       label={label}
-      style={shared.fill}
       disabled={!weightsNow(wanted)}
       onPress={() => onCapture(weightsNow(wanted) ?? {})}
     />
@@ -91,10 +91,10 @@ export const ScaleDisplay = ({
             : "Waiting for the scale to send a weight."}
         </Notice>
       )}
-      <View style={shared.row}>
+      <ButtonRow>
         {captureButton("grossKg", "Use as gross")}
         {captureButton("tareKg", "Use as tare")}
-      </View>
+      </ButtonRow>
     </>
   );
 };

@@ -32,7 +32,7 @@ import { ScoutingMap } from "../ScoutingMap";
 import { BearingArrow } from "./BearingArrow";
 
 const SURROUNDINGS_M = 120;
-const WALKING_RANGE_M = 1500;
+const WALKING_RANGE_M = 800;
 /** Walking along a zone's edge goes in and out of it with every few fixes. */
 const TELL_AGAIN_MS = 60_000;
 

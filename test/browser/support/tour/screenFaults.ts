@@ -42,7 +42,7 @@ const measure = (touchTarget: number) => {
   const words: string[] = [];
   for (const element of document.querySelectorAll<HTMLElement>("#root *")) {
     if (
-      !element.checkVisibility() ||
+      !element.checkVisibility({ visibilityProperty: true }) ||
       element.closest("[aria-hidden=true], svg")
     )
       continue;
