@@ -70,7 +70,7 @@ export const cropTable = (
   };
 };
 
-/** A year's crops: those with grain first, the widest leading. Null for a year that is only partly here. */
+/** A year's crops: those whose harvest has begun first, the widest leading. Null for a year that is only partly here. */
 export const yieldTable = (
   ledger: Ledger,
   year: number,
@@ -78,9 +78,9 @@ export const yieldTable = (
 ): CropTable[] | null => {
   const rows = ledger.rowsOf(year);
   if (rows === null) return null;
-  const hasLoads = (table: CropTable): number =>
-    Number(table.totalT > 0 || table.leftOutCount > 0);
+  const begun = ({ lines }: CropTable): number =>
+    Number(lines.some(({ row }) => row.stage !== "not_started"));
   return Array.from(groupBy(rows, (row) => row.terms.key).values(), (own) =>
     cropTable(ledger, own, basis),
-  ).sort((a, b) => hasLoads(b) - hasLoads(a) || b.areaHa - a.areaHa);
+  ).sort((a, b) => begun(b) - begun(a) || b.areaHa - a.areaHa);
 };

@@ -1,7 +1,6 @@
-import { pointOf } from "@fencerow/core/geometry/shapes";
 import { ACTIVITY_LABELS } from "@fencerow/core/labels/labels";
 import type { Sample } from "@fencerow/core/records/sample";
-import { fieldAt } from "@fencerow/core/scouting/placing";
+import { machineField } from "@fencerow/core/telemetry/machineField";
 import { isMachineOnline } from "@fencerow/core/telemetry/online";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useMemo } from "react";
@@ -30,7 +29,7 @@ export const useMachineState = (machineId: string): MachineState => {
   const nowMs = useNow();
   const fields = useRecords("fields");
   const field = useMemo(
-    () => sample && fieldAt(fields, pointOf(sample)),
+    () => sample && machineField(fields, sample),
     [fields, sample],
   );
   const online = isMachineOnline(sample?.ts ?? null, nowMs);

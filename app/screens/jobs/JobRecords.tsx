@@ -70,7 +70,7 @@ export const JobRecords = ({ job }: { job: Job }): ReactElement => {
             format.rate(targetRate, rateUnit, grain),
           "Working width": widthM !== undefined && format.width(widthM),
           "Typed monitor total":
-            job.monitorTotalT !== null && format.mass(job.monitorTotalT, grain),
+            job.monitorTotalT !== null && format.mass(job.monitorTotalT),
         }}
       />
     </>
