@@ -75,15 +75,17 @@ export const openFarm = async (
     photos,
   };
 
+  const restoreWork = async (): Promise<void> => {
+    await Promise.all([restoreKept(scope), queue.restore()]);
+    const drafts = JSON.stringify(getState().kept);
+    await photos.sweep((key) => drafts.includes(key));
+  };
   await Promise.all([
-    restoreKept(scope),
-    queue.restore(),
+    restoreWork(),
     puller.restore(
       RECORD_KINDS.filter((kind) => !READ_AFTER_OPENING.includes(kind)),
     ),
   ]);
-  const drafts = JSON.stringify(getState().kept);
-  await photos.sweep((key) => drafts.includes(key));
   const restored = puller.restore(READ_AFTER_OPENING);
 
   const sync = createSyncLoop(scope, {

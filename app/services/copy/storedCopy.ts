@@ -95,11 +95,15 @@ export const createStoredCopy = ({
     read: (kinds) =>
       inTurn(async () => {
         const keys = await storage.keys();
+        await Promise.all(
+          kinds
+            .map(listOf)
+            .map((list) => list.read(keys).catch(() => list.erase())),
+        );
         const found: Record<string, ListUpdates[RecordKind]> = {};
         const cursors: [RecordKind, string][] = [];
         for (const kind of kinds) {
           const list = listOf(kind);
-          await list.read(keys).catch(() => list.erase());
           // A pull from the start names no removals, so sheets with no bookmark could keep a deleted record.
           if (!list.bookmark) {
             if (list.records().length > 0) await list.erase();
