@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
 import { Animated, Platform, StyleSheet, View } from "react-native";
 import { shared } from "../constants/sharedStyles";
 import { palette } from "../constants/theme";
@@ -6,17 +7,20 @@ import { Card } from "./Card";
 
 export const Skeleton = ({ cards = 4 }: { cards?: number }): ReactElement => {
   const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 700,
-        useNativeDriver: Platform.OS !== "web",
-      });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
+  // A covered screen keeps its skeleton until it is in front again.
+  useFocusEffect(
+    useCallback(() => {
+      const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+        Animated.timing(opacity, {
+          toValue,
+          duration: 700,
+          useNativeDriver: Platform.OS !== "web",
+        });
+      const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+      pulse.start();
+      return () => pulse.stop();
+    }, [opacity]),
+  );
 
   return (
     <Animated.View
