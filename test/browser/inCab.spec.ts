@@ -104,7 +104,9 @@ test("with no signal an operator starts manually, pauses, resumes and completes,
   );
   const { page, goOffline, goOnline } = await openApp(operator);
   await openTab(page, "In-Cab");
-  await expect(page.getByText("Spray window")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Spray window" }),
+  ).toBeVisible();
   await goOffline();
 
   for (const name of [

@@ -190,7 +190,10 @@ test("saving a load keeps what a teammate corrected while its form was open", as
   await button(page, /9,000 kg/).click();
   await page.getByRole("textbox", { name: "Ticket" }).fill("A17");
   await manager.ok("PATCH", `/loads/${id}`, { tareKg: 11_500 });
-  await expect(page.getByText("9,500 kg").first()).toBeAttached();
+  // The question before a delete shows when the correction has reached the phone.
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toContainText("9,500 kg");
+  await button(page, "Cancel").click();
   await button(page, "Save").click();
   await expect
     .poll(() => manager.list("loads"))

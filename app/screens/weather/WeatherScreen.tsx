@@ -4,6 +4,7 @@ import { Text } from "react-native";
 import { AwaitingFeed } from "../../components/AwaitingFeed";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
+import { PageHeading } from "../../components/PageHeading";
 import { Screen } from "../../components/Screen";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
@@ -29,9 +30,7 @@ export const WeatherScreen = ({
 
   return (
     <Screen title="Weather" refresh={{ refreshing, onRefresh }}>
-      <Text role="heading" style={shared.headline}>
-        {field.name}
-      </Text>
+      <PageHeading title={field.name} />
       {weather ? (
         <>
           {weather.stale && (
