@@ -22,6 +22,8 @@ export interface EditTarget<Kind extends WritableKind> {
   record: RecordOf[Kind] | undefined;
   /** What the form starts from. Undefined for a new record. */
   values: InputOf[Kind] | undefined;
+  /** The values as they were when the form opened, or was last saved. */
+  opened: object | undefined;
   /** Why the server refused the draft that `values` come from. */
   refusal: Refusal | null;
   /** Takes the whole form, and keeps what others changed in the rest of it while it was open. */
@@ -32,6 +34,8 @@ export interface EditTarget<Kind extends WritableKind> {
 export const useEditTarget = <Kind extends WritableKind>(
   kind: Kind,
   givenId: string | undefined,
+  /** For a form that returns after the app was killed: its `opened` then. */
+  openedBefore?: object,
 ): EditTarget<Kind> => {
   const [freshId] = useState(newId);
   const id = givenId ?? freshId;
@@ -45,13 +49,16 @@ export const useEditTarget = <Kind extends WritableKind>(
     [kind, record, draft],
   );
   const outbox = useOutbox();
-  const [opened, setOpened] = useState<object | undefined>(values);
+  const [opened, setOpened] = useState<object | undefined>(
+    openedBefore ?? values,
+  );
   if (!opened && values) setOpened(values);
 
   return {
     id,
     record,
     values,
+    opened,
     refusal: draft?.refused.refusal ?? null,
     save: async (typed) => {
       // A draft's values change with each try at saving it, and not by anyone else's hand.

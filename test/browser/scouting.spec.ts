@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { polygon, ring } from "@fencerow/core/test/shapes";
 import {
   fieldValues,
@@ -267,4 +268,42 @@ test("a scout edits and deletes their own observation, and can only read a teamm
     .getByRole("button", { name: "Delete" })
     .click();
   await expect(button(page, / in Mill Pond/)).toHaveText([/Water/]);
+});
+
+test("photos that a teammate adds stay, beside a draft that outlived the app and a form that is open", async ({
+  farm: { manager, scout, field },
+  openApp,
+}) => {
+  const { id } = await scout.create(
+    "observations",
+    observationValues(field.id, IN_THE_ZONE),
+  );
+  const { page, restart } = await openApp(scout);
+  const theirs = [];
+  const teammateAddsPhoto = async () => {
+    const key = randomUUID();
+    await manager.upload("/media", await photoBytes(), "photo.jpg", { key });
+    theirs.push(key);
+    const fetched = page.waitForResponse(`**/media/${key}`);
+    await manager.ok("PATCH", `/observations/${id}`, { photoKeys: theirs });
+    await fetched;
+  };
+  await openTab(page, "Scouting");
+  await choose(page, "Observations");
+  await button(page, /^Weeds in Mill Pond/).click();
+  await button(page, "Edit observation").click();
+  await takePhotos(page, 1);
+  await teammateAddsPhoto();
+
+  await restart();
+  await expect(
+    words(page, "The app closed before this was saved"),
+  ).toBeVisible();
+  await teammateAddsPhoto();
+  await button(page, "Save").click();
+  await expect
+    .poll(
+      async () => (await manager.ok("GET", `/observations/${id}`)).photoKeys,
+    )
+    .toEqual([...theirs, expect.any(String)]);
 });

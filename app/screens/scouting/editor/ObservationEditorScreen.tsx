@@ -18,6 +18,7 @@ import { useServices } from "../../../hooks/useServices";
 import type { ScreenProps } from "../../../types/navigation";
 import { CATEGORY_ICONS } from "../categoryIcons";
 import { useShareOne } from "../share/useShareOne";
+import { unsavedObservations } from "./drafts";
 import { PhotosField } from "./PhotosField";
 import { PlaceField } from "./PlaceField";
 import { SeverityField } from "./SeverityField";
@@ -38,6 +39,7 @@ export const ObservationEditorScreen = ({
   const { id, record, values, refusal, ...target } = useEditTarget(
     "observations",
     observationId,
+    unsavedObservations(services.kept)[observationId ?? ""]?.opened,
   );
   const { form, restored, keepNow, forgetDraft } = useObservationForm(
     id,
@@ -48,6 +50,7 @@ export const ObservationEditorScreen = ({
       lat: point?.[1],
       createdAt: new Date(services.now()).toISOString(),
     },
+    target.opened,
   );
   const sharing = useShareOne(record);
   const photosAdded = useRef<Promise<void>>(null);

@@ -3,8 +3,8 @@ import type { FarmServices } from "../../../services/farmServices";
 
 type Kept = FarmServices["kept"];
 export type ObservationDraft = Partial<ObservationInput> & {
-  /** The photos that the observation had when its editor opened. */
-  seenPhotoKeys?: string[];
+  /** The observation as its editor opened on it, to tell this work from a teammate's. */
+  opened?: object;
 };
 
 const NAME = "draft/observations";

@@ -8,7 +8,6 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { useServices } from "../../../hooks/useServices";
 import { useStack } from "../../../navigation/useStack";
-import { withOthersPhotos } from "../../../services/outbox/differences";
 import {
   keepDraft,
   type ObservationDraft,
@@ -33,11 +32,11 @@ interface DraftedForm {
 export const useObservationForm = (
   id: string,
   start: ObservationDraft,
+  opened: object | undefined,
 ): DraftedForm => {
   const { kept } = useServices();
   const stack = useStack();
   const [draft, setDraft] = useState(() => unsavedObservations(kept)[id]);
-  const [seenPhotoKeys] = useState(start.photoKeys);
   const form: ObservationForm = useForm({
     resolver: zodResolver(observationInputSchema),
     // Every part is named, or an input that adds its own would count as a change.
@@ -50,7 +49,7 @@ export const useObservationForm = (
       severity: undefined,
       note: "",
       photoKeys: [],
-      ...(draft ? withOthersPhotos(draft, draft.seenPhotoKeys, start) : start),
+      ...(draft ?? start),
     },
   });
 
@@ -59,10 +58,10 @@ export const useObservationForm = (
       form.subscribe({
         formState: { values: true, isDirty: true },
         callback: ({ values, isDirty }) => {
-          if (isDirty) void keepDraft(kept, id, { ...values, seenPhotoKeys });
+          if (isDirty) void keepDraft(kept, id, { ...values, opened });
         },
       }),
-    [form, kept, id, seenPhotoKeys],
+    [form, kept, id, opened],
   );
 
   // Whether the guard stopped the leaving is known only after every listener has run.
@@ -79,7 +78,7 @@ export const useObservationForm = (
   return {
     form,
     restored: draft !== undefined,
-    keepNow: () => keepDraft(kept, id, { ...form.getValues(), seenPhotoKeys }),
+    keepNow: () => keepDraft(kept, id, { ...form.getValues(), opened }),
     forgetDraft: () => {
       setDraft(undefined);
       return keepDraft(kept, id, null);
