@@ -172,7 +172,8 @@ export const fieldYield = (records: SeasonRecords): FieldYield => {
     stage,
     weighing,
     cutting,
-    cutHa: tracksTellAll ? trackedHa : null,
+    // Whole grid cells along the boundary can add up to a hair more than the field.
+    cutHa: tracksTellAll ? Math.min(trackedHa, season.areaHa) : null,
     cutPct: tracksTellAll ? trackedPct : null,
     deviationPct: withheld ? null : gapPct,
     withheld,

@@ -27,6 +27,7 @@ export interface CropTable {
   totalT: number;
   averageTPerHa: number | null;
   averagedCount: number;
+  averagedHa: number;
   /** Fields with loads but no moisture, which standard figures must leave out. */
   leftOutCount: number;
   change: { year: number; pct: number } | null;
@@ -43,6 +44,7 @@ export const cropTable = (
   const basis = basisFor(terms, asked);
   const lines = rows.map((row) => ({ row, figures: onBasis(row, basis) }));
   const average = averageTPerHa(rows, basis);
+  const averaged = rows.filter((row) => countsInAverage(row, basis));
   const last =
     average === null
       ? null
@@ -55,7 +57,8 @@ export const cropTable = (
     areaHa: sum(rows, (row) => row.season.areaHa),
     totalT: totalT(rows, basis),
     averageTPerHa: average,
-    averagedCount: rows.filter((row) => countsInAverage(row, basis)).length,
+    averagedCount: averaged.length,
+    averagedHa: sum(averaged, (row) => row.season.areaHa),
     leftOutCount: lines.filter(
       ({ row, figures }) =>
         row.weighing.loadCount > 0 && figures.weighedT === null,

@@ -270,14 +270,12 @@ test("a manager, an operator and a scout work a season on a new imperial farm, a
     await sees(manager, /°F · wind .*(mph|calm)/i);
     await tapEach(manager, "Check for new images", "Back");
     // 50 pixels of 10 m.
-    await expect
-      .poll(phones.scout.notifications)
-      .toMatchObject([
-        {
-          title: "Medium alert in Home Forty",
-          body: "Index down 0.18 on 1.2 ac",
-        },
-      ]);
+    await expect.poll(phones.scout.notifications).toMatchObject([
+      {
+        title: "Medium alert in Home Forty",
+        body: "Index down 0.18 on 1.2 ac",
+      },
+    ]);
     await phones.scout.tapNotification();
     await sees(scout, /^8[5-8]\d ft$/);
     await phones.scout.goOffline();
@@ -378,9 +376,9 @@ test("a manager, an operator and a scout work a season on a new imperial farm, a
     await expect(rowOf(manager, "Home Forty")).toContainText("203.7200.0+1.8%");
 
     const table = await share(phones.manager, "PDF");
-    expect((await readPdf(table.bytes)).text).toContain(
-      "203.7 200.0 +1.8% Good",
-    );
+    const { text } = await readPdf(table.bytes);
+    expect(text).toContain("203.7 200.0 +1.8% Good");
+    expect(text).toContain("100.0 ac 20.0 ac 55.0 bu/ac 1,100 bu");
     const { Yield, Loads } = await readWorkbook(
       (await share(phones.manager, "Excel")).bytes,
     );
@@ -397,6 +395,7 @@ test("a manager, an operator and a scout work a season on a new imperial farm, a
     await sees(
       manager,
       "476,000 lb",
+      "Yield on the cut area203.7 bu/ac",
       "8,500 bu",
       "−352 bu",
       "16.4 ac/h · 3,273 bu/h",

@@ -64,7 +64,7 @@ export const cropNote = (table: CropTable, format: Format): string => {
   const averaged =
     averagedCount > 0 &&
     averagedCount < lines.length &&
-    `Average of ${averagedCount} finished.`;
+    `Average of ${averagedCount} finished, ${format.area(table.averagedHa)}.`;
   const leftOut =
     leftOutCount > 0 &&
     `${format.count(leftOutCount, "field has", "fields have")} no moisture and can't be counted at standard.`;

@@ -144,6 +144,7 @@ export const cropsSheet = (
         ({ averageTPerHa }) => averageTPerHa,
       ),
       plain("Fields in the average", ({ averagedCount }) => averagedCount),
+      measured("Area averaged", measures.area, ({ averagedHa }) => averagedHa),
       measured("Change", measures.percent, ({ change }) => change?.pct),
       plain("Against season", ({ change }) => change?.year ?? null),
     ],

@@ -30,6 +30,7 @@ const summary = (tables: readonly CropTable[], format: Format): Markup =>
       <th>Crop</th>
       <th>Basis</th>
       <th class="number">Area</th>
+      <th class="number">Area averaged</th>
       <th class="number">Average yield</th>
       <th class="number">Total</th>
       <th class="number">Change</th>
@@ -40,6 +41,9 @@ const summary = (tables: readonly CropTable[], format: Format): Markup =>
         <td><b>${table.crop}</b></td>
         <td>${basisLabel(table.terms, table.basis, format)}</td>
         <td class="number">${format.area(table.areaHa)}</td>
+        <td class="number">
+          ${table.averagedCount > 0 ? format.area(table.averagedHa) : BLANK}
+        </td>
         <td class="number"><b>${average!.value}</b></td>
         <td class="number">${total!.value}</td>
         <td class="number">

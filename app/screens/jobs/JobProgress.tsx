@@ -21,8 +21,11 @@ export const JobProgress = ({
         <View style={shared.fill}>
           <Text style={shared.strong}>{caption}</Text>
           <Text style={shared.detail}>
-            {format.figure(job.coveredHa, format.measures.area)} of{" "}
-            {format.area(areaHa)}
+            {format.figure(
+              Math.min(job.coveredHa, areaHa),
+              format.measures.area,
+            )}{" "}
+            of {format.area(areaHa)}
           </Text>
         </View>
         <Text style={shared.display}>{format.percent(progress)}</Text>
