@@ -9,7 +9,7 @@ import { startStacServer } from "@fencerow/server/test/stacServer";
 import { daysAgo, fieldValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { test as base, expect } from "./fixtures";
-import { button, choose, words } from "./steps";
+import { button, choose, openTab, words } from "./steps";
 
 export const standingAt = (column: number, row: number) => {
   const [lon, lat] = pixelCentre(column, row);
@@ -71,3 +71,9 @@ export const asJpegFile = (buffer: Buffer) => ({
   mimeType: "image/jpeg",
   buffer,
 });
+
+export const startObservation = async (page: Page) => {
+  await openTab(page, "Scouting");
+  await button(page, "New observation").click();
+  await describeFinding(page);
+};
