@@ -36,7 +36,8 @@ export const notifyOfAlerts: SyncFollower = {
     if (untold.length === 0 || !(await mayNotify(services, device))) return;
 
     const format = createFormat({ ...farm, locale: device.region.locale });
-    for (const notice of alertNotices(untold, fieldOf, format)) {
+    // The last one shown lies on top, so the worst goes last.
+    for (const notice of alertNotices(untold, fieldOf, format).reverse()) {
       await device.notifications.show(notice);
     }
     // A dismissed alert stays on the list, since it can be reopened.
