@@ -1,5 +1,6 @@
 import { MB } from "@fencerow/core/api/limits";
 import pLimit from "p-limit";
+import { release } from "../threads/release";
 import { FeedUnreachable } from "./feedFaults";
 
 const MAX_REPLY_BYTES = 64 * MB;
@@ -22,7 +23,9 @@ const readBody = async ({ body }: Response): Promise<Buffer | null> => {
     if (size > MAX_REPLY_BYTES) return null;
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks, size);
+  const bytes = Buffer.concat(chunks, size);
+  release(...chunks);
+  return bytes;
 };
 
 /** The feed's only way out. It goes to these origins alone, wherever a link or a redirect points. */

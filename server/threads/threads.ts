@@ -8,6 +8,7 @@ export const threadsFor = <Task, Result>(
   module: URL,
   maxThreads: number,
   settings: object = {},
+  concurrentTasksPerWorker = 1,
 ): Piscina<Task, Result> =>
   new Piscina({
     filename: new URL("entry.js", import.meta.url).href,
@@ -15,6 +16,7 @@ export const threadsFor = <Task, Result>(
     execArgv: [],
     minThreads: 0,
     maxThreads,
+    concurrentTasksPerWorker,
     idleTimeout: Infinity,
     // Otherwise an idle thread is blocked, and its timers and connections with it.
     atomics: "disabled",

@@ -103,8 +103,8 @@ describe.skipIf(!HAS_SAMPLE_DATA)("real imagery", () => {
     expect(items).toHaveLength(4);
     for (const { files, classFile } of items) {
       expect(files.nir).toMatchObject({ scale: 0.0001, offset: -0.1 });
-      expect(files.nir.url.href).toMatch(/^https:.*B08_10m/);
-      expect(classFile.url.href).toMatch(/SCL_20m/);
+      expect(files.nir.href).toMatch(/^https:.*B08_10m/);
+      expect(classFile.href).toMatch(/SCL_20m/);
     }
   });
 });

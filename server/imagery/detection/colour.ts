@@ -1,5 +1,6 @@
 import { encodeGrid } from "@fencerow/core/grid/gridFile";
 import { COLOUR_BANDS, trueColour } from "@fencerow/core/imagery/trueColour";
+import { release } from "../../threads/release";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import type { Run } from "./run";
@@ -12,7 +13,10 @@ export const readColour = async (
 ): Promise<Uint8Array> => {
   const { colourWindow, colourLattice } = frame;
   const bands = await readScenes(scenes.get(date)!, colourWindow, COLOUR_BANDS);
-  return encodeGrid({ ...colourLattice, values: trueColour(bands) });
+  const values = trueColour(bands);
+  const file = encodeGrid({ ...colourLattice, values });
+  release(values, ...Object.values(bands));
+  return file;
 };
 
 /** Makes and stores the picture of an image that detection left without one. Null if its scenes are gone. */

@@ -7,6 +7,7 @@ import {
 import { max } from "d3-array";
 import type { Db } from "../../database/tables";
 import { FeedUnreachable } from "../../feeds/feedFaults";
+import { release } from "../../threads/release";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import { type JudgedDay, judgeDay, readDay, sceneIdsOf } from "./judgeDay";
@@ -103,16 +104,15 @@ export const historyOf = (
     fieldId: site.fieldId,
     pending: new Set(pending),
     judge: async (date) => {
-      const { day, lastClear } = await judgeDay(
-        site,
-        date,
-        await read(date),
-        await baselineFor(date),
-        today,
-      );
+      const bands = await read(date);
+      const baseline = await baselineFor(date);
+      const { day, index } = await judgeDay(site, date, bands, baseline, today);
       const { indexGrid, colourGrid, ...summary } = day.image;
       known.set(date, summary);
-      held = lastClear;
+      const judged = { date, index, bands };
+      const spent = summary.cloudy ? judged : baseline;
+      held = summary.cloudy ? baseline : judged;
+      if (spent) release(spent.index, ...Object.values(spent.bands ?? {}));
       return day;
     },
   };

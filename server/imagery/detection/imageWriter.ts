@@ -1,15 +1,17 @@
 import type { HealthAlert } from "@fencerow/core/records/alert";
-import { sort } from "d3-array";
+import { range, sort } from "d3-array";
 import { sql } from "kysely";
 import { announceAlerts, raiseAlerts } from "../../alerts/raise";
 import type { Db } from "../../database/tables";
 import { lockFarm } from "../../records/write";
+import { release } from "../../threads/release";
 import { noteNewImagery } from "../listedImages";
 import type { ImageRow } from "../tables";
 import type { JudgedDay } from "./judgeDay";
 import type { Run } from "./run";
 
-const BATCH_BYTES = 8 * 2 ** 20;
+const LANES = 3;
+const BATCH_BYTES = 3 * 2 ** 20;
 const BATCH_IMAGES = 500;
 
 /** An image never replaces one of a later boundary, nor a provisional image a judged one. */
@@ -72,8 +74,7 @@ export interface ImageWriter {
 }
 
 /** Saves in batches and in order, while the next batch is being judged. */
-export const createImageWriter = (run: Run): ImageWriter => {
-  const opened: HealthAlert[] = [];
+const createLane = (save: (days: JudgedDay[]) => Promise<void>): ImageWriter => {
   let batch: JudgedDay[] = [];
   let bytes = 0;
   let saving = Promise.resolve();
@@ -82,9 +83,7 @@ export const createImageWriter = (run: Run): ImageWriter => {
     const days = batch;
     batch = [];
     bytes = 0;
-    saving = saving.then(async () => {
-      if (days.length > 0) opened.push(...(await saveDays(run, days)));
-    });
+    if (days.length > 0) saving = saving.then(() => save(days));
     // A failure is thrown by the next call that waits.
     saving.catch(() => {});
   };
@@ -98,9 +97,33 @@ export const createImageWriter = (run: Run): ImageWriter => {
       if (isFull()) await saving;
       if (isFull()) flush();
     },
-    finish: async () => {
+    finish: () => {
       flush();
-      await saving;
+      return saving;
+    },
+  };
+};
+
+/** One connection stores pixels more slowly than they are judged. A field keeps to one lane, so its dates stay in order. */
+export const createImageWriter = (run: Run): ImageWriter => {
+  const opened: HealthAlert[] = [];
+  const lanes = range(LANES).map(() =>
+    createLane(async (days) => {
+      opened.push(...(await saveDays(run, days)));
+      release(...days.flatMap(({ image }) => [image.indexGrid, image.colourGrid]));
+    }),
+  );
+  const laneOf = new Map<string, ImageWriter>();
+
+  return {
+    add: (day) => {
+      const { fieldId } = day.image;
+      const lane = laneOf.get(fieldId) ?? lanes[laneOf.size % LANES]!;
+      laneOf.set(fieldId, lane);
+      return lane.add(day);
+    },
+    finish: async () => {
+      await Promise.all(lanes.map((lane) => lane.finish()));
       await announceAlerts(run.db, opened);
     },
   };

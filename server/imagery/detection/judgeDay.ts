@@ -36,7 +36,7 @@ export const judgeDay = async (
   bands: IndexBands,
   baseline: Baseline | null,
   today: string,
-): Promise<{ day: JudgedDay; lastClear: Baseline | null }> => {
+): Promise<{ day: JudgedDay; index: Float32Array }> => {
   const { fieldId, seasonId, boundaryNumber, frame } = site;
   const scenes = site.scenes.get(date)!;
   const sceneIds = sceneIdsOf(scenes);
@@ -60,7 +60,7 @@ export const judgeDay = async (
         : null,
   };
   if (summary.cloudy)
-    return { day: { image, findings: [] }, lastClear: baseline };
+    return { day: { image, findings: [] }, index };
 
   const takenAt = scenes[0]!.takenAt.toISOString();
   const findings = baseline
@@ -71,5 +71,5 @@ export const judgeDay = async (
         image: { date, takenAt, baselineDate: baseline.date },
       }))
     : [];
-  return { day: { image, findings }, lastClear: { date, index, bands } };
+  return { day: { image, findings }, index };
 };

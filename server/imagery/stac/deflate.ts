@@ -1,6 +1,7 @@
 import { promisify } from "node:util";
 import { inflate } from "node:zlib";
 import { BaseDecoder } from "geotiff";
+import { release } from "../../threads/release";
 
 const inflateOffThread = promisify(inflate);
 
@@ -31,6 +32,7 @@ export class DeflateDecoder extends BaseDecoder {
       chunkSize: tileBytes + SPARE_BYTES,
       maxOutputLength: tileBytes,
     });
+    release(new Uint8Array(block));
     return length === tileBytes && buffer.byteLength === length + SPARE_BYTES
       ? buffer
       : buffer.slice(byteOffset, byteOffset + length);

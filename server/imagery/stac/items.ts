@@ -59,7 +59,7 @@ const itemSchema = z.object({
 });
 
 export interface BandFile extends Calibration {
-  url: URL;
+  href: string;
   noData: number | undefined;
 }
 
@@ -94,10 +94,10 @@ export const parseItem = (feature: unknown, replyUrl: URL): Item => {
       asset.bands?.[0]?.[name] ?? asset[name];
     const inBucket = asset.href.startsWith("s3:");
     return {
-      url: new URL(
+      href: new URL(
         (inBucket && asset.alternate?.https.href) || asset.href,
         base,
-      ),
+      ).href,
       noData: older?.nodata ?? newer("nodata"),
       ...calibrationOf({
         scale: older?.scale ?? newer("raster:scale"),

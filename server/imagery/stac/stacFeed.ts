@@ -2,18 +2,18 @@ import type { Band, Bands } from "@fencerow/core/imagery/bands";
 import { offsetAlreadyRemoved } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import type { ImageryFeed, Scene } from "../feed";
-import { type BandReader, createBandReader } from "./bandReader";
 import { createDownload } from "../../feeds/download";
+import { type BandFiles, bandFilesAt } from "./bandFiles";
+import type { Layout } from "./bandThread";
 import type { Item } from "./items";
-import type { RasterFile } from "./rasterFile";
 import { searchItems } from "./search";
 
 const SAMPLE_CELLS = 512;
 
 /** The middle of the coarsest overview, which for a cloud-optimised file is most of the scene. */
-const sampleWindow = ({ lattice, levels }: RasterFile): SceneWindow => {
+const sampleWindow = ({ lattice, levels }: Layout): SceneWindow => {
   const coarsest = levels.at(-1)!;
-  const cellM = (lattice.cellM * levels[0].width) / coarsest.width;
+  const cellM = (lattice.cellM * levels[0]!.width) / coarsest.width;
   const width = Math.min(SAMPLE_CELLS, coarsest.width);
   const height = Math.min(SAMPLE_CELLS, coarsest.height);
   return {
@@ -26,34 +26,30 @@ const sampleWindow = ({ lattice, levels }: RasterFile): SceneWindow => {
   };
 };
 
-const sceneOf = (item: Item, reader: BandReader): Scene => {
+const sceneOf = (item: Item, reader: BandFiles): Scene => {
   const { id, takenAt, bounds, cloudPct, files, classFile } = item;
 
+  let opening: Promise<Layout> | undefined;
+  const layout = () => (opening ??= reader.layoutOf(files.red));
+
   const sampleScene = async () => {
-    const window = sampleWindow(await reader.open(files.red));
-    return offsetAlreadyRemoved(await reader.read(files.red, window), "scene");
+    const [red] = await reader.read([files.red], sampleWindow(await layout()));
+    return offsetAlreadyRemoved(red!, "scene");
   };
   let sceneLacksOffset: Promise<boolean> | undefined;
 
-  const readBand = async (band: Band, window: SceneWindow, offset: boolean) => {
-    if (band === "sceneClass") {
-      const plain = classFile && { ...classFile, scale: 1, offset: 0 };
-      return plain && new Uint8Array(await reader.read(plain, window));
-    }
-    const file = files[band];
-    return reader.read(offset ? file : { ...file, offset: 0 }, window);
+  const fileOf = (band: Band, offset: boolean) => {
+    if (band === "sceneClass") return { ...classFile!, scale: 1, offset: 0 };
+    return offset ? files[band] : { ...files[band], offset: 0 };
   };
 
   const read = async (window: SceneWindow, wanted: readonly Band[]) => {
-    const readAll = async (offset: boolean): Promise<Partial<Bands>> =>
-      Object.fromEntries(
-        await Promise.all(
-          wanted.map(async (band) => [
-            band,
-            await readBand(band, window, offset),
-          ]),
-        ),
-      );
+    const held = wanted.filter((band) => band !== "sceneClass" || classFile);
+    const readAll = async (offset: boolean): Promise<Partial<Bands>> => {
+      const values = await reader.read(held.map((band) => fileOf(band, offset)), window);
+      const { sceneClass, ...light } = Object.fromEntries(held.map((band, at) => [band, values[at]]));
+      return { ...light, sceneClass: sceneClass ? new Uint8Array(sceneClass) : null };
+    };
     if (files.red.offset >= 0) return readAll(true);
     const [bands, lacksOffset] = await Promise.all([
       readAll(true),
@@ -70,7 +66,7 @@ const sceneOf = (item: Item, reader: BandReader): Scene => {
     takenAt,
     bounds,
     cloudPct,
-    lattice: async () => (await reader.open(files.red)).lattice,
+    lattice: async () => (await layout()).lattice,
     read: read as Scene["read"],
   };
 };
@@ -93,7 +89,7 @@ export const createStacFeed = ({
 }: StacSettings): ImageryFeed => {
   const origins = [url, ...assetOrigins].map((text) => new URL(text).origin);
   const download = createDownload(origins, timeoutMs);
-  const reader = createBandReader(download);
+  const reader = bandFilesAt(origins, timeoutMs);
   const searchUrl = new URL("search", url.replace(/\/?$/, "/"));
   return {
     credit: /sentinel/i.test(collection)
