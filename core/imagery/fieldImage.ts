@@ -1,19 +1,19 @@
 import { CLOUD, NO_DATA } from "../grid/grid";
 import { widen } from "../grid/widen";
 import { calendarDaysBetween } from "../units/dates";
-import { type Bands, SCENE_CLASS } from "./bands";
+import { type BandsOf, FULL_LIGHT, SCENE_CLASS, UNSEEN } from "./bands";
 import { CLOUD_RIM_M, type FieldFrame } from "./fieldFrame";
 import { ALERT_DROP, atLeast } from "./thresholds";
 
 export const INDEX_BANDS = ["blue", "red", "nir", "sceneClass"] as const;
-export type IndexBands = Pick<Bands, (typeof INDEX_BANDS)[number]>;
+export type IndexBands = BandsOf<(typeof INDEX_BANDS)[number]>;
 
 const MIN_CLEAR_PCT = 80;
 
 const HAZE = {
   maxBaselineDays: 30,
   fromIndex: atLeast(0.5),
-  blueRise: 0.025 - 1e-6,
+  blueRise: 0.025 * FULL_LIGHT,
   redPerBlueRise: 1.5,
 };
 
@@ -35,9 +35,10 @@ export interface JudgedImage {
 }
 
 /** NDVI. Reflectance a little under zero is noise, and would push it past 1. */
-const vegetationIndex = (red: number, nir: number): number => {
-  const absorbed = Math.max(red, 0);
-  const reflected = Math.max(nir, 0);
+const vegetationIndex = (red: number, nir: number, black: number): number => {
+  if (red === UNSEEN || nir === UNSEEN) return NaN;
+  const absorbed = Math.max(red - black, 0);
+  const reflected = Math.max(nir - black, 0);
   return (reflected - absorbed) / (reflected + absorbed);
 };
 
@@ -52,19 +53,23 @@ const isCloudClass = (sceneClass: number): boolean =>
 const markHaze = (
   cloud: Uint8Array,
   cells: Uint32Array,
-  { blue, red, nir }: IndexBands,
+  { blue, red, nir, black }: IndexBands,
   { index, bands: before }: Baseline,
 ): void => {
   if (!before) return;
+  const lift = black - before.black;
   for (let at = 0; at < cells.length; at++) {
     const cell = cells[at]!;
-    const blueRise = blue[cell]! - before.blue[cell]!;
+    const blueRise = blue[cell]! - before.blue[cell]! - lift;
     if (
       blueRise >= HAZE.blueRise &&
+      blue[cell] !== UNSEEN &&
+      before.blue[cell] !== UNSEEN &&
       index[cell]! >= HAZE.fromIndex &&
-      index[cell]! - vegetationIndex(red[cell]!, nir[cell]!) >= ALERT_DROP &&
-      nir[cell]! > before.nir[cell]! &&
-      red[cell]! - before.red[cell]! < HAZE.redPerBlueRise * blueRise
+      index[cell]! - vegetationIndex(red[cell]!, nir[cell]!, black) >=
+        ALERT_DROP &&
+      nir[cell]! - lift > before.nir[cell]! &&
+      red[cell]! - before.red[cell]! - lift < HAZE.redPerBlueRise * blueRise
     ) {
       cloud[cell] = 1;
     }
@@ -101,7 +106,7 @@ export const judgeImage = (
   baseline: Baseline | null,
 ): JudgedImage => {
   const { cells } = frame;
-  const { red, nir, sceneClass } = bands;
+  const { red, nir, sceneClass, black } = bands;
   const cloud = findCloud(frame, date, bands, baseline);
   const index = new Float32Array(red.length).fill(NO_DATA);
   let seen = false;
@@ -109,7 +114,7 @@ export const judgeImage = (
   let total = 0;
   for (let at = 0; at < cells.length; at++) {
     const cell = cells[at]!;
-    const value = vegetationIndex(red[cell]!, nir[cell]!);
+    const value = vegetationIndex(red[cell]!, nir[cell]!, black);
     if (Number.isNaN(value)) continue;
     seen = true;
     if (cloud[cell]) {

@@ -1,24 +1,33 @@
 import { cellCentre, type Lattice, lonLatToCell } from "../grid/grid";
-import { type Bands, SCENE_CLASS } from "./bands";
+import {
+  type Bands,
+  type BandsOf,
+  SCENE_CLASS,
+  toBandValue,
+  UNSEEN,
+} from "./bands";
 
 /** Any choice of bands that includes red, which tells where there is data. */
-type SomeBands = Partial<Bands> & Pick<Bands, "red">;
+type SomeBands = Partial<Bands> & BandsOf<"red">;
 
 const REFLECTANCE_BANDS = ["blue", "green", "red", "nir"] as const;
 
-export const hasGaps = ({ red }: SomeBands): boolean => red.includes(NaN);
+export const hasGaps = ({ red }: SomeBands): boolean => red.includes(UNSEEN);
 
 /** Fills the cells of `image` that have no data from another scene of the same day, in place. */
 export const fillGaps = (image: SomeBands, other: SomeBands): void => {
   for (let cell = 0; cell < image.red.length; cell++) {
-    if (!Number.isNaN(image.red[cell]) || Number.isNaN(other.red[cell]))
-      continue;
+    if (image.red[cell] !== UNSEEN || other.red[cell] === UNSEEN) continue;
     for (const name of REFLECTANCE_BANDS) {
       const band = image[name];
-      if (band) band[cell] = other[name]?.[cell] ?? NaN;
+      const value = other[name]?.[cell];
+      if (band)
+        band[cell] = value
+          ? toBandValue(value - other.black + image.black)
+          : UNSEEN;
     }
     if (other.sceneClass) {
-      image.sceneClass ??= new Uint8Array(image.red.length).fill(
+      image.sceneClass ??= new Uint16Array(image.red.length).fill(
         SCENE_CLASS.vegetation,
       );
     }
@@ -43,16 +52,10 @@ export const resampleBands = <Chosen extends SomeBands>(
     },
   );
   const moved = { ...bands };
-  for (const name of REFLECTANCE_BANDS) {
+  for (const name of [...REFLECTANCE_BANDS, "sceneClass"] as const) {
     const band = bands[name];
-    if (band) moved[name] = Float32Array.from(sources, (at) => band[at] ?? NaN);
-  }
-  const { sceneClass } = bands;
-  if (sceneClass) {
-    moved.sceneClass = Uint8Array.from(
-      sources,
-      (at) => sceneClass[at] ?? SCENE_CLASS.noData,
-    );
+    if (band)
+      moved[name] = Uint16Array.from(sources, (at) => band[at] ?? UNSEEN);
   }
   return moved;
 };

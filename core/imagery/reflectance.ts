@@ -1,3 +1,5 @@
+import { type BandsOf, FULL_LIGHT, UNSEEN } from "./bands";
+
 /** Reflectance = stored value × scale + offset. */
 export interface Calibration {
   scale: number;
@@ -37,14 +39,16 @@ const TELLING_SHARE = { scene: 0.1, window: 0.3 };
 
 /** True when an offset has made much of the ground's red negative, so the files never had it. */
 export const offsetAlreadyRemoved = (
-  red: Float32Array,
+  { red, black }: BandsOf<"red">,
   extent: keyof typeof TELLING_SHARE,
 ): boolean => {
   let ground = 0;
   let negative = 0;
   for (let cell = 0; cell < red.length; cell += SAMPLE_EVERY) {
-    if (red[cell]! < CLOUD_BRIGHT) ground++;
-    if (red[cell]! < IMPOSSIBLY_DARK) negative++;
+    if (red[cell] === UNSEEN) continue;
+    const reflectance = (red[cell]! - black) / FULL_LIGHT;
+    if (reflectance < CLOUD_BRIGHT) ground++;
+    if (reflectance < IMPOSSIBLY_DARK) negative++;
   }
   return negative > ground * TELLING_SHARE[extent];
 };

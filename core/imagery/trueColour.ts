@@ -1,5 +1,5 @@
 import { NO_DATA } from "../grid/grid";
-import type { Bands } from "./bands";
+import { type BandsOf, FULL_LIGHT, UNSEEN } from "./bands";
 
 export const COLOUR_BANDS = ["red", "green", "blue"] as const;
 
@@ -8,30 +8,42 @@ export const COLOUR_BANDS = ["red", "green", "blue"] as const;
 const BLACK = 0.008;
 const EXPOSURE = 7.5;
 const GAMMA = 0.85;
-const STEPS = 4096;
 
-const TONES = Uint8Array.from({ length: STEPS + 1 }, (_, step) => {
-  const light = Math.max(0, step / STEPS - BLACK);
+const toneOf = (reflectance: number): number => {
+  const light = Math.max(0, Math.min(1, reflectance) - BLACK);
   return Math.round(255 * (1 - Math.exp(-EXPOSURE * light)) ** GAMMA);
-});
+};
 
-const tone = (reflectance: number): number =>
-  TONES[Math.max(0, Math.min(STEPS, (reflectance * STEPS) | 0))]!;
+const MAX_TABLES = 8;
+const tables = new Map<number, Int16Array>();
+
+/** The tone of every band value. No data is −1, which makes any colour packed with it negative. */
+const tonesFor = (black: number): Int16Array => {
+  if (tables.size > MAX_TABLES) tables.clear();
+  const tones =
+    tables.get(black) ??
+    new Int16Array(2 ** 16).map((_, value) =>
+      value === UNSEEN ? -1 : toneOf((value - black) / FULL_LIGHT),
+    );
+  tables.set(black, tones);
+  return tones;
+};
 
 /** Packed 0xRRGGBB for each cell. */
 export const trueColour = ({
   red,
   green,
   blue,
-}: Pick<Bands, (typeof COLOUR_BANDS)[number]>): Float32Array => {
-  const colours = new Float32Array(red.length);
+  black,
+}: BandsOf<(typeof COLOUR_BANDS)[number]>): Float32Array => {
+  const tones = tonesFor(black);
+  const colours = new Float32Array(red.length).fill(NO_DATA);
   for (let cell = 0; cell < colours.length; cell++) {
-    const r = red[cell]!;
-    const g = green[cell]!;
-    const b = blue[cell]!;
-    colours[cell] = Number.isNaN(r + g + b)
-      ? NO_DATA
-      : (tone(r) << 16) | (tone(g) << 8) | tone(b);
+    const packed =
+      (tones[red[cell]!]! << 16) |
+      (tones[green[cell]!]! << 8) |
+      tones[blue[cell]!]!;
+    if (packed >= 0) colours[cell] = packed;
   }
   return colours;
 };

@@ -1,6 +1,11 @@
 import { centreOf } from "@fencerow/core/geometry/shapes";
 import { cellCentre } from "@fencerow/core/grid/grid";
-import { type Bands, SCENE_CLASS } from "@fencerow/core/imagery/bands";
+import {
+  type Bands,
+  FULL_LIGHT,
+  SCENE_CLASS,
+  toBandValue,
+} from "@fencerow/core/imagery/bands";
 import {
   placeWindow,
   type SceneWindow,
@@ -39,13 +44,14 @@ const surveyWindow = (window: SceneWindow): Ground[] => {
 };
 
 const photograph = (pixels: Ground[], day: number, cloudy: boolean): Bands => {
-  const band = (): Float32Array => new Float32Array(pixels.length);
+  const band = (): Uint16Array => new Uint16Array(pixels.length);
   const bands = {
     blue: band(),
     green: band(),
     red: band(),
     nir: band(),
-    sceneClass: new Uint8Array(pixels.length).fill(SCENE_CLASS.vegetation),
+    sceneClass: band().fill(SCENE_CLASS.vegetation),
+    black: 0,
   };
   const stands: Stand[] = [];
   const cloudAt = (x: number, y: number): number =>
@@ -68,10 +74,10 @@ const photograph = (pixels: Ground[], day: number, cloudy: boolean): Bands => {
         bands.sceneClass[cell] =
           cloud > 0 ? SCENE_CLASS.cloud : SCENE_CLASS.cloudShadow;
     }
-    bands.blue[cell] = light[0];
-    bands.green[cell] = light[1];
-    bands.red[cell] = light[2];
-    bands.nir[cell] = light[3];
+    bands.blue[cell] = toBandValue(light[0] * FULL_LIGHT);
+    bands.green[cell] = toBandValue(light[1] * FULL_LIGHT);
+    bands.red[cell] = toBandValue(light[2] * FULL_LIGHT);
+    bands.nir[cell] = toBandValue(light[3] * FULL_LIGHT);
   });
   return bands;
 };

@@ -1,5 +1,5 @@
 import type { Bounds } from "@fencerow/core/geometry/shapes";
-import type { Band, Bands } from "@fencerow/core/imagery/bands";
+import type { Band, BandsOf } from "@fencerow/core/imagery/bands";
 import type {
   PixelLattice,
   SceneWindow,
@@ -21,7 +21,7 @@ export interface Scene {
   read: <Wanted extends Band>(
     window: SceneWindow,
     bands: readonly Wanted[],
-  ) => Promise<Pick<Bands, Wanted>>;
+  ) => Promise<BandsOf<Wanted>>;
 }
 
 export interface SceneQuery {

@@ -1,5 +1,5 @@
 import { latticeCorners } from "@fencerow/core/grid/grid";
-import type { Band, Bands } from "@fencerow/core/imagery/bands";
+import type { Band, BandsOf } from "@fencerow/core/imagery/bands";
 import {
   fillGaps,
   hasGaps,
@@ -17,7 +17,7 @@ const readScene = async <Wanted extends Band>(
   scene: Scene,
   window: SceneWindow,
   bands: readonly (Wanted | "red")[],
-): Promise<Pick<Bands, Wanted | "red">> => {
+): Promise<BandsOf<Wanted | "red">> => {
   const pixels = await scene.lattice();
   if (pixels.epsg === window.epsg) return scene.read(window, bands);
 
@@ -35,7 +35,7 @@ export const readScenes = async <Wanted extends Band>(
   [first, ...others]: readonly Scene[],
   window: SceneWindow,
   bands: readonly (Wanted | "red")[],
-): Promise<Pick<Bands, Wanted | "red">> => {
+): Promise<BandsOf<Wanted | "red">> => {
   const image = await readScene(first!, window, bands).catch(blameFeed);
   for (const scene of others) {
     if (!hasGaps(image)) break;

@@ -9,7 +9,7 @@ import type { Run } from "./run";
 import { byDistrict, survey } from "./survey";
 import { answerWatches, dueWatches, type Watch } from "./watches";
 
-const FIELDS_AT_ONCE = 16;
+const FIELDS_AT_ONCE = 32;
 
 const readHistories = async (run: Run, watches: Watch[]) => {
   const fieldIds = watches.map(({ fieldId }) => fieldId);

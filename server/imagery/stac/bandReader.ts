@@ -3,13 +3,12 @@ import { MINUTE_MS } from "@fencerow/core/units/dates";
 import type { TypedArray } from "geotiff";
 import { LRUCache } from "lru-cache";
 import type { Download } from "../../feeds/download";
-import { copyBlock, locate, type Scaling, scalingOf } from "./cutting";
+import { copyBlock, locate } from "./cutting";
 import type { BandFile } from "./items";
 import { type Level, openRasterFile, type RasterFile } from "./rasterFile";
 
 const TILE_CACHE_BYTES = 192 * 2 ** 20;
 const FILE_CACHE_BYTES = 96 * 2 ** 20;
-const KEPT_SCALINGS = 16;
 const KEEP = {
   ttl: 10 * MINUTE_MS,
   ttlAutopurge: true,
@@ -18,7 +17,10 @@ const KEEP = {
 
 export interface BandReader {
   open: (band: BandFile) => Promise<RasterFile>;
-  read: (band: BandFile, window: SceneWindow) => Promise<Float32Array<ArrayBuffer>>;
+  read: (
+    band: BandFile,
+    window: SceneWindow,
+  ) => Promise<Uint16Array<ArrayBuffer>>;
   forget: () => void;
 }
 
@@ -36,10 +38,6 @@ export const createBandReader = (download: Download): BandReader => {
     sizeCalculation: (tile) => tile.byteLength + 1,
     fetchMethod: (_key, _stale, { context: load }) => load(),
   });
-  const scalings = new LRUCache<string, Scaling, () => Scaling>({
-    max: KEPT_SCALINGS,
-    memoMethod: (_key, _stale, { context: make }) => make(),
-  });
 
   const open = (band: BandFile) => files.forceFetch(band.href);
   const tileAt = (level: Level, column: number, row: number) =>
@@ -52,9 +50,6 @@ export const createBandReader = (download: Download): BandReader => {
     read: async (band, window) => {
       const file = await open(band);
       const noData = band.noData ?? file.noData ?? 0;
-      const scaling = scalings.memo(`${band.scale} ${band.offset} ${noData}`, {
-        context: () => scalingOf(band, noData),
-      });
       const { level, ...runs } = locate(file, window);
       const blocks = await Promise.all(
         runs.down.flatMap((down) =>
@@ -67,8 +62,8 @@ export const createBandReader = (download: Download): BandReader => {
         ),
       );
       const { width, height } = window;
-      const values = new Float32Array(width * height).fill(NaN);
-      for (const block of blocks) copyBlock(block, scaling, values, width);
+      const values = new Uint16Array(width * height);
+      for (const block of blocks) copyBlock(block, band, noData, values, width);
       return values;
     },
     forget: () => {

@@ -1,3 +1,4 @@
+import { toBandValue, UNSEEN } from "@fencerow/core/imagery/bands";
 import type { Calibration } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import type { TypedArray } from "geotiff";
@@ -32,7 +33,10 @@ const runsAlong = (
 };
 
 /** The level to read a window from, and the tiles that it crosses. */
-export const locate = ({ lattice, levels }: RasterFile, window: SceneWindow): { level: Level; across: Run[]; down: Run[] } => {
+export const locate = (
+  { lattice, levels }: RasterFile,
+  window: SceneWindow,
+): { level: Level; across: Run[]; down: Run[] } => {
   const widthM = levels[0].width * lattice.cellM;
   const heightM = levels[0].height * lattice.cellM;
   const level =
@@ -59,40 +63,6 @@ export const locate = ({ lattice, levels }: RasterFile, window: SceneWindow): { 
   };
 };
 
-export interface Scaling {
-  valueOf: (stored: number) => number;
-  /** The value of every 16-bit number. */
-  table: Float32Array;
-}
-
-export const scalingOf = ({ scale, offset }: Calibration, noData: number): Scaling => {
-  const valueOf = (stored: number) => stored === noData ? NaN : stored * scale + offset;
-  return { valueOf, table: new Float32Array(2 ** 16).map((_, stored) => valueOf(stored)) };
-};
-
-/** Four pixels a turn is three times as fast as one. Returns how many it took. */
-const scaleFours = (
-  tile: Uint16Array,
-  from: number,
-  table: Float32Array,
-  values: Float32Array,
-  to: number,
-  count: number,
-): number => {
-  const taken = count & ~3;
-  for (const end = to + taken; to < end; from += 4, to += 4) {
-    const first = table[tile[from]!]!;
-    const second = table[tile[from + 1]!]!;
-    const third = table[tile[from + 2]!]!;
-    const fourth = table[tile[from + 3]!]!;
-    values[to] = first;
-    values[to + 1] = second;
-    values[to + 2] = third;
-    values[to + 3] = fourth;
-  }
-  return taken;
-};
-
 /** The part of a window that lies in one tile. */
 interface Block {
   tile: TypedArray;
@@ -103,24 +73,34 @@ interface Block {
 
 export const copyBlock = (
   { tile, tileWidth, across, down }: Block,
-  { valueOf, table }: Scaling,
-  values: Float32Array,
+  { scale, offset }: Calibration,
+  noData: number,
+  values: Uint16Array,
   width: number,
 ): void => {
   const { pixels: columns } = across;
   const { pixels: rows } = down;
   const left = columns[0]!;
-  const isUsual = tile instanceof Uint16Array && columns.every((pixel, at) => pixel === left + at);
+  const isPlainCopy =
+    tile instanceof Uint16Array &&
+    scale === 1 &&
+    offset === 0 &&
+    noData === UNSEEN &&
+    columns.every((pixel, at) => pixel === left + at);
   for (let row = 0; row < rows.length; row++) {
     const from = (rows[row]! * tileWidth) | 0;
     const to = ((down.start + row) * width + across.start) | 0;
-    // A coarser band, as the scene classes are, repeats its rows.
-    if (row > 0 && rows[row] === rows[row - 1]) {
+    if (isPlainCopy) {
+      values.set(tile.subarray(from + left, from + left + columns.length), to);
+    } else if (row > 0 && rows[row] === rows[row - 1]) {
+      // A coarser band, as the scene classes are, repeats its rows.
       values.copyWithin(to, to - width, to - width + columns.length);
-      continue;
+    } else {
+      for (let column = 0; column < columns.length; column++) {
+        const stored = tile[from + columns[column]!]!;
+        if (stored !== noData)
+          values[to + column] = toBandValue(stored * scale + offset);
+      }
     }
-    let column = isUsual ? scaleFours(tile, from + left, table, values, to, columns.length) : 0;
-    for (; column < columns.length; column++)
-      values[to + column] = valueOf(tile[from + columns[column]!]!);
   }
 };

@@ -1,4 +1,5 @@
 import { polygonBounds } from "@fencerow/core/geometry/shapes";
+import { FULL_LIGHT, UNSEEN } from "@fencerow/core/imagery/bands";
 import fc from "fast-check";
 import { writeArrayBuffer } from "geotiff";
 import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
@@ -26,6 +27,9 @@ const search = (settings?) =>
 const readFirst = async (settings?, window = TILE) =>
   (await search(settings))[0].read(window, ["red", "nir", "sceneClass"]);
 
+const reflectance = (bands, band = "red", cell = 0) =>
+  (bands[band][cell] - bands.black) / FULL_LIGHT;
+
 const declared = { "raster:bands": [{ scale: 0.0001, offset: -0.1 }] };
 const stac11 = { "raster:scale": 0.0001, "raster:offset": -0.1 };
 
@@ -43,8 +47,19 @@ test.each([
     paintScene("2024-07-01", () => pixel, { asset, properties }),
   ];
   const bands = await readFirst();
-  expect(bands.red[0]).toBeCloseTo(0.05, 6);
-  expect(bands.nir[0]).toBeCloseTo(0.4, 6);
+  expect(reflectance(bands)).toBeCloseTo(0.05, 6);
+  expect(reflectance(bands, "nir")).toBeCloseTo(0.4, 6);
+});
+
+test("a band on another scale, with another mark for no data, is converted", async () => {
+  const asset = {
+    "raster:bands": [{ scale: 0.00005, offset: -0.2, nodata: 7 }],
+  };
+  const paint = (column) => ({ ...crop(0), red: column === 1 ? 7 : 5000 });
+  catalogue.scenes = [paintScene("2024-07-01", paint, { asset })];
+  const bands = await readFirst();
+  expect(reflectance(bands)).toBeCloseTo(0.05, 6);
+  expect(bands.red[1]).toBe(UNSEEN);
 });
 
 test("bright soil keeps its reflectance when the item says the offset is removed", async () => {
@@ -52,14 +67,14 @@ test("bright soil keeps its reflectance when the item says the offset is removed
   catalogue.scenes = [
     paintScene("2024-07-01", () => crop(0.1), { asset: declared, properties }),
   ];
-  expect((await readFirst()).red[0]).toBeCloseTo(0.18, 6);
+  expect(reflectance(await readFirst())).toBeCloseTo(0.18, 6);
 });
 
 test("the rest of the scene shows that a bare field's offset is removed", async () => {
   const paint = (column) => crop(column < 60 ? 0.1 : 0.8);
   catalogue.scenes = [paintScene("2024-07-01", paint, { asset: declared })];
-  const { red } = await readFirst({}, { ...TILE, width: 10, height: 10 });
-  expect(red[0]).toBeCloseTo(0.18, 6);
+  const bands = await readFirst({}, { ...TILE, width: 10, height: 10 });
+  expect(reflectance(bands)).toBeCloseTo(0.18, 6);
 });
 
 test("a window is joined across tiles, lines up with a 20 m class band, and has no data past the edge", async () => {
@@ -76,8 +91,8 @@ test("a window is joined across tiles, lines up with a 20 m class band, and has 
     {},
     { ...TILE, west: TILE.west + 630, north: TILE.north - 630, width: 58 },
   );
-  const stored = [0, 1, 56, 57, 58, 59].map((at) => Math.round(red[at] * 1e4));
-  expect(stored).toEqual([7624, 7625, 7680, NaN, 7744, 7745]);
+  const stored = [0, 1, 56, 57, 58, 59].map((at) => red[at]);
+  expect(stored).toEqual([7624, 7625, 7680, UNSEEN, 7744, 7745]);
   expect([0, 1, 2, 3, 57].map((at) => sceneClass[at])).toEqual([
     32, 33, 33, 34, 0,
   ]);
@@ -93,7 +108,7 @@ test("a big-endian file in strips is read from a server that ignores ranges", as
   });
   catalogue.intercept = (request, response) =>
     request.url.endsWith("red.tif") && response.end(Buffer.from(file));
-  expect((await readFirst()).red[14_399]).toBeCloseTo(0.1234, 6);
+  expect(reflectance(await readFirst(), "red", 14_399)).toBeCloseTo(0.1234, 6);
 });
 
 test("every page is read, and a scene processed twice is kept once", async () => {
@@ -136,8 +151,8 @@ test("no link or redirect leads to an origin that isn't configured", async () =>
   await expect(readFirst()).rejects.toThrow(/configured origins/);
   expect(elsewhere.requests).toEqual([]);
 
-  const { red } = await readFirst({ assetOrigins: [elsewhere.url] });
-  expect(red[0]).toBeCloseTo(0.04, 6);
+  const bands = await readFirst({ assetOrigins: [elsewhere.url] });
+  expect(reflectance(bands)).toBeCloseTo(0.04, 6);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { Band, Bands } from "@fencerow/core/imagery/bands";
+import { type Band, FULL_LIGHT } from "@fencerow/core/imagery/bands";
 import { offsetAlreadyRemoved } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import type { ImageryFeed, Scene } from "../feed";
@@ -29,36 +29,43 @@ const sampleWindow = ({ lattice, levels }: Layout): SceneWindow => {
 const sceneOf = (item: Item, reader: BandFiles): Scene => {
   const { id, takenAt, bounds, cloudPct, files, classFile } = item;
 
+  // Red's offset is left in, as `black`, so that Sentinel-2's own values need no arithmetic.
+  const fileOf = (band: Band) =>
+    band === "sceneClass"
+      ? { ...classFile!, scale: 1, offset: 0 }
+      : {
+          ...files[band],
+          scale: files[band].scale * FULL_LIGHT,
+          offset: (files[band].offset - files.red.offset) * FULL_LIGHT,
+        };
+
   let opening: Promise<Layout> | undefined;
   const layout = () => (opening ??= reader.layoutOf(files.red));
 
+  const black = Math.round(-files.red.offset * FULL_LIGHT) | 0;
+
   const sampleScene = async () => {
-    const [red] = await reader.read([files.red], sampleWindow(await layout()));
-    return offsetAlreadyRemoved(red!, "scene");
+    const [red] = await reader.read(
+      [fileOf("red")],
+      sampleWindow(await layout()),
+    );
+    return offsetAlreadyRemoved({ red: red!, black }, "scene");
   };
   let sceneLacksOffset: Promise<boolean> | undefined;
 
-  const fileOf = (band: Band, offset: boolean) => {
-    if (band === "sceneClass") return { ...classFile!, scale: 1, offset: 0 };
-    return offset ? files[band] : { ...files[band], offset: 0 };
-  };
-
   const read = async (window: SceneWindow, wanted: readonly Band[]) => {
     const held = wanted.filter((band) => band !== "sceneClass" || classFile);
-    const readAll = async (offset: boolean): Promise<Partial<Bands>> => {
-      const values = await reader.read(held.map((band) => fileOf(band, offset)), window);
-      const { sceneClass, ...light } = Object.fromEntries(held.map((band, at) => [band, values[at]]));
-      return { ...light, sceneClass: sceneClass ? new Uint8Array(sceneClass) : null };
-    };
-    if (files.red.offset >= 0) return readAll(true);
-    const [bands, lacksOffset] = await Promise.all([
-      readAll(true),
-      (sceneLacksOffset ??= sampleScene()),
+    const [values, lacksOffset] = await Promise.all([
+      reader.read(held.map(fileOf), window),
+      black > 0 && (sceneLacksOffset ??= sampleScene()),
     ]);
-    return lacksOffset ||
-      (bands.red && offsetAlreadyRemoved(bands.red, "window"))
-      ? readAll(false)
-      : bands;
+    const bands = Object.fromEntries(
+      held.map((band, at) => [band, values[at]]),
+    );
+    const { red } = bands;
+    const removed =
+      lacksOffset || (red && offsetAlreadyRemoved({ red, black }, "window"));
+    return { sceneClass: null, ...bands, black: removed ? 0 : black };
   };
 
   return {
