@@ -34,7 +34,7 @@ test("coverage grows with the machine, and rate is drawn against the target", as
   await showLayer(page, "Coverage");
   await map.expectColour(pixelCentre(63, 62), COVERAGE.once);
   await map.expectColour(pixelCentre(64, 62), COVERAGE.twice);
-  const legend = page.getByRole("button", { name: "area in each class" });
+  const legend = page.getByRole("button", { name: "Covered once" });
   await expect(legend).toContainText(
     "Covered once 0.60 haOverlapped 0.30 haSkipped 0.0 ha",
   );
