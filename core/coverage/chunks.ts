@@ -70,24 +70,24 @@ export interface CellCounts {
   overlapped: number;
 }
 
-const countPlane = (chunk: Chunk, first: number): number => {
+/** A word mostly repeats the one above, so bits are counted once for each run. */
+const countPlane = (chunks: Chunks, first: number): number => {
   let cells = 0;
-  for (let at = first, end = first + PLANE_WORDS; at < end; at++) {
-    const word = chunk[at]!;
-    if (word !== 0) cells += word === -1 ? 32 : countBits(word);
+  for (const chunk of chunks.values()) {
+    for (let at = first, end = first + PLANE_WORDS; at < end;) {
+      const start = at;
+      const word = chunk[at++]!;
+      while (at < end && chunk[at] === word) at++;
+      cells += (at - start) * countBits(word);
+    }
   }
   return cells;
 };
 
-export const countCells = (chunks: Chunks): CellCounts => {
-  let covered = 0;
-  let overlapped = 0;
-  for (const chunk of chunks.values()) {
-    covered += countPlane(chunk, 0);
-    overlapped += countPlane(chunk, PLANE_WORDS);
-  }
-  return { covered, overlapped };
-};
+export const countCells = (chunks: Chunks): CellCounts => ({
+  covered: countPlane(chunks, 0),
+  overlapped: countPlane(chunks, PLANE_WORDS),
+});
 
 /** Cells that any of several jobs on one ground has worked. */
 export const countUnion = (jobs: readonly Chunks[]): number => {
@@ -98,5 +98,5 @@ export const countUnion = (jobs: readonly Chunks[]): number => {
       union.get(key)?.map((word, index) => word | chunk[index]!) ?? chunk,
     );
   }
-  return countCells(union).covered;
+  return countPlane(union, 0);
 };

@@ -34,16 +34,24 @@ export const cellsOf = ({ top, bottom, spans }: Footprint): number => {
 /** The first cell whose centre is at or past a position. */
 const cellFrom = (position: number): number => Math.ceil(position - 0.5) | 0;
 
-/** `corners` is x, y, x, y and so on, clockwise as seen with rows running down. */
-const traceConvex = (footprint: Footprint, corners: number[]): void => {
-  let x1 = corners[corners.length - 2]!;
-  let y1 = corners[corners.length - 1]!;
+/** The outline being traced: x, y, x, y and so on, clockwise as seen with rows running down. The widest fan has 14 corners. */
+const corners = new Float64Array(32);
+
+const setCorner = (index: number, x: number, y: number): void => {
+  corners[2 * index] = x;
+  corners[2 * index + 1] = y;
+};
+
+const traceConvex = (footprint: Footprint, cornerCount: number): void => {
+  const length = 2 * cornerCount;
+  let x1 = corners[length - 2]!;
+  let y1 = corners[length - 1]!;
   let row1 = cellFrom(y1);
   let left = cellFrom(x1);
   let right = left;
   let top = row1;
   let bottom = row1;
-  for (let index = 0; index < corners.length - 2; index += 2) {
+  for (let index = 0; index < length - 2; index += 2) {
     const column = cellFrom(corners[index]!);
     const row = cellFrom(corners[index + 1]!);
     left = Math.min(left, column);
@@ -54,12 +62,13 @@ const traceConvex = (footprint: Footprint, corners: number[]): void => {
   footprint.left = left;
   footprint.right = right;
   footprint.top = top;
-  footprint.bottom = bottom;
+  footprint.bottom = left === right ? top : bottom;
+  if (footprint.bottom === top) return;
   if (footprint.spans.length < 2 * (bottom - top))
     footprint.spans = new Int32Array(4 * (bottom - top));
 
   const { spans } = footprint;
-  for (let index = 0; index < corners.length; index += 2) {
+  for (let index = 0; index < length; index += 2) {
     const x2 = corners[index]!;
     const y2 = corners[index + 1]!;
     const row2 = cellFrom(y2);
@@ -85,13 +94,11 @@ export const traceStrip = (
   const half = widthM / 2 / lengthM;
   const x = (to[1] - from[1]) * half;
   const y = (from[0] - to[0]) * half;
-  // prettier-ignore
-  traceConvex(footprint, [
-    from[0] + x, from[1] + y,
-    to[0] + x, to[1] + y,
-    to[0] - x, to[1] - y,
-    from[0] - x, from[1] - y,
-  ]);
+  setCorner(0, from[0] + x, from[1] + y);
+  setCorner(1, to[0] + x, to[1] + y);
+  setCorner(2, to[0] - x, to[1] - y);
+  setCorner(3, from[0] - x, from[1] - y);
+  traceConvex(footprint, 4);
 };
 
 /** The fan that the implement's outer half sweeps where two strips meet at an angle. */
@@ -110,10 +117,15 @@ export const traceJoin = (
   const y2 = (swath.to[1] - y) * (halfM / swath.lengthM);
   const across = x1 * y2 - y1 * x2;
   const along = x1 * x2 + y1 * y2;
-  const corners =
-    across > 0
-      ? [x + y2, y - x2, x, y, x + y1, y - x1]
-      : [x - y1, y + x1, x, y, x - y2, y + x2];
+  setCorner(1, x, y);
+  if (across > 0) {
+    setCorner(0, x + y2, y - x2);
+    setCorner(2, x + y1, y - x1);
+  } else {
+    setCorner(0, x - y1, y + x1);
+    setCorner(2, x - y2, y + x2);
+  }
+  let cornerCount = 3;
 
   const radius = halfM / CELL_M;
   if (along < radius * radius * ARC_STEP_COSINE) {
@@ -122,8 +134,12 @@ export const traceJoin = (
     const steps = Math.ceil(turn / ARC_STEP);
     for (let step = 1; step < steps; step++) {
       const angle = start + (turn * step) / steps;
-      corners.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+      setCorner(
+        cornerCount++,
+        x + radius * Math.cos(angle),
+        y + radius * Math.sin(angle),
+      );
     }
   }
-  traceConvex(footprint, corners);
+  traceConvex(footprint, cornerCount);
 };

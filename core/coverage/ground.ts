@@ -61,8 +61,9 @@ export const groundOf = (boundary: Polygon): Ground => {
   };
   const spansAt = (row: number): number[] => {
     if (row < 0 || row >= height) return [];
-    const band = Math.floor(row / BAND_ROWS);
-    return (bands[band] ??= scanBand(band * BAND_ROWS))[row % BAND_ROWS]!;
+    const band = (row / BAND_ROWS) | 0;
+    const top = band * BAND_ROWS;
+    return (bands[band] ??= scanBand(top))[row - top]!;
   };
 
   const holds = (x: number, y: number): boolean => {

@@ -19,6 +19,8 @@ export const EMPTY_METER: Meter = { workedMs: 0, unreadHa: 0, byUnit: {} };
 export const addToMeter = (meter: Meter, swaths: readonly Swath[]): Meter => {
   let { workedMs, unreadHa } = meter;
   const byUnit = { ...meter.byUnit };
+  let unit: RateUnit | undefined;
+  let total = { areaHa: 0, rateTimesHa: 0 };
   for (const swath of swaths) {
     workedMs += swath.toMs - swath.fromMs;
     const areaHa = meteredHa(swath);
@@ -26,11 +28,12 @@ export const addToMeter = (meter: Meter, swaths: readonly Swath[]): Meter => {
       unreadHa += areaHa;
       continue;
     }
-    const total = byUnit[swath.rateUnit];
-    byUnit[swath.rateUnit] = {
-      areaHa: (total?.areaHa ?? 0) + areaHa,
-      rateTimesHa: (total?.rateTimesHa ?? 0) + swath.rate * areaHa,
-    };
+    if (swath.rateUnit !== unit) {
+      unit = swath.rateUnit;
+      total = byUnit[unit] = { areaHa: 0, rateTimesHa: 0, ...byUnit[unit] };
+    }
+    total.areaHa += areaHa;
+    total.rateTimesHa += swath.rate * areaHa;
   }
   return { workedMs, unreadHa, byUnit };
 };

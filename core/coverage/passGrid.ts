@@ -1,5 +1,6 @@
 import {
   bitsBetween,
+  type Chunk,
   CHUNK_CELLS,
   chunkKey,
   type Chunks,
@@ -16,7 +17,7 @@ import {
   traceStrip,
 } from "./footprint";
 import { CELL_M, type Ground } from "./ground";
-import { follows, type Swath } from "./swaths";
+import { copySwath, follows, type Swath } from "./swaths";
 
 /** Bounds the work of a machine that stands still with its implement running. */
 const MAX_TRAIL = 24;
@@ -71,32 +72,73 @@ const foreignBits = (
   return bits;
 };
 
+/** False for most footprints of a straight pass, which then need no look at the wake. */
+const nearsWake = (
+  { footprints, oldest, newest }: Wake,
+  { top, bottom, left, right }: Footprint,
+): boolean => {
+  for (let index = newest - 1; index >= oldest; index--) {
+    const own = footprints[index & (WAKE_SIZE - 1)]!;
+    if (
+      Math.max(top, own.top) < Math.min(bottom, own.bottom) &&
+      Math.max(left, own.left) < Math.min(right, own.right)
+    )
+      return true;
+  }
+  return false;
+};
+
+/** Finds or makes a cell's chunk. A pass stays in one for many swaths, so the last is kept at hand. */
+const chunkFinder = (chunks: Chunks) => {
+  let lastKey = -1;
+  let last: Chunk | undefined;
+  return (column: number, row: number): Chunk => {
+    const key = chunkKey(column, row);
+    if (key !== lastKey) last = chunks.get((lastKey = key));
+    if (!last) chunks.set(key, (last = newChunk()));
+    return last;
+  };
+};
+
 /**
  * Lays the wake's newest footprint, and counts its cells that an earlier pass had worked.
  * It goes down one column of words at a time, which stays within one chunk.
  */
 const lay = (
   ground: Ground,
-  chunks: Chunks,
-  { top, bottom, left, right, spans }: Footprint,
+  chunkAt: (column: number, row: number) => Chunk,
+  footprint: Footprint,
   wake: Wake,
 ): number => {
-  const endRow = Math.min(ground.height, bottom) | 0;
-  const endColumn = Math.min(ground.width, right) | 0;
+  const { top, bottom, left, right, spans } = footprint;
+  if (top === bottom || left === right) return 0;
+  const endRow = Math.min(ground.height | 0, bottom);
+  const endColumn = Math.min(ground.width | 0, right);
+  const isNearWake = nearsWake(wake, footprint);
   let again = 0;
   for (let column = Math.max(0, left) & -32; column < endColumn; column += 32) {
     for (let row = Math.max(0, top); row < endRow;) {
-      const key = chunkKey(column, row);
-      let chunk = chunks.get(key);
-      if (!chunk) chunks.set(key, (chunk = newChunk()));
+      const chunk = chunkAt(column, row);
       const stop = Math.min(endRow, (row & -CHUNK_CELLS) + CHUNK_CELLS);
-      for (let word = wordIndex(column, row); row < stop; row++, word++) {
-        const at = 2 * (row - top);
-        const bits = bitsBetween(spans[at]! - column, spans[at + 1]! - column);
+      let from = 0;
+      let to = 0;
+      let bits = 0;
+      let at = 2 * (row - top);
+      for (
+        let word = wordIndex(column, row);
+        row < stop;
+        row++, word++, at += 2
+      ) {
+        if (spans[at] !== from || spans[at + 1] !== to) {
+          from = spans[at]!;
+          to = spans[at + 1]!;
+          bits = bitsBetween(from - column, to - column) | 0;
+        }
         const worked = chunk[word]!;
         chunk[word] = worked | bits;
-        if ((worked & bits) === 0) continue;
-        const overlap = foreignBits(wake, worked & bits, column, row);
+        let overlap = worked & bits;
+        if (overlap === 0) continue;
+        if (isNearWake) overlap = foreignBits(wake, overlap, column, row) | 0;
         chunk[word + PLANE_WORDS]! |= overlap;
         again += countBits(overlap);
       }
@@ -118,7 +160,7 @@ const swathsInLastWidth = (pass: readonly Swath[], atMost: number): number => {
  * Lays swaths, in time order, onto a job's chunks, which are then to be clipped to the field.
  * Ground that a pass worked within the last width of its own travel is the inside of a bend, not overlap.
  * `onRework` hears what share of a swath's ground an earlier pass had worked.
- * Returns the trail: the last swaths of the pass under way, with which the next call carries it on.
+ * Returns the trail: copies of the last swaths of the pass under way, with which the next call carries it on.
  */
 export const laySwaths = (
   ground: Ground,
@@ -128,6 +170,7 @@ export const laySwaths = (
   onRework?: (swath: Swath, share: number) => void,
 ): Swath[] => {
   const wake: Wake = { footprints: [], oldest: 0, newest: -1 };
+  const chunkAt = chunkFinder(chunks);
   let pass: Swath[] = [];
   let trailLength = 0;
 
@@ -145,10 +188,10 @@ export const laySwaths = (
     const join = nextFootprint(wake);
     if (pass.length > 0) traceJoin(join, previous!, swath);
     else join.bottom = join.top;
-    let again = isNew ? lay(ground, chunks, join, wake) : 0;
+    let again = isNew ? lay(ground, chunkAt, join, wake) : 0;
     const strip = nextFootprint(wake);
     traceStrip(strip, swath);
-    again += isNew ? lay(ground, chunks, strip, wake) : 0;
+    again += isNew ? lay(ground, chunkAt, strip, wake) : 0;
     if (again > 0) onRework?.(swath, again / (cellsOf(join) + cellsOf(strip)));
 
     pass.push(swath);
@@ -160,5 +203,5 @@ export const laySwaths = (
 
   for (const swath of earlierTrail) advance(swath, false);
   for (const swath of swaths) advance(swath, true);
-  return pass.slice(-trailLength);
+  return pass.slice(-trailLength).map(copySwath);
 };

@@ -1,6 +1,5 @@
 import { M2_PER_HA } from "../geometry/measure";
 import type { Point } from "../geometry/shapes";
-import { lonLatToCell } from "../grid/grid";
 import type { RunningTime } from "../jobs/runningTimes";
 import type { Activity, RateUnit, SampleInput } from "../records/sample";
 import { KPH_PER_MPS } from "../units/conversions";
@@ -48,8 +47,22 @@ export const follows = (swath: Swath, previous: Swath | undefined): boolean =>
 export const meteredHa = ({ speedKph, fromMs, toMs, widthM }: Swath): number =>
   ((speedKph / KPH_PER_MPS) * ((toMs - fromMs) / 1000) * widthM) / M2_PER_HA;
 
-const cellOf = ({ placing }: Ground, { lon, lat }: TrackPoint): Point =>
-  lonLatToCell(placing, [lon, lat]);
+/** A ground is never rotated, so each axis is placed alone. */
+const cellOf = (
+  { placing }: Ground,
+  { lon, lat }: TrackPoint,
+  cell: Point = [NaN, NaN],
+): Point => {
+  cell[0] = (lon - placing[0]) / placing[1];
+  cell[1] = (lat - placing[3]) / placing[5];
+  return cell;
+};
+
+const isRunning = ({ times }: Work, { ms }: TrackPoint): boolean => {
+  for (const { fromMs, toMs } of times)
+    if (fromMs < ms && ms <= toMs) return true;
+  return false;
+};
 
 export const worksFor = (
   point: TrackPoint,
@@ -57,40 +70,61 @@ export const worksFor = (
   cell = cellOf(work.ground, point),
 ): boolean =>
   point.activity === work.activity &&
-  work.times.some(
-    ({ fromMs, toMs }) => fromMs < point.ms && point.ms <= toMs,
-  ) &&
+  isRunning(work, point) &&
   work.ground.isWithin(cell, point.widthM ?? work.widthM);
 
-/** Takes one machine's samples of every activity, in time order. The first only marks where the second began. */
-export const swathsOf = (track: readonly TrackPoint[], work: Work): Swath[] => {
-  const swaths: Swath[] = [];
-  const cells = track.map((point) => cellOf(work.ground, point));
+const blankSwath = (): Swath => ({
+  from: [NaN, NaN],
+  to: [NaN, NaN],
+  fromMs: NaN,
+  toMs: NaN,
+  lengthM: NaN,
+  widthM: NaN,
+  speedKph: NaN,
+  rate: null,
+  rateUnit: null,
+});
+
+export const copySwath = (swath: Swath): Swath =>
+  Object.assign(blankSwath(), swath, {
+    from: swath.from.slice(),
+    to: swath.to.slice(),
+  });
+
+/**
+ * Takes one machine's samples of every activity, in time order. The first only marks where the second began.
+ * Calls that share a `stock` write over one another's swaths, which spares a long job most of its garbage.
+ */
+export const swathsOf = (
+  track: readonly TrackPoint[],
+  work: Work,
+  stock: Swath[] = [],
+): Swath[] => {
+  let count = 0;
   for (let index = 1; index < track.length; index++) {
     const previous = track[index - 1]!;
     const point = track[index]!;
-    const from = cells[index - 1]!;
-    const to = cells[index]!;
+    const swath = (stock[count] ??= blankSwath());
+    const from = cellOf(work.ground, previous, swath.from);
+    const to = cellOf(work.ground, point, swath.to);
     const gapMs = point.ms - previous.ms;
     const widthM = point.widthM ?? work.widthM;
     if (gapMs > MAX_GAP_MS || widthM === 0 || !worksFor(point, work, to))
       continue;
 
-    const lengthM =
-      Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2) * CELL_M;
+    const east = to[0] - from[0];
+    const south = to[1] - from[1];
+    const lengthM = Math.sqrt(east * east + south * south) * CELL_M;
     if ((lengthM / (gapMs / 1000)) * KPH_PER_MPS > MAX_SPEED_KPH) continue;
 
-    swaths.push({
-      from,
-      to,
-      fromMs: previous.ms,
-      toMs: point.ms,
-      lengthM,
-      widthM,
-      speedKph: point.speedKph,
-      rate: point.appliedRate,
-      rateUnit: point.rateUnit ?? work.rateUnit,
-    });
+    swath.fromMs = previous.ms;
+    swath.toMs = point.ms;
+    swath.lengthM = lengthM;
+    swath.widthM = widthM;
+    swath.speedKph = point.speedKph;
+    swath.rate = point.appliedRate;
+    swath.rateUnit = point.rateUnit ?? work.rateUnit;
+    count++;
   }
-  return swaths;
+  return stock.slice(0, count);
 };

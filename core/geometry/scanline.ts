@@ -27,7 +27,9 @@ export const forEachSpan = (
     });
   }
   for (const [row, crossings] of crossingsByRow) {
-    crossings.sort((a, b) => a - b);
+    // Most rows have two, and a call to sort costs more than the rest of the row.
+    if (crossings.length > 2) crossings.sort((a, b) => a - b);
+    else if (crossings[0]! > crossings[1]!) crossings.reverse();
     for (let index = 0; index < crossings.length; index += 2) {
       const from = Math.max(0, Math.ceil(crossings[index]! - 0.5));
       const to = Math.min(size.width, Math.ceil(crossings[index + 1]! - 0.5));

@@ -1,3 +1,7 @@
+import { countCells } from "@fencerow/core/coverage/chunks";
+import { CELL_HA } from "@fencerow/core/coverage/ground";
+import { laySwaths } from "@fencerow/core/coverage/passGrid";
+import { swathsOf } from "@fencerow/core/coverage/swaths";
 import { polygon, ring } from "@fencerow/core/test/shapes";
 import { drive, place, START_MS } from "@fencerow/core/test/tracks";
 import fc from "fast-check";
@@ -6,6 +10,8 @@ import { harvestFarm } from "../test/harvestFarm";
 import { moveJob } from "../test/machines";
 import { startTestServer } from "../test/server";
 import { fieldValues } from "../test/values";
+import { readTrack } from "./track";
+import { periodsOf, workingJobs } from "./workingJobs";
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -59,6 +65,42 @@ describe("a job's figures", () => {
     expect(results[0].machineT).toBe("2.700000000");
     expect(results[0].overlapHa).toBeGreaterThan(0.02);
     expect(results.slice(1)).toEqual([results[0], results[0]]);
+  });
+
+  test("lose nothing where a long track is read in pages", async () => {
+    const samples = drive({ metres: 25_000 }).map((sample, step) => {
+      const radiusM = 20 + step / 10;
+      const [lon, lat] = place(
+        radiusM * Math.cos(step / 5),
+        radiusM * Math.sin(step / 5),
+      );
+      return {
+        ...sample,
+        lon,
+        lat,
+        ...(step % 97 === 0 && { activity: "idle" }),
+        ...(step % 11 < 5 && { appliedRate: null, rateUnit: null, widthM: 2 }),
+      };
+    });
+    const { combine, start, read } = await harvestFarm(server);
+    const job = await start();
+    await combine.send(samples);
+
+    const [work] = await workingJobs(server.db, { id: job.id });
+    const track = samples.map(({ ts, ...point }) => ({
+      ...point,
+      ms: Date.parse(ts),
+    }));
+    expect(await readTrack(server.db, combine.id, periodsOf(work))).toEqual(
+      track,
+    );
+    const chunks = new Map();
+    laySwaths(work.ground, chunks, swathsOf(track, work));
+    const { covered, overlapped } = countCells(chunks);
+    expect(await read(job)).toMatchObject({
+      coveredHa: covered * CELL_HA,
+      overlapHa: overlapped * CELL_HA,
+    });
   });
 
   test("catch up by themselves with single samples, and reach the list", async () => {

@@ -10,14 +10,19 @@ import {
   readMeter,
 } from "@fencerow/core/coverage/meter";
 import { chunkKeysOf, laySwaths } from "@fencerow/core/coverage/passGrid";
-import { swathsOf, type TrackPoint } from "@fencerow/core/coverage/swaths";
+import {
+  type Swath,
+  swathsOf,
+  type TrackPoint,
+} from "@fencerow/core/coverage/swaths";
 import { sha256 } from "../accounts/secrets";
 import type { Db } from "../database/tables";
 import type { Period } from "../telemetry/samples";
 import type { CoverageState } from "../telemetry/tables";
 import { readChunks, writeChunks } from "./chunkStore";
+import { meanwhile } from "./meanwhile";
 import { growSeasonCut, recountSeasonCut } from "./seasonCut";
-import { followTrack } from "./track";
+import { copyPoint, followTrack } from "./track";
 import { periodsOf, type WorkingJob } from "./workingJobs";
 
 const NOTHING_YET: Omit<CoverageState, "basis"> = {
@@ -112,10 +117,11 @@ export const updateCoverage = async (
   const before: Chunks = new Map();
   const after: Chunks = new Map();
   let { meter, trail } = start;
-  let track: TrackPoint[] = [];
+  let last: TrackPoint | undefined;
+  const stock: Swath[] = [];
   await followTrack(db, job.machineId, periods, async (points) => {
-    track = track.slice(-1).concat(points);
-    const swaths = swathsOf(track, job);
+    const swaths = swathsOf(last ? [last].concat(points) : points, job, stock);
+    last = copyPoint(points.at(-1)!);
     const unread = stored
       ? chunkKeysOf(job.ground, swaths).filter((key) => !after.has(key))
       : [];
@@ -127,11 +133,12 @@ export const updateCoverage = async (
     meter = addToMeter(meter, swaths);
   });
   clipToField(after, job.ground);
-  if (after.size > 0) await writeChunks(db, job.id, after);
+  const [, now] = await meanwhile(writeChunks(db, job.id, after), () =>
+    countCells(after),
+  );
 
   const was = countCells(before);
-  const now = countCells(after);
-  const throughMs = track.at(-1)?.ms ?? start.throughMs;
+  const throughMs = last?.ms ?? start.throughMs;
   await save(db, job, {
     basis: basisOf(job, throughMs),
     throughMs,

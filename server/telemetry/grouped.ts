@@ -4,30 +4,36 @@ interface Waiting<Item, Result> {
   reject: (error: unknown) => void;
 }
 
-/** Keeps one call of `run` in flight, and gives the next one all that arrived meanwhile. */
+/** Enough items to be worth a call of their own. */
+export const FULL_GROUP = 16;
+
+/** Gives each call of `run` all that arrived during the one before. A full group doesn't wait, while `maxInFlight` allows. */
 export const grouped = <Item, Result>(
   run: (items: Item[]) => Promise<Result>,
+  maxInFlight = 1,
 ): ((item: Item) => Promise<Result>) => {
   const waiting: Waiting<Item, Result>[] = [];
-  let running = false;
+  let inFlight = 0;
 
-  const drain = async () => {
-    while (waiting.length > 0) {
-      const group = waiting.splice(0);
-      try {
-        const result = await run(group.map(({ item }) => item));
-        for (const { resolve } of group) resolve(result);
-      } catch (error) {
-        for (const { reject } of group) reject(error);
-      }
+  const runIfDue = async () => {
+    const enough = inFlight === 0 ? 1 : FULL_GROUP;
+    if (waiting.length < enough || inFlight === maxInFlight) return;
+    const group = waiting.splice(0);
+    inFlight++;
+    try {
+      const result = await run(group.map(({ item }) => item));
+      for (const { resolve } of group) resolve(result);
+    } catch (error) {
+      for (const { reject } of group) reject(error);
     }
-    running = false;
+    inFlight--;
+    void runIfDue();
   };
 
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, resolve, reject });
-      if (!running) setImmediate(drain);
-      running = true;
+      const count = waiting.push({ item, resolve, reject });
+      if (count === 1) setImmediate(runIfDue);
+      if (count >= FULL_GROUP) void runIfDue();
     });
 };

@@ -31,6 +31,9 @@ interface Device {
 /** From this size a post is a backlog. It is stored apart, and answered once coverage has taken it in. */
 const BACKLOG_SAMPLES = 5;
 
+/** With one, busy devices all fall into the same group, and the process idles while it commits. */
+const COMMITS_IN_FLIGHT = 3;
+
 const unknownKey = (): Refused =>
   new Refused(401, {
     code: "unknown_device_key",
@@ -56,8 +59,9 @@ export const serveIntake = (api: Api): void => {
       return machine && { ...machine, keyHash };
     },
   });
-  const storeWithOthers = grouped((group: Post[]) =>
-    storePosts(context, group),
+  const storeWithOthers = grouped(
+    (group: Post[]) => storePosts(context, group),
+    COMMITS_IN_FLIGHT,
   );
   // Apart from the store, because NOTIFY makes commits queue behind one another's disk flush.
   const announce = grouped((group: FarmSample[]) =>
