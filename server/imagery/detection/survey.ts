@@ -28,11 +28,17 @@ export interface Site extends Watch {
 
 const SURROUNDINGS_M = 2000;
 
-/** Fields in one degree square share a search, and most of their scenes. */
-export const byDistrict = (watches: Watch[]): Watch[][] =>
-  groups(watches, ({ boundary }) =>
-    centreOf(polygonBounds(boundary)).map(Math.floor).join(),
+/**
+ * Fields in one degree square share a search, and most of their tiles.
+ * The squares start at the farm's own corner, so that no meridian or parallel cuts it up.
+ */
+export const byDistrict = (watches: Watch[]): Watch[][] => {
+  const centres = watches.map(({ boundary }) => centreOf(polygonBounds(boundary)));
+  const corner = boundsOf(centres);
+  return groups(watches, (_, at) =>
+    centres[at]!.map((degrees, axis) => Math.floor(degrees - corner[axis]!)).join(),
   ).map(([, district]) => district);
+};
 
 const scenesOver = (days: Map<string, Scene[]>, field: Bounds) => {
   const around = padBounds(field, SURROUNDINGS_M);
