@@ -23,7 +23,6 @@ export const toBandValue = (value: number): number =>
   Math.max(UNSEEN + 1, Math.min(0xffff, Math.round(value)));
 
 export const SCENE_CLASS = {
-  noData: UNSEEN,
   cloudShadow: 3,
   vegetation: 4,
   bareSoil: 5,
