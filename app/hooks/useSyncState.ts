@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { shallowEqual } from "react-redux";
+import { toast } from "../components/toast";
 import { isWaiting } from "../services/outbox/change";
 import { selectOffline } from "../store/connectionSlice";
 import { selectChanges } from "../store/outboxSlice";
@@ -41,7 +42,11 @@ export const useRefresh = (): { refreshing: boolean; onRefresh(): void } => {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(() => {
     setRefreshing(true);
-    void sync.syncNow().then(() => setRefreshing(false));
+    void sync.syncNow().then(() => {
+      setRefreshing(false);
+      const failure = sync.pullFailure();
+      if (failure) toast(failure, "error");
+    });
   }, [sync]);
   return { refreshing, onRefresh };
 };

@@ -31,6 +31,8 @@ export interface SyncLoop {
   syncNow(): Promise<void>;
   push(): Promise<void>;
   pull(topics: readonly Topic[]): Promise<void>;
+  /** Why the last pull failed, in words for the user. */
+  pullFailure(): string | undefined;
   /** Resolves once the photos and followers behind a sync have ended too. */
   finish(): Promise<void>;
   /** Failures are tried again by timer only while there is a screen. */
@@ -136,6 +138,7 @@ export const createSyncLoop = (
   return {
     push,
     pull,
+    pullFailure: () => errors.get(pullWanted),
     syncNow: coalesce(async () => {
       await push();
       for (const kind of RECORD_KINDS) toFollow.add(kind);

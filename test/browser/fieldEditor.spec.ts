@@ -117,6 +117,7 @@ test("typed coordinates make a field with no signal and no location", async ({
     .fill("50, -98\n50, -97.99\n50.01 N 97.99 W\n50.01, -98");
   await button(page, "Add").click();
   await shown(page, "197.0 ac · 4 points");
+  await shown(page, "The satellite picture needs signal");
   await saveAs(page, "Home Quarter");
   await expect(button(page, "Edit field")).toBeVisible();
 

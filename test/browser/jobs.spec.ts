@@ -89,6 +89,8 @@ test("a manager plans a job in imperial units, and the list filters it", async (
   server,
   openApp,
 }) => {
+  // Midday, so that it is still today once the job is saved.
+  server.clock.set("2026-06-15T17:00:00Z");
   const { manager, operator, field, sprayer } = await newFarm(server, {
     units: "imperial",
   });

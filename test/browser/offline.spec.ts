@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
 import { DAY_MS } from "@fencerow/core/units/dates";
 import {
   binValues,
@@ -129,6 +130,33 @@ test("a 401 opens Sign in, and waiting work goes out after signing in again", as
   await expect(page.getByText("Mill Pond")).toBeVisible();
   const elsewhere = await server.signUp(manager.email);
   await expect.poll(() => elsewhere.list("loads")).toHaveLength(1);
+});
+
+test("a sync that the server fails says so, and the lists stay", async ({
+  server,
+  openApp,
+}) => {
+  const { manager } = await newFarm(server);
+  const { page } = await openApp(manager);
+  await expect(page.getByText("Mill Pond")).toBeVisible();
+  await page.route(
+    ({ pathname }) => pathname === "/fields",
+    (route) =>
+      route.fulfill({
+        status: 500,
+        headers: {
+          [SERVER_TIME_HEADER]: server.clock.now().toISOString(),
+          "access-control-expose-headers": SERVER_TIME_HEADER,
+        },
+      }),
+  );
+  await tap(page, "Sync now");
+
+  await expect(
+    page.getByRole("status").filter({ hasText: "The server couldn't answer" }),
+  ).toBeVisible();
+  await expect(page.getByText("Offline")).toBeHidden();
+  await expect(page.getByText("Mill Pond")).toBeVisible();
 });
 
 test("Sign out warns of unsent work and keeps it", async ({

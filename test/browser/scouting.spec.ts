@@ -83,6 +83,20 @@ test("a scout is guided into the zone, and an observation with 2 photos makes th
   await expect(words(page, "You have arrived")).toBeVisible();
 });
 
+test("a GPS pin far outside its field is on the editor's map", async ({
+  farm,
+  openApp,
+}) => {
+  const { page } = await openApp(farm.scout, { position: standingAt(54, 300) });
+  await button(page, /Mill Pond/).click();
+  await button(page, "New observation").click();
+
+  await expect(words(page, "The pin is outside Mill Pond.")).toBeVisible();
+  const map = page.getByTitle("Location of the observation").contentFrame();
+  await expect(map.getByLabel("The observation's pin")).toBeInViewport();
+  await expect(map.locator("path.outline")).toBeInViewport();
+});
+
 test("without location or camera permission the zone shows alone, a pin is asked for and the gallery works", async ({
   farm,
   openApp,

@@ -11,6 +11,7 @@ import { MapNote } from "../../components/map/MapNote";
 import { type MapHandle, MapView } from "../../components/map/MapView";
 import { positionMark } from "../../components/map/marks";
 import { useKeyboardHeight } from "../../hooks/useKeyboardHeight";
+import { useOffline } from "../../hooks/useSyncState";
 import type { Position } from "../../device/usePosition";
 import { useFieldBackdrop } from "../../layers/useBackdrop";
 import { frameFor } from "./frameFor";
@@ -52,6 +53,9 @@ export const SketchMap = ({
   const viewDeg = shown ? shown[3] - shown[1] : WORLD_VIEW_DEG;
   const farOut = viewDeg > TALLEST_DRAWING_VIEW_DEG;
   const pictured = Boolean(backdrop.layer ?? kept.layer);
+  const whyNoPicture = useOffline()
+    ? "The satellite picture needs signal"
+    : "No satellite picture here";
 
   // The farm's fields or a first fix may come late, but never pull the map from under someone's work.
   if (!frame && farOut && !points[0]) {
@@ -103,11 +107,7 @@ export const SketchMap = ({
           !pictured && (
             <MapNote
               busy={backdrop.loading}
-              text={
-                backdrop.loading
-                  ? "Loading picture"
-                  : "No satellite picture here"
-              }
+              text={backdrop.loading ? "Loading picture" : whyNoPicture}
             />
           )
         )}

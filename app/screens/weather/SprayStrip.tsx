@@ -60,10 +60,10 @@ export const SprayStrip = ({
                 size={20}
                 color={palette.onSolid}
               />
+              <Text style={[shared.caption, shared.centred, styles.verdict]}>
+                {green ? "Good" : reasons.join("\n")}
+              </Text>
             </View>
-            <Text style={[shared.caption, shared.centred, styles.reason]}>
-              {reasons.join("\n")}
-            </Text>
           </View>
         );
       })}
@@ -77,10 +77,10 @@ const styles = StyleSheet.create({
   day: { fontWeight: "700", color: palette.text, textAlign: "center" },
   time: { paddingHorizontal: 3, textAlign: "center" },
   light: {
-    height: 30,
+    flexGrow: 1,
     alignItems: "center",
-    justifyContent: "center",
+    padding: 5,
     borderRadius: radius.control,
   },
-  reason: { color: palette.alert },
+  verdict: { fontWeight: "600", color: palette.onSolid },
 });

@@ -8,13 +8,7 @@ import { USABLE_ACCURACY_M } from "@fencerow/core/scouting/guidance";
 import { fieldAt, isBetterFix } from "@fencerow/core/scouting/placing";
 import { placementText } from "@fencerow/core/scouting/wording";
 import { useIsFocused } from "@react-navigation/native";
-import {
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-} from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { FieldFrame } from "../../../components/form/FieldFrame";
@@ -90,10 +84,7 @@ export const PlaceField = ({
   const { fix } = position;
   useEffect(() => void (fix && consider(fix)), [fix]);
 
-  const frame = useMemo(
-    () => boundsAround(field ? [field] : fields),
-    [field, fields],
-  );
+  const frame = boundsAround(field ? [field] : fields, point && [point]);
   const outside = point && field && !contains(field.boundary, point);
   const actualField = outside && !alert ? fieldAt(fields, point) : undefined;
 
