@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import pg from "pg";
 import { newClient } from "./connect";
 
@@ -38,8 +39,18 @@ export const createDatabaseIfMissing = (url: string): Promise<void> =>
   });
 
 export const dropDatabase = (url: string): Promise<void> =>
-  onServer(url, (client) =>
-    client.query(
-      `drop database if exists ${pg.escapeIdentifier(nameIn(url))} with (force)`,
-    ),
-  );
+  onServer(url, async (client) => {
+    const name = nameIn(url);
+    // graphile-worker stops without waiting for its connections to close, and one that is cut then throws uncaught.
+    for (let tries = 0; tries < 40; tries++) {
+      const { rowCount } = await client.query(
+        "select from pg_stat_activity where datname = $1",
+        [name],
+      );
+      if (!rowCount) break;
+      await setTimeout(50);
+    }
+    await client.query(
+      `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
+    );
+  });
