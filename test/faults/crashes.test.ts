@@ -110,6 +110,9 @@ test("killed during detection, it finishes that run by itself with one alert", a
       [],
     ),
   );
+  // This process may have finished an earlier field's detection, and so have the tiles cached.
+  await server.signal("SIGKILL");
+  server = await deployment.start();
   const manager = await server.newManager();
   const lastScene = catalogue.scenes.at(-1).item.id;
   const reading = new Promise<void>((resolve) => {
