@@ -74,7 +74,9 @@ export interface ImageWriter {
 }
 
 /** Saves in batches and in order, while the next batch is being judged. */
-const createLane = (save: (days: JudgedDay[]) => Promise<void>): ImageWriter => {
+const createLane = (
+  save: (days: JudgedDay[]) => Promise<void>,
+): ImageWriter => {
   let batch: JudgedDay[] = [];
   let bytes = 0;
   let saving = Promise.resolve();
@@ -110,7 +112,9 @@ export const createImageWriter = (run: Run): ImageWriter => {
   const lanes = range(LANES).map(() =>
     createLane(async (days) => {
       opened.push(...(await saveDays(run, days)));
-      release(...days.flatMap(({ image }) => [image.indexGrid, image.colourGrid]));
+      release(
+        ...days.flatMap(({ image }) => [image.indexGrid, image.colourGrid]),
+      );
     }),
   );
   const laneOf = new Map<string, ImageWriter>();

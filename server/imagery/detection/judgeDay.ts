@@ -59,8 +59,7 @@ export const judgeDay = async (
         ? await readColour(site, date)
         : null,
   };
-  if (summary.cloudy)
-    return { day: { image, findings: [] }, index };
+  if (summary.cloudy) return { day: { image, findings: [] }, index };
 
   const takenAt = scenes[0]!.takenAt.toISOString();
   const findings = baseline

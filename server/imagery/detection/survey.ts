@@ -33,10 +33,14 @@ const SURROUNDINGS_M = 2000;
  * The squares start at the farm's own corner, so that no meridian or parallel cuts it up.
  */
 export const byDistrict = (watches: Watch[]): Watch[][] => {
-  const centres = watches.map(({ boundary }) => centreOf(polygonBounds(boundary)));
+  const centres = watches.map(({ boundary }) =>
+    centreOf(polygonBounds(boundary)),
+  );
   const corner = boundsOf(centres);
   return groups(watches, (_, at) =>
-    centres[at]!.map((degrees, axis) => Math.floor(degrees - corner[axis]!)).join(),
+    centres[at]!.map((degrees, axis) =>
+      Math.floor(degrees - corner[axis]!),
+    ).join(),
   ).map(([, district]) => district);
 };
 

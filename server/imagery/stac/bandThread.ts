@@ -1,4 +1,7 @@
-import type { PixelLattice, SceneWindow } from "@fencerow/core/imagery/sceneWindow";
+import type {
+  PixelLattice,
+  SceneWindow,
+} from "@fencerow/core/imagery/sceneWindow";
 import { move, transferableSymbol, valueSymbol } from "piscina";
 import { createDownload } from "../../feeds/download";
 import { FeedUnreachable } from "../../feeds/feedFaults";
@@ -17,14 +20,18 @@ export interface Layout {
   levels: { width: number; height: number }[];
 }
 
-export type Question = { layoutOf: BandFile } | { files: BandFile[]; window: SceneWindow };
+export type Question =
+  { layoutOf: BandFile } | { files: BandFile[]; window: SceneWindow };
 
 // A server has one feed, so only the latest keeps its tiles.
 let current: { id: string; reader: BandReader } | undefined;
 const readerFor = ({ id, origins, timeoutMs }: Source): BandReader => {
   if (current?.id !== id) {
     current?.reader.forget();
-    current = { id, reader: createBandReader(createDownload(origins, timeoutMs)) };
+    current = {
+      id,
+      reader: createBandReader(createDownload(origins, timeoutMs)),
+    };
   }
   return current.reader;
 };
@@ -32,9 +39,14 @@ const readerFor = ({ id, origins, timeoutMs }: Source): BandReader => {
 const answer = async (reader: BandReader, question: Question) => {
   if ("layoutOf" in question) {
     const { lattice, levels } = await reader.open(question.layoutOf);
-    return { lattice, levels: levels.map(({ width, height }) => ({ width, height })) };
+    return {
+      lattice,
+      levels: levels.map(({ width, height }) => ({ width, height })),
+    };
   }
-  const bands = await Promise.all(question.files.map((file) => reader.read(file, question.window)));
+  const bands = await Promise.all(
+    question.files.map((file) => reader.read(file, question.window)),
+  );
   return move({
     [valueSymbol]: bands,
     [transferableSymbol]: bands.map(({ buffer }) => buffer),
@@ -42,7 +54,13 @@ const answer = async (reader: BandReader, question: Question) => {
 };
 
 /** An error loses its class between threads, so the one that callers tell apart is returned. */
-export const handle = ({ source, question }: { source: Source; question: Question }): Promise<unknown> =>
+export const handle = ({
+  source,
+  question,
+}: {
+  source: Source;
+  question: Question;
+}): Promise<unknown> =>
   answer(readerFor(source), question).catch((error) => {
     if (error instanceof FeedUnreachable) return error;
     throw error;
