@@ -34,8 +34,8 @@ export const enqueue = async <Payload>(
     maxAttempts = 25,
   }: EnqueueOptions = {},
 ): Promise<void> => {
-  await sql`
-    select graphile_worker.add_job(
+  const addJob = sql<{ id: number | null }>`
+    select id from graphile_worker.add_job(
       identifier => ${task.name},
       payload => ${JSON.stringify(payload ?? {})}::json,
       queue_name => ${queue ?? null},
@@ -44,5 +44,8 @@ export const enqueue = async <Payload>(
       priority => ${priority},
       job_key => ${key === undefined ? null : `${task.name}:${key}`},
       job_key_mode => 'preserve_run_at'
-    )`.execute(db);
+    )`;
+  // When a worker takes the waiting run at that very moment, graphile-worker adds nothing.
+  let isQueued = false;
+  while (!isQueued) isQueued = (await addJob.execute(db)).rows[0]!.id !== null;
 };
