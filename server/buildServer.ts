@@ -1,6 +1,5 @@
 import { LIMITS } from "@fencerow/core/api/limits";
 import Fastify, { LogController, type FastifyServerOptions } from "fastify";
-import { runMigrations } from "graphile-worker";
 import { AREAS } from "./areas";
 import type { Services } from "./context";
 import { connect } from "./database/connect";
@@ -81,9 +80,8 @@ export const buildServer = async (
   });
 
   try {
-    await migrate(context.db);
+    await migrate(context.db, workerOptions(context, tasks));
     api.decorate("cursors", await cursorsFor(context.db));
-    await runMigrations(workerOptions(context, tasks));
 
     answerErrors(api);
     await registerPlugins(api);
