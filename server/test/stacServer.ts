@@ -105,6 +105,8 @@ export const startStacServer = async (
     });
     response.end(part);
   });
+  // An idle socket that closes just as it is reused would look like a feed that is down.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, "127.0.0.1"), "listening");
 
   const catalogue = {

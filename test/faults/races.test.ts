@@ -12,20 +12,14 @@ import {
   photoBytes,
 } from "@fencerow/server/test/values";
 import fc from "fast-check";
-import { afterAll, expect, test } from "vitest";
-import { newDeployment } from "./support/deployment";
+import { expect, test } from "vitest";
 import { eventually } from "./support/eventually";
+import { newImageryDeployment } from "./support/imageryDeployment";
 import { SEED } from "./support/seed";
 import { statusCounts } from "./support/statusCounts";
-import {
-  detectionEnds,
-  newWatchedField,
-  startCatalogue,
-} from "./support/stockedFarm";
+import { detectionEnds, newWatchedField } from "./support/stockedFarm";
 
-const catalogue = await startCatalogue();
-const deployment = await newDeployment({ IMAGERY_URL: catalogue.url });
-afterAll(() => Promise.all([deployment.close(), catalogue.close()]));
+const { deployment } = await newImageryDeployment();
 
 // Started together on an empty database, so they also race to migrate it.
 const servers = await Promise.all([deployment.start(), deployment.start()]);

@@ -49,6 +49,8 @@ test("the documented backup restores records, photos, layers and keys", async ()
 
   const original = await deploy({ IMAGERY_URL: catalogue.url });
   const farm = await stockFarm(await original.start());
+  // The imagery preview may end after detection, and gives the field a new version when it does.
+  await original.tasksEnd();
   const records = await readEverything(farm.manager);
   await followManual("Backup", shelf, original);
   await farm.manager.create("loads", loadValues(farm.field.id, 9000));

@@ -225,5 +225,5 @@ describe("many observations", () => {
     expect(Buffer.byteLength(pdf.html)).toBeLessThan(20_000_000);
     expect(pdf.text.match(/Photo \d+\.\d/g)).toHaveLength(300);
     expectNumberedFullPages(pdf);
-  }, 180_000);
+  });
 });

@@ -26,6 +26,8 @@ export const startFeedServer = async () => {
     feed.requests.push(new URL(request.url!, feed.url));
     feed.answer(response);
   });
+  // An idle socket that closes just as it is reused would look like a feed that is down.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, "127.0.0.1"), "listening");
 
   const feed = {

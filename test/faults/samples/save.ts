@@ -15,6 +15,7 @@ const deployment = await newDeployment({ IMAGERY_URL: catalogue.url });
 try {
   const server = await deployment.start();
   const { manager } = await stockFarm(server);
+  await deployment.tasksEnd();
   const records = await readEverything(manager);
   await server.signal("SIGTERM");
 

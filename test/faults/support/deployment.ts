@@ -6,6 +6,7 @@ import { newClient } from "@fencerow/server/database/connect";
 import { accountsAt } from "@fencerow/server/test/accounts";
 import { apiClient } from "@fencerow/server/test/client";
 import { createTestDatabase } from "@fencerow/server/test/database";
+import { eventually } from "./eventually";
 import { startMailServer } from "./mailServer";
 import { spawnServer } from "./serverProcess";
 
@@ -55,6 +56,15 @@ export const newDeployment = async (settings: Record<string, string> = {}) => {
 
     query: (text: string, values?: unknown[]) =>
       query(database.url, text, values),
+
+    tasksEnd: () =>
+      eventually(async () => {
+        const [task] = await query(
+          database.url,
+          "select task_identifier, last_error from graphile_worker.jobs",
+        );
+        if (task) throw new Error(`Still queued: ${JSON.stringify(task)}`);
+      }),
 
     /** False is an outage of this database alone: its connections are cut and new ones refused. */
     allowConnections: async (allowed: boolean) => {
