@@ -4,11 +4,12 @@ import {
 } from "@fencerow/core/api/boundaries";
 import { MB } from "@fencerow/core/api/limits";
 import type { Area } from "../area";
-import { readUpload } from "../http/upload";
+import { acceptUploads, readUpload } from "../http/upload";
 import { readBoundaries } from "./readBoundaries";
 
 export const boundariesArea: Area = {
   routes: (api) => {
+    acceptUploads(api);
     api.post(
       "/boundaries",
       {

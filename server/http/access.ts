@@ -50,11 +50,10 @@ export const guardRoutes = (api: Api, requestsPerMinute: number): void => {
     }
   });
 
-  api.addHook("onRequest", async (request) => {
-    // Only the "not found" answer has none.
-    const { permission = "public" } = request.routeOptions.config;
-    if (permission === "public" || permission === "device") return;
-
+  const admit = async (
+    request: FastifyRequest,
+    permission: Permission | "signedIn",
+  ) => {
     const token = bearerToken(request);
     const session = token && (await findSession(api.context, token));
     if (!session) {
@@ -72,5 +71,12 @@ export const guardRoutes = (api: Api, requestsPerMinute: number): void => {
     }
     if (!can(session.member.role, permission)) throw forbidden();
     request.member = session.member;
+  };
+
+  api.addHook("onRequest", (request, _reply, done) => {
+    // Only the "not found" answer has none.
+    const { permission = "public" } = request.routeOptions.config;
+    if (permission === "public" || permission === "device") done();
+    else admit(request, permission).then(() => done(), done);
   });
 };

@@ -1,6 +1,5 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import multipart from "@fastify/multipart";
 import websocket from "@fastify/websocket";
 import { SERVER_TIME_HEADER } from "@fencerow/core/api/envelopes";
 import { LIMITS } from "@fencerow/core/api/limits";
@@ -9,6 +8,13 @@ import { GRID_MEDIA_TYPE } from "@fencerow/core/grid/gridFile";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { Api } from "./api";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** For a route that no web page calls. */
+    cors?: false;
+  }
+}
 
 const SOCKET_OPTIONS = {
   maxPayload: LIMITS.socketMessageBytes,
@@ -62,9 +68,6 @@ export const registerPlugins = async (api: Api): Promise<void> => {
     encodings: ["gzip"],
     globalDecompression: false,
     customTypes: (type) => type === GRID_MEDIA_TYPE,
-  });
-  await api.register(multipart, {
-    limits: { files: 1, fields: 5, fieldSize: 1024 },
   });
   await api.register(websocket, {
     options: SOCKET_OPTIONS,

@@ -1,5 +1,7 @@
+import multipart from "@fastify/multipart";
 import { MB } from "@fencerow/core/api/limits";
 import type { FastifyRequest } from "fastify";
+import type { Api } from "./api";
 import { invalid, tooLarge } from "./refusals";
 
 export interface Upload {
@@ -8,6 +10,13 @@ export interface Upload {
   /** The form's other parts. */
   fields: Record<string, unknown>;
 }
+
+/** For one area's scope, since the plugin adds work to every request in it. */
+export const acceptUploads = (scope: Api): void => {
+  scope.register(multipart, {
+    limits: { files: 1, fields: 5, fieldSize: 1024 },
+  });
+};
 
 /** Reads a multipart form with one file, whatever the order of its parts. */
 export const readUpload = async (

@@ -4,7 +4,7 @@ import { idSchema } from "@fencerow/core/records/common";
 import { z } from "zod";
 import type { Api } from "../http/api";
 import { notFound, parseOrRefuse } from "../http/refusals";
-import { readUpload } from "../http/upload";
+import { acceptUploads, readUpload } from "../http/upload";
 import { runWrite } from "../records/write";
 import { cleanPhoto } from "./cleanPhoto";
 import { storePhoto } from "./photos";
@@ -15,6 +15,7 @@ const formSchema = keySchema.partial();
 export const mediaRoutes = (api: Api): void => {
   const { db, media } = api.context;
 
+  acceptUploads(api);
   api.post(
     "/media",
     {
