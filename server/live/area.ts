@@ -1,7 +1,9 @@
 import { alertSchema } from "@fencerow/core/records/alert";
 import type { Area } from "../area";
 import type { BusEvent } from "../events/bus";
+import { SAMPLES_CHANNEL } from "../events/events";
 import type { Api } from "../http/api";
+import { sampleOf } from "../telemetry/samples";
 import { type Subscriber, subscriberOn } from "./subscriber";
 
 const HEARTBEAT_MS = 25_000;
@@ -14,10 +16,9 @@ const serveLive = (api: Api): void => {
 
   const pass = async (event: BusEvent) => {
     switch (event.type) {
-      case "samples":
-        for (const { farmId, sample } of event.samples) {
-          for (const subscriber of on(farmId)) subscriber.sendSample(sample);
-        }
+      case "sample":
+        for (const subscriber of on(event.farmId))
+          subscriber.sendSample(sampleOf(event.machineId, event.input));
         return;
       case "changed":
         for (const subscriber of on(event.farmId))
@@ -70,12 +71,15 @@ const serveLive = (api: Api): void => {
     },
     (socket, request) => {
       const { farmId } = request.member;
-      const subscriber = subscriberOn(socket, request);
+      const channel = SAMPLES_CHANNEL + farmId;
+      const subscriber = subscriberOn(socket, request, bus.addChannel(channel));
       const farm = byFarm.get(farmId) ?? new Set();
       byFarm.set(farmId, farm.add(subscriber));
       socket.once("close", () => {
         farm.delete(subscriber);
-        if (farm.size === 0) byFarm.delete(farmId);
+        if (farm.size > 0) return;
+        byFarm.delete(farmId);
+        void bus.dropChannel(channel);
       });
     },
   );

@@ -47,9 +47,11 @@ const parseSubscription = (text: string) => {
   }
 };
 
+/** No subscription is confirmed before `samplesFlow` resolves, so that none is missed after it. */
 export const subscriberOn = (
   socket: WebSocket,
   request: FastifyRequest,
+  samplesFlow: Promise<void>,
 ): Subscriber => {
   const { member, session } = request;
   const { context } = request.server;
@@ -65,7 +67,7 @@ export const subscriberOn = (
   };
 
   // Steps take turns, so nothing goes out between a change of access and its check.
-  let turn = Promise.resolve();
+  let turn = samplesFlow;
   let waiting = 0;
   const inTurn = (step: () => void | Promise<void>) => {
     if (++waiting > MAX_WAITING_STEPS) return socket.terminate();

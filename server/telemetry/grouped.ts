@@ -5,7 +5,7 @@ interface Waiting<Item, Result> {
 }
 
 /** Enough items to be worth a call of their own. */
-export const FULL_GROUP = 16;
+export const FULL_GROUP = 32;
 
 /** Gives each call of `run` all that arrived during the one before. A full group doesn't wait, while `maxInFlight` allows. */
 export const grouped = <Item, Result>(

@@ -4,22 +4,18 @@ import {
   type SampleInput,
   sampleInputSchema,
 } from "@fencerow/core/records/sample";
-import { isMachineOnline } from "@fencerow/core/telemetry/online";
 import type { FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { z } from "zod";
 import { sha256 } from "../accounts/secrets";
 import { catchUpFarm } from "../coverage/catchUp";
-import type { FarmSample } from "../events/events";
 import { bearerToken } from "../http/access";
 import type { Api } from "../http/api";
 import { Refused } from "../http/refusals";
 import { throttle } from "../http/throttle";
-import { publishSamples } from "../live/publishSamples";
 import { checkSamples } from "./checkSamples";
 import { grouped } from "./grouped";
-import { sampleOf } from "./samples";
 import { type Post, storePosts } from "./store";
 
 interface Device {
@@ -50,7 +46,8 @@ export const serveIntake = (api: Api): void => {
   });
   const devices = new LRUCache<string, Device>({
     max: 50_000,
-    fetchMethod: async (keyHash) => {
+    fetchMethod: async (key) => {
+      const keyHash = sha256(key);
       const machine = await db
         .selectFrom("machines")
         .select(["id as machineId", "farmId"])
@@ -63,47 +60,33 @@ export const serveIntake = (api: Api): void => {
     (group: Post[]) => storePosts(context, group),
     COMMITS_IN_FLIGHT,
   );
-  // Apart from the store, because NOTIFY makes commits queue behind one another's disk flush.
-  const announce = grouped((group: FarmSample[]) =>
-    publishSamples(context, group).catch((error) =>
-      log.warn({ err: error }, "Live samples were not sent"),
-    ),
-  );
 
   const identify = async (request: FastifyRequest) => {
     const key = bearerToken(request);
-    const device = key && (await devices.fetch(sha256(key)));
+    const device = key && (devices.get(key) ?? (await devices.fetch(key)));
     if (!device) throw unknownKey();
     await throttle(posts, device.machineId);
     request.setDecorator("device", device);
   };
 
-  const take = async (
-    { keyHash, machineId, farmId }: Device,
-    samples: SampleInput[],
-  ) => {
+  const take = async ({ keyHash, farmId }: Device, samples: SampleInput[]) => {
     const post = { keyHash, samples };
     const isBacklog = samples.length >= BACKLOG_SAMPLES;
-    const newestMs = await (isBacklog
+    const unknownKeys = await (isBacklog
       ? storePosts(context, [post])
       : storeWithOthers(post));
-    if (!newestMs.has(keyHash)) throw unknownKey();
-
-    const newest = samples.find(
-      ({ ts }) => Date.parse(ts) === newestMs.get(keyHash),
-    );
-    if (newest && isMachineOnline(newest.ts, clock.now().getTime())) {
-      void announce({ farmId, sample: sampleOf(machineId, newest) });
-    }
+    if (unknownKeys.includes(keyHash)) throw unknownKey();
     if (isBacklog) await catchUpFarm(context, farmId);
   };
 
+  // A device that is refused tries again every 5 s, so refusals are left out.
+  const quietLog = log.child({}, { level: "warn" });
   api.decorateRequest("device");
   api.post(
     "/telemetry",
     {
-      config: { permission: "device" },
-      logLevel: "warn",
+      config: { permission: "device", cors: false },
+      childLoggerFactory: () => quietLog,
       compress: false,
       onRequest: identify,
       // Samples are checked one at a time, so that a bad one doesn't lose its batch.

@@ -1,5 +1,7 @@
 import type { SampleInput } from "@fencerow/core/records/sample";
+import { ONLINE_WITHIN_MS } from "@fencerow/core/telemetry/online";
 import type { Context } from "../context";
+import { SAMPLES_CHANNEL } from "../events/events";
 
 export interface Post {
   keyHash: string;
@@ -9,23 +11,31 @@ export interface Post {
 // Keys are checked in the statement that stores, so one that was just replaced stores nothing in any process.
 const STORE = `
 with devices as (
-  select machines.id, farm_id, key_hash, number - 1 as post
-  from unnest($1::text[]) with ordinality as keys (key_hash, number)
-  join machines on device_key_hash = key_hash
+  select machines.id, farm_id, key_hash, post
+  from unnest($1::text[]) with ordinality as keys (key_hash, post)
+  left join machines on device_key_hash = key_hash
+), posted as (
+  select id as machine_id, sent.*
+  from rows from (
+    unnest($2::bigint[]),
+    json_array_elements($3),
+    json_to_recordset($3) as (
+      ts timestamptz, lat float8, lon float8, "speedKph" float8, "appliedRate" float8,
+      "fuelPct" float8, "engineRpm" float8, "widthM" float8, "rateUnit" text, activity text
+    )
+  ) as sent (post, input)
+  join devices using (post)
+  where id is not null
 ), stored as (
   insert into samples (
     machine_id, ts, received_at, lat, lon, speed_kph, applied_rate,
     fuel_pct, engine_rpm, width_m, rate_unit, activity
   )
-  select id, ts, $3, lat, lon, "speedKph", "appliedRate",
+  select machine_id, ts, $4, lat, lon, "speedKph", "appliedRate",
     "fuelPct", "engineRpm", "widthM", "rateUnit", activity
-  from json_to_recordset($2) as posted (
-    post integer, ts timestamptz, lat float8, lon float8, "speedKph" float8, "appliedRate" float8,
-    "fuelPct" float8, "engineRpm" float8, "widthM" float8, "rateUnit" text, activity text
-  )
-  join devices using (post)
+  from posted
   -- One order, so two processes storing the same samples can't deadlock.
-  order by id, ts
+  order by machine_id, ts
   on conflict do nothing
   returning machine_id, ts, activity
 ), arrived as (
@@ -33,35 +43,35 @@ with devices as (
   select farm_id, machine_id, min(ts), max(ts), bool_or(activity = 'harvesting')
   from stored join devices on id = machine_id
   group by farm_id, machine_id
-  returning machine_id, last_ts
+  returning farm_id, machine_id, last_ts as ts
+), live as (
+  select distinct on (machine_id) 'sample' as type, farm_id as "farmId", machine_id as "machineId", input
+  from arrived join posted using (machine_id, ts)
+  where ts >= $4::timestamptz - interval '${ONLINE_WITHIN_MS} ms'
+    and (select min(ts) from samples where machine_id = arrived.machine_id and ts > arrived.ts) is null
 )
-select key_hash, case
-  when last_ts > coalesce((select max(ts) from samples where machine_id = devices.id), '-infinity')
-  then round(date_part('epoch', last_ts) * 1000)
-end
-from devices left join arrived on machine_id = id`;
+select array(select key_hash from devices where id is null),
+  count(pg_notify('${SAMPLES_CHANNEL}' || "farmId", to_json(live)::text))
+from live`;
 
 /**
- * Stores posts in one commit. The answer holds each key that is valid, with the time of its
- * machine's newest sample if that was stored just now.
+ * Stores posts in one commit, which also sends each machine's newest sample live if it is new and recent.
+ * Returns the keys that aren't valid.
  */
 export const storePosts = async (
   { pool, clock }: Context,
   posts: Post[],
-): Promise<Map<string, number | null>> => {
-  const { rows } = await pool.query<[string, number | null]>({
+): Promise<string[]> => {
+  const { rows } = await pool.query<[string[]]>({
     name: "storePosts",
     text: STORE,
     rowMode: "array",
     values: [
       posts.map(({ keyHash }) => keyHash),
-      JSON.stringify(
-        posts.flatMap(({ samples }, post) =>
-          samples.map((sample) => ({ ...sample, post })),
-        ),
-      ),
+      posts.flatMap(({ samples }, index) => samples.map(() => index + 1)),
+      JSON.stringify(posts.flatMap(({ samples }) => samples)),
       clock.now().toISOString(),
     ],
   });
-  return new Map(rows);
+  return rows[0]![0];
 };

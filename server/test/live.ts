@@ -1,6 +1,9 @@
 import { once } from "node:events";
 import type { LiveEvent } from "@fencerow/core/api/live";
 import { WebSocket } from "ws";
+import type { Context } from "../context";
+import { SAMPLES_CHANNEL } from "../events/events";
+import { sampleValues } from "./machines";
 
 /** Opens `/live`, subscribes, and waits for the answer. */
 export const openLive = async (
@@ -26,4 +29,25 @@ export const openLive = async (
     closed,
     ofType: (type: string) => events.filter((event) => event.type === type),
   };
+};
+
+/** A burst of live samples, far faster than a device could post them. */
+export const sendLive = async (
+  { context }: { context: Context },
+  farmId: string,
+  machineId: string,
+  count: number,
+) => {
+  const events = Array.from({ length: count }, (_, engineRpm) =>
+    JSON.stringify({
+      type: "sample",
+      farmId,
+      machineId,
+      input: sampleValues({ engineRpm }),
+    }),
+  );
+  await context.pool.query("select pg_notify($1, unnest($2::text[]))", [
+    SAMPLES_CHANNEL + farmId,
+    events,
+  ]);
 };

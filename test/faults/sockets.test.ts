@@ -1,8 +1,7 @@
 import { LIMITS } from "@fencerow/core/api/limits";
 import { ACCESS_ENDED_CODE } from "@fencerow/core/api/live";
 import { publish } from "@fencerow/server/events/events";
-import { publishSamples } from "@fencerow/server/live/publishSamples";
-import { openLive } from "@fencerow/server/test/live";
+import { openLive, sendLive } from "@fencerow/server/test/live";
 import { newMachine, sampleValues } from "@fencerow/server/test/machines";
 import { loadValues } from "@fencerow/server/test/values";
 import { expect, test } from "vitest";
@@ -100,17 +99,13 @@ test("a subscriber that stops reading is dropped before a megabyte waits for it"
   const serverSide = [...server.api.websocketServer.clients].at(-1);
   live.socket.pause();
 
-  const burst = Array.from({ length: 500 }, (_, index) => ({
-    farmId: owner.farm.id,
-    sample: { ...sampleValues(), id: String(index), machineId },
-  }));
   let mostWaiting = 0;
   for (
     let round = 0;
     round < 1000 && serverSide.readyState === serverSide.OPEN;
     round++
   ) {
-    await publishSamples(server.context, burst);
+    await sendLive(server, owner.farm.id, machineId, 500);
     mostWaiting = Math.max(mostWaiting, serverSide.bufferedAmount);
   }
   expect(serverSide.readyState).not.toBe(serverSide.OPEN);
