@@ -84,3 +84,24 @@ test("a slow reply doesn't spoil the clock's correction, and a reset clock is co
   clock.startReading()(new Date(MINUTE_MS).toISOString());
   expect(clock.now()).toBe(MINUTE_MS);
 });
+
+test("a clock that is set back with no signal runs on from where it was, or after a restart from the last contact", async () => {
+  const { storage } = createPhoneDisk();
+  const contactMs = Date.parse("2026-10-03T15:00:00Z");
+  let phoneMs = contactMs;
+  let clock = createServerClock(storage, () => phoneMs);
+  const minutesOnAt = (ms: number) => {
+    phoneMs = ms;
+    return (clock.now() - contactMs) / MINUTE_MS;
+  };
+  clock.startReading()(new Date(contactMs).toISOString());
+  expect([contactMs + HOUR_MS, 0, MINUTE_MS].map(minutesOnAt)).toEqual([
+    60, 60, 61,
+  ]);
+
+  clock = createServerClock(storage, () => phoneMs);
+  await clock.restore();
+  expect([0, MINUTE_MS, contactMs + 2 * HOUR_MS].map(minutesOnAt)).toEqual([
+    0, 1, 120,
+  ]);
+});

@@ -5,6 +5,7 @@ export const TOKEN_KEY = "fencerow.token";
 export const VERSION_KEY = "fencerow/version";
 export const PROFILE_KEY = "fencerow/profile";
 export const CLOCK_KEY = "fencerow/clock";
+export const CONTACT_KEY = "fencerow/contact";
 
 /** All that can be fetched again sits under this prefix and in this folder. */
 export const COPY_PREFIX = "fencerow/copy/";
