@@ -69,6 +69,17 @@ test("the CSV is in the farm's units and time zone", async () => {
   ]);
 });
 
+test.each(["text", "csv", "geojson", "kml"])(
+  "an operator's %s says that it knows only their own jobs, and nobody else's does",
+  async (type) => {
+    const caveat = /products come only from the sender.+s own jobs/;
+    expect(
+      await contentOf(type, [{}], { farm: { ownJobsOnly: true } }),
+    ).toMatch(caveat);
+    expect(await contentOf(type, [{}])).not.toMatch(caveat);
+  },
+);
+
 test("GeoJSON has one point for each observation, longitude first", async () => {
   expect(await geoJsonFeatures([{ accuracyM: null }])).toMatchObject([
     {

@@ -3,8 +3,11 @@ import {
   CATEGORY_LABELS,
   SEVERITY_LABELS,
 } from "@fencerow/core/labels/labels";
-import type { Entry } from "@fencerow/core/scouting/summary";
-import { applicationText } from "@fencerow/core/scouting/wording";
+import type { Entry, Summary } from "@fencerow/core/scouting/summary";
+import {
+  applicationText,
+  OWN_JOBS_NOTE,
+} from "@fencerow/core/scouting/wording";
 import { roundTo } from "@fencerow/core/units/conversions";
 import { clockTimeIn } from "@fencerow/core/units/dates";
 import type { Format } from "@fencerow/core/units/format";
@@ -15,8 +18,13 @@ type Column = [heading: string, value: (entry: Entry) => CsvCell];
 /** About 10 cm. */
 export const roundDegrees = (degrees: number): number => roundTo(degrees, 6);
 
+const OWN_JOBS_COLUMN: Column = ["Caution", () => OWN_JOBS_NOTE];
+
 /** The facts of an observation, as CSV, GeoJSON and KML all give them. */
-export const entryColumns = (format: Format): Column[] => {
+export const entryColumns = (
+  { ownJobsOnly }: Summary,
+  format: Format,
+): Column[] => {
   const { area, shortDistance } = format.measures;
   return [
     ["Number", (entry) => entry.number],
@@ -49,6 +57,7 @@ export const entryColumns = (format: Format): Column[] => {
         applications.map((each) => applicationText(each, format)).join("; ") ||
         null,
     ],
+    ...(ownJobsOnly ? [OWN_JOBS_COLUMN] : []),
     ["Photos", (entry) => entry.photoKeys.length],
     ["Alert", ({ alert }) => alert && ALERT_SEVERITY_LABELS[alert.severity]],
     ["Alert image before", ({ alert }) => alert && alert.baselineDate],

@@ -5,6 +5,7 @@ import type { Entry, Section, Summary } from "@fencerow/core/scouting/summary";
 import {
   dropText,
   groundText,
+  OWN_JOBS_NOTE,
   severityText,
 } from "@fencerow/core/scouting/wording";
 import type { Format } from "@fencerow/core/units/format";
@@ -37,11 +38,12 @@ const outline = (name: string, style: string, polygon: Polygon): Markup => {
 };
 
 export const scoutingKml = (summary: Summary, format: Format): string => {
-  const columns = entryColumns(format);
+  const columns = entryColumns(summary, format);
 
   const pin = (entry: Entry): Markup => {
     // Readers show a description as HTML, so its text is escaped once for that and once more for the file.
     const balloon = entryLines(entry, format)
+      .concat(summary.ownJobsOnly ? OWN_JOBS_NOTE : [])
       .flatMap((text) => text.split(/\r?\n/))
       .map((line) => xml`${line}`.toString())
       .join("<br>");

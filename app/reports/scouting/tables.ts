@@ -3,11 +3,11 @@ import type { Format } from "@fencerow/core/units/format";
 import { toCsv } from "../csv";
 import { entryColumns, roundDegrees } from "./columns";
 
-export const scoutingCsv = ({ entries }: Summary, format: Format): string => {
-  const columns = entryColumns(format);
+export const scoutingCsv = (summary: Summary, format: Format): string => {
+  const columns = entryColumns(summary, format);
   return toCsv([
     columns.map(([heading]) => heading),
-    ...entries.map((entry) => columns.map(([, value]) => value(entry))),
+    ...summary.entries.map((entry) => columns.map(([, value]) => value(entry))),
   ]);
 };
 
@@ -16,14 +16,11 @@ const propertyName = (heading: string): string =>
   heading.toLowerCase().match(/\w+/g)!.join("_");
 
 /** Points only, so that a GIS opens it as one layer. */
-export const scoutingGeoJson = (
-  { entries }: Summary,
-  format: Format,
-): string => {
-  const columns = entryColumns(format).map(
+export const scoutingGeoJson = (summary: Summary, format: Format): string => {
+  const columns = entryColumns(summary, format).map(
     ([heading, value]) => [propertyName(heading), value] as const,
   );
-  const features = entries.map((entry) => ({
+  const features = summary.entries.map((entry) => ({
     type: "Feature",
     geometry: {
       type: "Point",
