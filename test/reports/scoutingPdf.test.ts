@@ -73,6 +73,29 @@ describe("one observation", () => {
   });
 
   test.each([
+    [
+      "prose",
+      "Grey leaf spot is climbing past the ear leaf along the draw. "
+        .repeat(40)
+        .trim(),
+    ],
+    [
+      "counts",
+      range(36)
+        .map((row) => `Row ${row}: 4 of 20 plants`)
+        .join("\n"),
+    ],
+  ])("fits a long note of %s on one Letter page", async (name, note) => {
+    const pdf = await printed(`single-${name}`, [{ ...fromAlert, note }], {
+      units: "imperial",
+      farm: { ownJobsOnly: true },
+      pictures: false,
+    });
+    expect(pdf.pages).toHaveLength(1);
+    expect(pdf.text.replace(/\s/g, "")).toContain(note.replace(/\s/g, ""));
+  });
+
+  test.each([
     ["capitals", "WATERHEMP WHOLE WEST HEADLAND, MOW NOW. ".repeat(12)],
     ["short lines", "Row 12: 4 of 20 plants\n".repeat(9).trim()],
     ["Punjabi", "ਕਣਕ ਦੇ ਪੱਤੇ ਪੀਲੇ ".repeat(25)],

@@ -11,7 +11,8 @@ import {
   entryHeading,
   factList,
   isLongNote,
-  noteParagraph,
+  noteBlock,
+  type NoteSetting,
 } from "./entryParts";
 import type { FieldMap } from "./fieldMap";
 import { entriesTable, overview } from "./overview";
@@ -32,6 +33,7 @@ export const reportBody = (
   summary: Summary,
   format: Format,
   { maps, evidence, photos, photoHeight }: Pictures,
+  onlyNote?: NoteSetting,
 ): Markup => {
   const caveat =
     summary.ownJobsOnly && html`<p class="faint caveat">${OWN_JOBS_NOTE}</p>`;
@@ -49,7 +51,7 @@ export const reportBody = (
   if (summary.entries.length === 1) {
     const entry = summary.entries[0]!;
     const { picture, legend } = maps.get(summary.sections[0]!)!;
-    const note = noteParagraph(entry);
+    const note = noteBlock(entry, onlyNote);
     const place = html`<div class="beside">
       <figure>${picture}${legend}</figure>
       ${facts(entry)}
@@ -64,7 +66,7 @@ export const reportBody = (
 
   const entryBlock = (entry: Entry): Markup => {
     const heading = entryHeading(entry);
-    const note = noteParagraph(entry);
+    const note = noteBlock(entry);
     const found = photosOf(entry);
     if (isLongNote(entry.note)) {
       return html`<article>

@@ -4,6 +4,7 @@ import {
   type Fact,
   severityText,
 } from "@fencerow/core/scouting/wording";
+import { range } from "d3-array";
 import { severityTone } from "../../constants/severityTones";
 import { html, type Markup } from "../markup";
 
@@ -33,9 +34,36 @@ export const factList = (facts: readonly Fact[]): Markup =>
 export const isLongNote = (note: string): boolean =>
   note.length > 500 || note.split("\n").length > 6;
 
-export const noteParagraph = ({ note }: Entry): Markup | null =>
+export interface NoteSetting {
+  size: number;
+  columns: number;
+}
+
+export const usualSetting = (note: string): NoteSetting => ({
+  size: isLongNote(note) ? 12 : 14,
+  columns: 1,
+});
+
+export const noteColumns = (note: string, columns: number): string[] => {
+  const lines = note.split("\n");
+  const each = Math.ceil(lines.length / columns);
+  return range(columns).map((column) =>
+    lines.slice(column * each, (column + 1) * each).join("\n"),
+  );
+};
+
+export const noteBlock = (
+  { note }: Entry,
+  { size, columns } = usualSetting(note),
+): Markup | null =>
   note
-    ? html`<p dir="auto" class="note ${isLongNote(note) && "long"}">
-        <span class="typed">${note}</span>
-      </p>`
+    ? html`<div
+        dir="auto"
+        class="note ${columns > 1 && "columns"}"
+        style="${`font-size:${size}px`}"
+      >
+        ${noteColumns(note, columns).map(
+          (text) => html`<p><span class="typed">${text}</span></p>`,
+        )}
+      </div>`
     : null;

@@ -1,12 +1,13 @@
 import type { Entry } from "@fencerow/core/scouting/summary";
 import { entryTitle, type Fact } from "@fencerow/core/scouting/wording";
-import { sum } from "d3-array";
-import { isLongNote } from "./entryParts";
+import { max, sum } from "d3-array";
+import { noteColumns, type NoteSetting, usualSetting } from "./entryParts";
 
 export const FACTS_WIDTH = 220;
-export const NOTE_SIZES = { usual: 14, long: 12 };
 
 const LINE_HEIGHT = 1.35;
+const COLUMN_GAP = 24;
+const LEAST_NOTE_SIZE = 10;
 
 /** In ems, and on the wide side, since the phone's own fonts can't be measured from here. */
 const letterWidth = (letter: string): number =>
@@ -33,26 +34,33 @@ interface OnePage {
   page: { width: number; height: number };
 }
 
-/** The largest pictures that keep one observation on one page. The text is never cut: if it must, it runs on. */
-export const onePageHeights = ({
+type Heights = Record<"map" | "evidence" | "photos", number>;
+
+/**
+ * Keeps one observation on one page: the pictures shrink first, then the note takes columns and smaller type.
+ * It is never cut: if it must, it runs on.
+ */
+export const onePageLayout = ({
   entry,
   facts,
   subtitle,
   page,
-}: OnePage): { map: number; evidence: number; photos: number } => {
-  const noteSize = isLongNote(entry.note) ? NOTE_SIZES.long : NOTE_SIZES.usual;
+}: OnePage): { heights: Heights; note: NoteSetting } => {
   const room =
     page.height -
     FIXED_HEIGHT -
     textHeight(subtitle, 14, page.width - 60) -
-    textHeight(entryTitle(entry), 19, page.width - 180) -
-    textHeight(entry.note, noteSize, page.width);
+    textHeight(entryTitle(entry), 19, page.width - 180);
+  const noteHeight = ({ size, columns }: NoteSetting): number =>
+    max(noteColumns(entry.note, columns), (text) =>
+      textHeight(text, size, (page.width + COLUMN_GAP) / columns - COLUMN_GAP),
+    )!;
   const factsHeight = sum(
     facts,
     ([, lines]) => 25 + textHeight(lines.join("\n"), 12, FACTS_WIDTH),
   );
 
-  const heightsAt = (share: number): ReturnType<typeof onePageHeights> => {
+  const heightsAt = (share: number): Heights => {
     const grown = ({ least, most }: typeof MAP): number =>
       Math.floor(least + share * (most - least));
     return {
@@ -62,14 +70,21 @@ export const onePageHeights = ({
     };
   };
 
-  for (let steps = 50; steps >= 0; steps--) {
-    const heights = heightsAt(steps / 50);
-    const needed =
-      heights.map +
-      MAP.around +
-      (entry.alert ? heights.evidence + EVIDENCE.around : 0) +
-      (entry.photoKeys.length > 0 ? heights.photos + PHOTOS.around : 0);
-    if (needed <= room) return heights;
+  const usual = usualSetting(entry.note);
+  const settings = [usual.size, LEAST_NOTE_SIZE].flatMap((size) =>
+    [1, 2, 3].map((columns) => ({ size, columns })),
+  );
+  for (const note of settings) {
+    const left = room - noteHeight(note);
+    for (let steps = 50; steps >= 0; steps--) {
+      const heights = heightsAt(steps / 50);
+      const needed =
+        heights.map +
+        MAP.around +
+        (entry.alert ? heights.evidence + EVIDENCE.around : 0) +
+        (entry.photoKeys.length > 0 ? heights.photos + PHOTOS.around : 0);
+      if (needed <= left) return { heights, note };
+    }
   }
-  return heightsAt(0.7);
+  return { heights: heightsAt(0.7), note: usual };
 };

@@ -13,7 +13,7 @@ import { bodySize } from "../paper";
 import { type Pictures, reportBody } from "./body";
 import { alertEvidence } from "./evidence";
 import { fieldMap } from "./fieldMap";
-import { FACTS_WIDTH, onePageHeights } from "./onePage";
+import { FACTS_WIDTH, onePageLayout } from "./onePage";
 import { loadPhoto, type Shrunk } from "./photos";
 import { loadNearestImage, type PictureSource } from "./pictureSource";
 import { LEGEND_WIDTH, SCOUTING_STYLES, SIDE_GAP } from "./styles";
@@ -46,14 +46,15 @@ export const scoutingPdf = async (
   const only = entries.length === 1 ? entries[0] : undefined;
   const page = bodySize(format.units);
   const subtitle = `${summary.farmName} · ${format.dateRange(summary.from, summary.to)}`;
-  const heights = only
-    ? onePageHeights({
-        entry: only,
-        facts: entryFacts(only, format),
-        subtitle,
-        page,
-      })
-    : USUAL_HEIGHTS;
+  const onePage =
+    only &&
+    onePageLayout({
+      entry: only,
+      facts: entryFacts(only, format),
+      subtitle,
+      page,
+    });
+  const heights = onePage?.heights ?? USUAL_HEIGHTS;
 
   const fromAlerts = entries.filter((entry) => entry.alert).length;
   const maxCells = Math.min(
@@ -71,7 +72,8 @@ export const scoutingPdf = async (
     photoHeight: (photoCount <= 2 ? heights : USUAL_HEIGHTS).photos,
   };
   const { maps, evidence } = pictures;
-  const body = (): Markup => reportBody(summary, format, pictures);
+  const body = (): Markup =>
+    reportBody(summary, format, pictures, onePage?.note);
 
   for (const section of sections) {
     const { ground, lastSeenAt } = section;

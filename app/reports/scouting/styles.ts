@@ -1,5 +1,5 @@
 import { palette } from "../../constants/theme";
-import { FACTS_WIDTH, NOTE_SIZES } from "./onePage";
+import { FACTS_WIDTH } from "./onePage";
 import { PHOTO_GAP } from "./photos";
 
 export const LEGEND_WIDTH = 166;
@@ -50,8 +50,7 @@ aside .keys { flex-direction: column; width: 100%; gap: 4px; margin: 14px 0 }
 .lone .facts { flex-wrap: wrap; gap: 6px 12px }
 .lone .facts div:nth-child(even) { flex: 1 0 calc(100% - 160px) }
 .lone .photos { margin-top: 2px }
-.note { margin-top: 10px; font-size: ${NOTE_SIZES.usual}px }
-.note.long { font-size: ${NOTE_SIZES.long}px }
+.note { margin-top: 10px }
 .evidence { margin-top: 10px; padding: 8px 12px 4px }
 .evidence .columns { gap: 12px; margin-top: 2px }
 .evidence figcaption { margin-bottom: 2px }
