@@ -17,7 +17,7 @@ import {
   takePhotos,
   test,
 } from "./support/scouting";
-import { button, choose, openTab, words } from "./support/steps";
+import { button, choose, openFromMore, openTab, words } from "./support/steps";
 
 test("saving with no GPS fix asks for a pin, and a real fix on the prime meridian is accepted", async ({
   farm,
@@ -181,4 +181,45 @@ test("photos that a teammate adds stay, beside a draft that outlived the app and
       async () => (await manager.ok("GET", `/observations/${id}`)).photoKeys,
     )
     .toEqual([...theirs, expect.any(String)]);
+});
+
+test("a photo that the server fails to send says so and can be retried, and one that isn't uploaded yet is awaited", async ({
+  server,
+  farm: { manager, scout, field },
+  openApp,
+}) => {
+  const { key } = (
+    await manager.upload("/media", await photoBytes(), "photo.jpg")
+  ).body;
+  await manager.create(
+    "observations",
+    observationValues(field.id, { photoKeys: [key, randomUUID()] }),
+  );
+  const jpeg = await server.context.media.get(key);
+  await server.context.media.remove(key);
+  const { page } = await openApp(scout);
+  await openTab(page, "Scouting");
+  await choose(page, "Observations");
+  await button(page, /^Weeds in Mill Pond/).click();
+  await expect(button(page, "Photo 2: Not on this phone yet")).toBeVisible();
+  await button(page, "Photo 1: Couldn't be loaded").click();
+  await expect(words(page, "The server had a problem")).toBeVisible();
+
+  await server.context.media.put(key, jpeg);
+  await button(page, "Retry").click();
+  await expect(words(page, "The server had a problem")).toBeHidden();
+  await button(page, "Close photo").click();
+  await expect(button(page, "Photo 1").locator("img")).toBeAttached();
+});
+
+test("an operator is told that an observation lists only their own jobs' products", async ({
+  farm: { manager, operator, field },
+  openApp,
+}) => {
+  await manager.create("observations", observationValues(field.id));
+  const { page } = await openApp(operator);
+  await openFromMore(page, "Scouting");
+  await choose(page, "Observations");
+  await button(page, /^Weeds in Mill Pond/).click();
+  await expect(words(page, "only from your own jobs")).toBeVisible();
 });

@@ -11,24 +11,30 @@ import { farmWithPhone } from "./support/phone";
 const server = await startTestServer();
 afterAll(server.close);
 
-test("a sync keeps the team's recent photos, even behind one that is not uploaded yet", async () => {
+test("a sync keeps the team's recent photos, even behind one that is not uploaded yet and one that fails", async () => {
   const { manager, field, phone } = await farmWithPhone(server, {
     followers: [keepRecentPhotos],
   });
-  const keys = [randomUUID(), randomUUID(), randomUUID()];
-  const [waiting, recent, old] = keys;
+  const keys = Array.from({ length: 4 }, () => randomUUID());
+  const [waiting, failing, recent, old] = keys;
+  phone.link.plan = (_, path) => (path.endsWith(failing) ? 500 : null);
   for (const key of [recent, old]) {
     await manager.upload("/media", await photoBytes(), "photo.jpg", { key });
   }
   for (const values of [
-    { photoKeys: [waiting, recent] },
+    { photoKeys: [waiting, failing, recent] },
     { photoKeys: [old], createdAt: "2020-06-01T12:00:00Z" },
   ]) {
     await manager.create("observations", observationValues(field.id, values));
   }
   await phone.sync();
   const { photos } = phone.farm().services;
-  expect(await Promise.all(keys.map(photos.has))).toEqual([false, true, false]);
+  expect(await Promise.all(keys.map(photos.has))).toEqual([
+    false,
+    false,
+    true,
+    false,
+  ]);
 });
 
 test("a report waits for one hanging download, then goes on with what the phone holds", async () => {

@@ -115,6 +115,12 @@ export const ObservationDetailScreen = ({
             </Text>
           </View>
         ))}
+        {source.ownJobsOnly && (
+          <Text style={shared.detail}>
+            Planting and products come only from your own jobs, so some may be
+            missing.
+          </Text>
+        )}
       </Card>
       {sharing.overlay}
     </Screen>

@@ -20,8 +20,8 @@ export interface Photos {
   uri(key: string): Promise<string | null>;
   /** Whether `uri` would need no download. */
   has(key: string): Promise<boolean>;
-  /** Throws a `RequestError` when the download fails. */
-  prefetch(key: string): Promise<void>;
+  /** As `uri`, but it throws a `RequestError` when the download fails. */
+  obtain(key: string): Promise<string | null>;
 }
 
 export interface StagedPhotos {
@@ -42,10 +42,12 @@ export const createPhotos = (
   const stagedPath = (key: string) => `${folder}/${key}.jpg`;
   const uploadedKeys = new Set<string>();
 
-  const locate = async (key: string): Promise<string> =>
-    (await files.exists(stagedPath(key)))
-      ? stagedPath(key)
-      : (await cache.obtain(`${key}.jpg`, `/media/${key}`)).path;
+  const obtain: Photos["obtain"] = async (key) =>
+    files.uri(
+      (await files.exists(stagedPath(key)))
+        ? stagedPath(key)
+        : (await cache.obtain(`${key}.jpg`, `/media/${key}`)).path,
+    );
 
   const discard = async (key: string): Promise<void> => {
     if (!isQueued(key)) await files.remove(stagedPath(key));
@@ -58,17 +60,11 @@ export const createPhotos = (
       return key;
     },
     discard,
-    uri: (key) =>
-      locate(key).then(
-        (path) => files.uri(path),
-        () => null,
-      ),
+    uri: (key) => obtain(key).catch(() => null),
     has: async (key) =>
       (await cache.find(`${key}.jpg`)) !== null ||
       files.exists(stagedPath(key)),
-    prefetch: async (key) => {
-      await locate(key);
-    },
+    obtain,
 
     isStaged: async (key) =>
       !uploadedKeys.has(key) && files.exists(stagedPath(key)),

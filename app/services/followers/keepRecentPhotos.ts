@@ -18,9 +18,12 @@ export const keepRecentPhotos: SyncFollower = {
       .flatMap((observation) => observation.photoKeys)
       .slice(0, MOST_PHOTOS);
     for (const key of keys) {
-      await services.photos.prefetch(key).catch((error: unknown) => {
-        // A photo is listed before it is uploaded, and must not hold up the rest.
-        if (!isFailure(error, "refused")) throw error;
+      await services.photos.obtain(key).catch((error: unknown) => {
+        // One that is not uploaded yet, or whose file the server has lost, must not hold up the rest.
+        const isAboutThisOne =
+          isFailure(error, "refused") ||
+          (isFailure(error, "busy") && error.status === 500);
+        if (!isAboutThisOne) throw error;
       });
     }
   },

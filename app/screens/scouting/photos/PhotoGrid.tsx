@@ -11,26 +11,27 @@ import { Icon } from "../../../components/Icon";
 import { shared } from "../../../constants/sharedStyles";
 import { palette, radius } from "../../../constants/theme";
 import { PhotoViewer } from "./PhotoViewer";
-import { usePhotoUri } from "./usePhotoUri";
+import { usePhoto } from "./usePhoto";
 
 interface ThumbnailProps {
   photoKey: string;
   name: string;
+  retries: number;
   onPress: () => void;
 }
-
-const MISSING = "Not on this phone yet";
 
 const Thumbnail = ({
   photoKey,
   name,
+  retries,
   onPress,
 }: ThumbnailProps): ReactElement => {
-  const uri = usePhotoUri(photoKey);
+  const { uri, failure } = usePhoto(photoKey, retries);
+  const missing = failure ? "Couldn't be loaded" : "Not on this phone yet";
   return (
     <Pressable
       role="button"
-      aria-label={uri === null ? `${name}: ${MISSING}` : name}
+      aria-label={uri === null ? `${name}: ${missing}` : name}
       onPress={onPress}
       style={({ pressed }) => [styles.tile, pressed && shared.pressed]}
     >
@@ -44,7 +45,7 @@ const Thumbnail = ({
             maxFontSizeMultiplier={1.2}
             style={[shared.detail, styles.missing]}
           >
-            {MISSING}
+            {missing}
           </Text>
         </>
       )}
@@ -67,6 +68,7 @@ interface Props {
 
 export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
   const [opened, setOpened] = useState<string>();
+  const [retries, setRetries] = useState(0);
   return (
     <View style={styles.tiles}>
       {photoKeys.map((key, index) => (
@@ -74,6 +76,7 @@ export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
           <Thumbnail
             photoKey={key}
             name={`Photo ${index + 1}`}
+            retries={retries}
             onPress={() => setOpened(key)}
           />
         </View>
@@ -82,6 +85,8 @@ export const PhotoGrid = ({ photoKeys, onRemove }: Props): ReactElement => {
         <PhotoViewer
           photoKeys={photoKeys}
           opened={opened}
+          retries={retries}
+          onRetry={() => setRetries(retries + 1)}
           onOpen={setOpened}
           onRemove={onRemove}
         />

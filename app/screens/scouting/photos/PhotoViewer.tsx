@@ -3,13 +3,16 @@ import { Image, View } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
 import { Cover } from "../../../components/Cover";
 import { EmptyState } from "../../../components/EmptyState";
+import { ErrorState } from "../../../components/ErrorState";
 import { IconAction } from "../../../components/IconAction";
 import { shared } from "../../../constants/sharedStyles";
-import { usePhotoUri } from "./usePhotoUri";
+import { usePhoto } from "./usePhoto";
 
 interface Props {
   photoKeys: readonly string[];
   opened: string;
+  retries: number;
+  onRetry: () => void;
   onOpen: (key: string | undefined) => void;
   onRemove?: (key: string) => void;
 }
@@ -17,10 +20,12 @@ interface Props {
 export const PhotoViewer = ({
   photoKeys,
   opened,
+  retries,
+  onRetry,
   onOpen,
   onRemove,
 }: Props): ReactElement => {
-  const uri = usePhotoUri(opened);
+  const { uri, failure } = usePhoto(opened, retries);
   const index = photoKeys.indexOf(opened);
   const title = `Photo ${index + 1} of ${photoKeys.length}`;
   return (
@@ -61,7 +66,8 @@ export const PhotoViewer = ({
           style={shared.fill}
         />
       )}
-      {uri === null && (
+      {failure && <ErrorState message={failure} onRetry={onRetry} />}
+      {uri === null && !failure && (
         <EmptyState
           icon="image-off-outline"
           title="Not on this phone yet"
