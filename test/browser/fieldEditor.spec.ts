@@ -8,7 +8,8 @@ import {
 } from "@fencerow/core/test/shapes";
 import { geoJson } from "@fencerow/server/test/boundaryFiles";
 import { fieldValues, loadValues } from "@fencerow/server/test/values";
-import { expect, test } from "./support/fixtures";
+import { expect, test as base } from "./support/fixtures";
+import { sees } from "./support/steps";
 
 const HERE = { lat: 50.005, lon: -97.995 };
 
@@ -16,15 +17,20 @@ const button = (page, name) =>
   page.getByRole("button", { name, exact: true }).last();
 const mapOf = (page) => page.frameLocator('iframe[title="Boundary map"]');
 const handle = (page, name) => button(mapOf(page), name);
-const shown = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-const openEditor = async (page) => {
-  await button(page, "Add field").click();
-  // The scale bar is in metres once the map has come down to the position.
-  await expect(mapOf(page).getByText(/^\d+ m$/)).toBeVisible();
-  await shown(page, "No satellite picture here");
-};
+const test = base.extend({
+  /** A new farm's manager, with the editor open where they stand. */
+  drawing: async ({ server, openApp }, provide) => {
+    const manager = await server.newManager();
+    const phone = await openApp(manager, { position: HERE });
+    const { page } = phone;
+    await button(page, "Add field").click();
+    // The scale bar is in metres once the map has come down to the position.
+    await expect(mapOf(page).getByText(/^\d+ m$/)).toBeVisible();
+    await sees(page, "No satellite picture here");
+    await provide({ manager, phone, page });
+  },
+});
 
 const tapCorners = async (page, corners) => {
   for (const [x, y] of corners)
@@ -33,11 +39,12 @@ const tapCorners = async (page, corners) => {
       .click({ position: { x, y } });
 };
 
+const pickCrop = (page, label) =>
+  page.getByLabel("Crop", { exact: true }).selectOption({ label });
+
 const saveAs = async (page, name) => {
   await page.getByRole("textbox", { name: "Name" }).fill(name);
-  await page
-    .getByLabel("Crop", { exact: true })
-    .selectOption({ label: "Wheat" });
+  await pickCrop(page, "Wheat");
   await button(page, "Save").click();
 };
 
@@ -47,12 +54,8 @@ const editField = async (page, name) => {
 };
 
 test("a four-point boundary is saved and listed with its area", async ({
-  server,
-  openApp,
+  drawing: { manager, page },
 }) => {
-  const manager = await server.newManager();
-  const { page } = await openApp(manager, { position: HERE });
-  await openEditor(page);
   await tapCorners(page, [
     [60, 90],
     [280, 90],
@@ -60,9 +63,9 @@ test("a four-point boundary is saved and listed with its area", async ({
     [60, 280],
     [130, 140],
   ]);
-  await shown(page, /5 points/);
+  await sees(page, /5 points/);
   await button(page, "Undo").click();
-  await shown(page, /ha · 4 points/);
+  await sees(page, /ha · 4 points/);
   await saveAs(page, "Home Quarter");
 
   await expect(button(page, "Edit field")).toBeVisible();
@@ -71,30 +74,26 @@ test("a four-point boundary is saved and listed with its area", async ({
   const [{ boundary, areaHa }] = await manager.list("fields");
   expect(areaHa).toBeGreaterThan(0);
   expect(contains(boundary, [HERE.lon, HERE.lat])).toBe(true);
-  await shown(page, `Wheat · ${areaHa.toFixed(1)} ha`);
+  await sees(page, `Wheat · ${areaHa.toFixed(1)} ha`);
 });
 
 test("a two-point or crossed boundary shows an error and is not saved", async ({
-  server,
-  openApp,
+  drawing: { manager, page },
 }) => {
-  const manager = await server.newManager();
-  const { page } = await openApp(manager, { position: HERE });
-  await openEditor(page);
   await tapCorners(page, [
     [60, 90],
     [280, 90],
   ]);
   await saveAs(page, "Home Quarter");
-  await shown(page, "A boundary needs at least 3 points.");
+  await sees(page, "A boundary needs at least 3 points.");
 
   await tapCorners(page, [
     [60, 280],
     [280, 280],
   ]);
-  await shown(page, "The boundary crosses itself.");
+  await sees(page, "The boundary crosses itself.");
   await button(page, "Save").click();
-  await shown(page, "Not saved.");
+  await sees(page, "Not saved.");
   expect(await manager.list("fields")).toEqual([]);
 });
 
@@ -105,19 +104,19 @@ test("typed coordinates make a field with no signal and no location", async ({
   const manager = await server.newManager({ units: "imperial" });
   const phone = await openApp(manager, { deny: ["location"] });
   const { page } = phone;
-  await shown(page, "Add your first field");
+  await sees(page, "Add your first field");
   await phone.goOffline();
   await button(page, "Add field").click();
   await button(page, "Coordinates").click();
   await page.getByLabel("Latitude, longitude").fill("50, -98\n-97.99, 50");
   await button(page, "Add").click();
-  await shown(page, /^Line 2/);
+  await sees(page, /^Line 2/);
   await page
     .getByLabel("Latitude, longitude")
     .fill("50, -98\n50, -97.99\n50.01 N 97.99 W\n50.01, -98");
   await button(page, "Add").click();
-  await shown(page, "197.0 ac · 4 points");
-  await shown(page, "The satellite picture needs signal");
+  await sees(page, "197.0 ac · 4 points");
+  await sees(page, "The satellite picture needs signal");
   await saveAs(page, "Home Quarter");
   await expect(button(page, "Edit field")).toBeVisible();
 
@@ -128,18 +127,13 @@ test("typed coordinates make a field with no signal and no location", async ({
 });
 
 test("a walk drops poor fixes and survives the app being killed", async ({
-  server,
-  openApp,
+  drawing: { phone, page },
 }) => {
-  const manager = await server.newManager();
-  const phone = await openApp(manager, { position: HERE });
-  const { page } = phone;
   const walkTo = async (east, north, expected, accuracyM = 4) => {
     const [lon, lat] = localPlane([HERE.lon, HERE.lat]).toLonLat([east, north]);
     await phone.setPosition({ lon, lat, accuracyM });
-    await shown(page, expected);
+    await sees(page, expected);
   };
-  await openEditor(page);
   await button(page, "Walk it").click();
   await walkTo(0, 0, "1 point");
   await walkTo(200, 0, "2 points");
@@ -149,17 +143,17 @@ test("a walk drops poor fixes and survives the app being killed", async ({
 
   await phone.restart();
   await button(page, "Add field").click();
-  await shown(page, "4 points");
+  await sees(page, "4 points");
   await button(page, "Resume").click();
   await walkTo(0, 300, "5 points");
   await button(page, "Finish walk").click();
-  await shown(page, "12.0 ha · 4 points");
+  await sees(page, "12.0 ha · 4 points");
   await saveAs(page, "Walked");
   await expect(button(page, "Edit field")).toBeVisible();
 
   await button(page, "Back").click();
   await button(page, "Add field").click();
-  await shown(page, "0 points");
+  await sees(page, "0 points");
 });
 
 test("points are dragged, added and removed, and the hole is kept", async ({
@@ -173,9 +167,9 @@ test("points are dragged, added and removed, and the hole is kept", async ({
   );
   const { page } = await openApp(manager);
   await editField(page, "Mill Pond");
-  await shown(page, "76.5 ha · 4 points");
+  await sees(page, "76.5 ha · 4 points");
   await handle(page, "Split side 2").click();
-  await shown(page, "5 points");
+  await sees(page, "5 points");
   await handle(page, "Point 3").click();
   await button(page, "Remove").click();
   await expect(handle(page, "Point 5")).toBeHidden();
@@ -185,7 +179,7 @@ test("points are dragged, added and removed, and the hole is kept", async ({
   await page.mouse.down();
   await page.mouse.move(x + 70, y - 40, { steps: 5 });
   await page.mouse.up();
-  await shown(page, /^[56]\d\.\d ha · 4 points/);
+  await sees(page, /^[56]\d\.\d ha · 4 points/);
   await button(page, "Save").click();
 
   await expect
@@ -209,9 +203,7 @@ test("a new crop on a harvested field asks whether it is a second crop", async (
   await manager.create("loads", loadValues(id, 9000));
   const { page } = await openApp(manager);
   await editField(page, "Mill Pond");
-  await page
-    .getByLabel("Crop", { exact: true })
-    .selectOption({ label: "Other crop…" });
+  await pickCrop(page, "Other crop…");
   await page.getByRole("textbox", { name: "Crop" }).fill("Buckwheat");
   await button(page, "Save").click();
   await button(page, /Second crop/).click();
@@ -235,7 +227,7 @@ test("a field is deleted only after confirmation", async ({
 
   await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
-  await shown(page, "Add your first field");
+  await sees(page, "Add your first field");
   await expect.poll(deletedAt).not.toBeNull();
 });
 
@@ -260,7 +252,7 @@ test("an import previews the shapes, names the bad one and saves those ticked", 
     );
   await button(page, /^Import/).click();
   await choose(geoJson({ A: polygon(ring(652000, 6862000, 652100, 6862100)) }));
-  await shown(page, /another coordinate system/);
+  await sees(page, /another coordinate system/);
 
   const [a, b, c, d] = squareField.coordinates[0];
   await choose(
@@ -271,18 +263,16 @@ test("an import previews the shapes, names the bad one and saves those ticked", 
       Home: squareField,
     }),
   );
-  await shown(page, "76.5 ha · 1 hole");
-  await shown(page, "The boundary crosses itself.");
+  await sees(page, "76.5 ha · 1 hole");
+  await sees(page, "The boundary crosses itself.");
   await expect(
     page.getByRole("checkbox", { name: "Home (2)" }),
   ).not.toBeChecked();
   await page.getByRole("checkbox", { name: "Rented" }).click();
-  await page
-    .getByLabel("Crop", { exact: true })
-    .selectOption({ label: "Oats" });
+  await pickCrop(page, "Oats");
   await button(page, "Import 1 field").click();
 
-  await shown(page, "Oats · 76.5 ha");
+  await sees(page, "Oats · 76.5 ha");
   await expect
     .poll(async () =>
       (await manager.list("fields")).map(({ name }) => name).sort(),

@@ -2,8 +2,24 @@ import { pixelCentre, pixelCorner } from "@fencerow/server/test/scenes";
 import { observationValues } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
 import { readPdf } from "../support/readPdf";
-import { DATES, dateStop, expect, PLACES, test } from "./support/mappedFarm";
+import {
+  DATES,
+  dateStop,
+  expect,
+  PLACES,
+  test as base,
+} from "./support/mappedFarm";
 import { openFullMap, readingsOf, showLayer } from "./support/mapProbe";
+
+const test = base.extend({
+  /** A scout's phone, on the full map of `mappedFarm`. */
+  onMap: async ({ mappedFarm, openApp }, provide) => {
+    const { scout, field } = await mappedFarm();
+    const phone = await openApp(scout);
+    const { page } = phone;
+    await provide({ field, phone, page, map: await openFullMap(page, field) });
+  },
+});
 
 const INDEX = {
   0.2: "#d8b365",
@@ -15,6 +31,9 @@ const CHANGE = { fallen: "#67001f", none: "#f2efee", risen: "#053061" };
 
 const isWater = ([red, green, blue]) => blue > green && green > red;
 
+const expectPond = (map) =>
+  expect.poll(async () => isWater(await map.rgbAt(PLACES.pond))).toBe(true);
+
 const imagesFetched = (page: Page) =>
   page.evaluate(() =>
     performance
@@ -24,19 +43,12 @@ const imagesFetched = (page: Page) =>
   );
 
 test("imagery layers are drawn on the right ground, and a tap reads them", async ({
-  mappedFarm,
-  openApp,
+  onMap: { page, map },
 }) => {
-  const { scout, field } = await mappedFarm();
-  const { page } = await openApp(scout);
-  const map = await openFullMap(page, field);
-
   await map.expectColour(PLACES.crop, INDEX[0.8]);
   await map.expectColour(pixelCentre(58, 53), INDEX[0.4]);
   await map.expectColour(pixelCentre(61, 53), INDEX[0.8]);
-  await expect
-    .poll(async () => isWater(await map.rgbAt(PLACES.pond)))
-    .toBe(true);
+  await expectPond(map);
   expect(await map.rgbAt(PLACES.overTheFence)).not.toEqual(
     await map.rgbAt(PLACES.crop),
   );
@@ -71,12 +83,8 @@ test("imagery layers are drawn on the right ground, and a tap reads them", async
 });
 
 test("changing layer or date keeps the view and asks for nothing that is kept", async ({
-  mappedFarm,
-  openApp,
+  onMap: { page, map },
 }) => {
-  const { scout, field } = await mappedFarm();
-  const { page } = await openApp(scout);
-  const map = await openFullMap(page, field);
   const opening = await map.outlineBox();
   await map.frame.locator("#map").press("ArrowLeft");
   await expect
@@ -102,13 +110,8 @@ test("changing layer or date keeps the view and asks for nothing that is kept", 
 });
 
 test("after a restart with no signal, the latest layers and any date once opened still work", async ({
-  mappedFarm,
-  openApp,
+  onMap: { field, phone, page, map: online },
 }) => {
-  const { scout, field } = await mappedFarm();
-  const phone = await openApp(scout);
-  const { page } = phone;
-  const online = await openFullMap(page, field);
   await dateStop(page, DATES.bare).click();
   await online.expectColour(PLACES.crop, INDEX[0.2]);
   // The index and the picture of that date, and of the alert's two.
@@ -118,9 +121,7 @@ test("after a restart with no signal, the latest layers and any date once opened
   await phone.restart();
   const map = await openFullMap(page, field);
   await map.expectColour(PLACES.patch, INDEX[0.4]);
-  await expect
-    .poll(async () => isWater(await map.rgbAt(PLACES.pond)))
-    .toBe(true);
+  await expectPond(map);
   // Its earlier date was never opened: the sync kept it.
   await showLayer(page, "Change");
   await map.expectColour(PLACES.patch, CHANGE.fallen);
@@ -141,12 +142,8 @@ test("after a restart with no signal, the latest layers and any date once opened
 });
 
 test("two dates under the divider share a scale, and the curve picks a date", async ({
-  mappedFarm,
-  openApp,
+  onMap: { page, map },
 }) => {
-  const { scout, field } = await mappedFarm();
-  const { page } = await openApp(scout);
-  const map = await openFullMap(page, field);
   await map.expectColour(PLACES.patch, INDEX[0.4]);
 
   await page.getByRole("button", { name: "Compare" }).click();
@@ -178,9 +175,7 @@ test("a region and the legend give areas and means, and the PDF repeats them off
   const { page } = phone;
   const map = await openFullMap(page, field);
   await map.expectColour(PLACES.patch, INDEX[0.4]);
-  await expect
-    .poll(async () => isWater(await map.rgbAt(PLACES.pond)))
-    .toBe(true);
+  await expectPond(map);
   await phone.goOffline();
 
   await page.getByRole("button", { name: /^Vegetation index/ }).click();

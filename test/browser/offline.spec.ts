@@ -6,9 +6,9 @@ import {
   loadValues,
 } from "@fencerow/server/test/values";
 import type { Page } from "@playwright/test";
-import { expect, test } from "./support/fixtures";
+import { expect, test as base } from "./support/fixtures";
 import type { BrowserTestServer } from "./support/servers";
-import { openFromMore, signIn, tap } from "./support/steps";
+import { openFromMore, pick, signIn, tap } from "./support/steps";
 
 const newFarm = async (server: BrowserTestServer) => {
   const manager = await server.newManager();
@@ -29,12 +29,7 @@ const awaitFirstSync = async (page: Page) => {
 const saveTwoTonnes = async (page: Page) => {
   await tap(page, "Menu");
   await tap(page, "Add load");
-  await page
-    .getByRole("combobox", { name: "Field" })
-    .selectOption({ label: "Mill Pond" });
-  await page
-    .getByRole("combobox", { name: "Bin" })
-    .selectOption({ label: "North bin" });
+  await pick(page, { Field: "Mill Pond", Bin: "North bin" });
   await page.getByLabel("Gross, kg").fill("14000");
   await page.getByLabel("Tare, kg").fill("12000");
   await tap(page, "Save");
@@ -42,6 +37,22 @@ const saveTwoTonnes = async (page: Page) => {
     page.getByRole("button", { name: "1 waiting" }).first(),
   ).toBeVisible();
 };
+
+const test = base.extend({
+  /** A phone with no signal, holding two tonnes for a bin that meanwhile has room for one. */
+  overfilling: async ({ server, openApp }, provide) => {
+    const { manager, field, bin } = await newFarm(server);
+    const { page, goOffline, goOnline } = await openApp(manager);
+    await awaitFirstSync(page);
+    await goOffline();
+    await manager.create(
+      "loads",
+      loadValues(field.id, 9000, { binId: bin.id }),
+    );
+    await saveTwoTonnes(page);
+    await provide({ manager, page, goOnline });
+  },
+});
 
 test("with no server the app opens signed in, takes work, and sends it when the server is back", async ({
   server,
@@ -68,15 +79,8 @@ test("with no server the app opens signed in, takes work, and sends it when the 
 });
 
 test("a load refused after its form closed reopens from Unsent work", async ({
-  server,
-  openApp,
+  overfilling: { manager, page, goOnline },
 }) => {
-  const { manager, field, bin } = await newFarm(server);
-  const { page, goOffline, goOnline } = await openApp(manager);
-  await awaitFirstSync(page);
-  await goOffline();
-  await manager.create("loads", loadValues(field.id, 9000, { binId: bin.id }));
-  await saveTwoTonnes(page);
   await openFromMore(page, "Unsent work");
   await expect(
     page.getByText("2,000 kg · Mill Pond · North bin"),
@@ -93,15 +97,8 @@ test("a load refused after its form closed reopens from Unsent work", async ({
 });
 
 test("a refused draft is discarded only after a question", async ({
-  server,
-  openApp,
+  overfilling: { manager, page, goOnline },
 }) => {
-  const { manager, field, bin } = await newFarm(server);
-  const { page, goOffline, goOnline } = await openApp(manager);
-  await awaitFirstSync(page);
-  await goOffline();
-  await manager.create("loads", loadValues(field.id, 9000, { binId: bin.id }));
-  await saveTwoTonnes(page);
   await goOnline();
 
   await tap(page, "1 refused by the server");

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import type { BrowserTestServer } from "./servers";
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
@@ -12,6 +12,25 @@ export const choose = (page: Page, name: string) =>
 
 export const words = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
+
+export const sees = async (page: Page, ...texts: (string | RegExp)[]) => {
+  for (const text of texts)
+    await expect(words(page, text).first()).toBeVisible();
+};
+
+export const tapEach = async (page: Page, ...names: (string | RegExp)[]) => {
+  for (const name of names) await tap(page, name);
+};
+
+export const type = async (page: Page, texts: Record<string, string>) => {
+  for (const [name, text] of Object.entries(texts))
+    await page.getByRole("textbox", { name }).fill(text);
+};
+
+export const pick = async (page: Page, labels: Record<string, string>) => {
+  for (const [name, label] of Object.entries(labels))
+    await page.getByRole("combobox", { name }).selectOption({ label });
+};
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole("tab", { name }).click();
