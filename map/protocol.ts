@@ -81,6 +81,8 @@ export type ToPage =
   /** `file` is a grid file in base64. The page keeps it until told to forget it. */
   | { type: "grid"; id: number; file: string }
   | { type: "forgetGrid"; id: number }
+  /** Paints a layer without showing it, so that a later scene needn't. */
+  | { type: "paint"; layer: SceneLayer }
   | { type: "scene"; changes: Partial<Scene> }
   | { type: "fit"; bounds: Bounds }
   | { type: "centre"; point: LonLat; zoom?: number }

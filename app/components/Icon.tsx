@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { palette } from "../constants/theme";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -11,10 +11,8 @@ interface Props {
 }
 
 /** Hidden from screen readers: the words beside an icon carry its meaning. */
-export const Icon = ({
-  name,
-  size = 24,
-  color = palette.text,
-}: Props): ReactElement => (
-  <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+export const Icon = memo(
+  ({ name, size = 24, color = palette.text }: Props): ReactElement => (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+  ),
 );

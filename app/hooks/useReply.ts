@@ -63,6 +63,8 @@ export const useReply = <Data>(
 
   const current = shown?.path === path ? shown : undefined;
   const reply = current ?? (path ? replies.peek<Data>(path) : undefined);
+  // Noted at once, or the effect would find it news and draw the screen a second time.
+  if (path && reply && !current) setShown({ ...reply, error: null, path });
   const error = current?.error ?? null;
   return {
     data: reply?.data,

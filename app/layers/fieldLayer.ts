@@ -1,4 +1,4 @@
-import type { JobLayers } from "@fencerow/core/api/layers";
+import type { JobLayers, YieldMap } from "@fencerow/core/api/layers";
 import type { Polygon } from "@fencerow/core/geometry/shapes";
 import { changeBetween } from "@fencerow/core/grid/derive";
 import type { Grid } from "@fencerow/core/grid/grid";
@@ -13,7 +13,10 @@ import {
   yieldScale,
 } from "@fencerow/core/grid/scales";
 import { gridMean } from "@fencerow/core/grid/statistics";
+import type { Field } from "@fencerow/core/records/field";
+import type { Format } from "@fencerow/core/units/format";
 import type { Measure } from "@fencerow/core/units/measures";
+import { convertRate } from "@fencerow/core/units/rates";
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { Picks } from "./picks";
 
@@ -40,11 +43,59 @@ export interface ScaledLayer extends FieldLayer {
 
 // Each pass over a grid's cells is made once, and forgotten with the grid.
 export const meanOf = weakMapMemoize(gridMean);
-export const changeOf = weakMapMemoize(changeBetween);
+const changeOf = weakMapMemoize(changeBetween);
 const contrastOf = weakMapMemoize((...grids: Grid[]) => contrastScale(grids));
 const spreadOf = weakMapMemoize((factor: number, ...grids: Grid[]) =>
   yieldScale(grids, factor),
 );
+
+/** For change, it is the later date's. */
+export const gridPathOf = (
+  { kind, image, baseline }: Picks,
+  areas: JobLayers | undefined,
+  yieldMap: YieldMap | undefined,
+): string | null | undefined =>
+  ({
+    satellite: image?.colourPath,
+    index: image?.indexPath,
+    change: baseline && image?.indexPath,
+    coverage: areas?.coveragePath,
+    rate: areas?.ratePath,
+    yield: yieldMap?.cleanedPath,
+  })[kind];
+
+interface LayerParts {
+  field: Field;
+  main: Grid | undefined;
+  /** The baseline's index. */
+  earlier: Grid | undefined;
+  areas: JobLayers | undefined;
+}
+
+export const describeLayer = (
+  picks: Picks,
+  { field, main, earlier, areas }: LayerParts,
+  { measures }: Format,
+): Omit<FieldLayer, "loading" | "problem"> => {
+  const { kind, job, season } = picks;
+  const rateUnit =
+    kind === "rate" ? areas?.rateUnit : kind === "yield" ? "t/ha" : null;
+  const target =
+    rateUnit &&
+    job?.targetRate &&
+    job.rateUnit &&
+    convertRate(job.targetRate, job.rateUnit, rateUnit, season?.crop);
+  return {
+    ...picks,
+    grid: kind === "change" ? main && earlier && changeOf(earlier, main) : main,
+    boundary: (season ?? field).boundary,
+    measure: rateUnit
+      ? measures.rate(rateUnit, kind === "yield" ? season?.crop : null)
+      : undefined,
+    target: target || undefined,
+    areas,
+  };
+};
 
 export const unitFactor = ({ measure }: Pick<FieldLayer, "measure">): number =>
   measure?.toDisplay(1) ?? 1;

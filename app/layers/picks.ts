@@ -72,6 +72,24 @@ export const picksFor = (
   return { kind, image, baseline };
 };
 
+/** The dates on either side, then the other layers. */
+export const oneTapFrom = (
+  selection: LayerSelection,
+  sources: Choosable,
+): Picks[] => {
+  const { images } = sources;
+  const { image } = picksFor(selection, sources);
+  const dates = image
+    ? [-1, 1].flatMap((step) => images[images.indexOf(image) + step] ?? [])
+    : [];
+  return [
+    ...dates.map(({ date }) => ({ date })),
+    ...offeredLayers(sources)
+      .filter((kind) => kind !== selection.kind)
+      .map((kind) => ({ kind })),
+  ].map((change) => picksFor({ ...selection, ...change }, sources));
+};
+
 /** What a comparison opens with on the left: the same layer one clear image earlier, else the vegetation or the ground. */
 export const counterpartOf = (
   selection: LayerSelection,

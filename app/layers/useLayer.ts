@@ -1,11 +1,10 @@
 import type { FieldImage } from "@fencerow/core/api/layers";
-import { convertRate } from "@fencerow/core/units/rates";
 import { useEffect, useRef } from "react";
 import { useFormat } from "../hooks/useFormat";
 import { useListsReady } from "../hooks/useRecords";
 import { useServices } from "../hooks/useServices";
 import { useOffline } from "../hooks/useSyncState";
-import { changeOf, type FieldLayer } from "./fieldLayer";
+import { describeLayer, type FieldLayer, gridPathOf } from "./fieldLayer";
 import { clearImageBefore } from "./images";
 import { whyEmpty } from "./layerWords";
 import { picksFor } from "./picks";
@@ -18,24 +17,22 @@ const useWantedLayer = (
   sources: FieldSources,
   selection: LayerSelection,
 ): FieldLayer => {
-  const { measures } = useFormat();
+  const format = useFormat();
   const offline = useOffline();
   const picks = picksFor(selection, sources);
-  const { kind, image, baseline, job, season } = picks;
+  const { kind, baseline, job, season } = picks;
   const jobLayers = useJobLayers(job);
   const yieldMap = useYieldMap(kind === "yield" ? season?.id : undefined);
 
-  const [list, path] = (
-    {
-      satellite: [sources.imagery, image?.colourPath],
-      index: [sources.imagery, image?.indexPath],
-      change: [sources.imagery, baseline && image?.indexPath],
-      coverage: [jobLayers, jobLayers.data?.coveragePath],
-      rate: [jobLayers, jobLayers.data?.ratePath],
-      yield: [yieldMap, yieldMap.data?.cleanedPath],
-    } as const
-  )[kind];
-  const main = useGrid(path);
+  const list = {
+    satellite: sources.imagery,
+    index: sources.imagery,
+    change: sources.imagery,
+    coverage: jobLayers,
+    rate: jobLayers,
+    yield: yieldMap,
+  }[kind];
+  const main = useGrid(gridPathOf(picks, jobLayers.data, yieldMap.data));
   const earlier = useGrid(baseline?.indexPath);
 
   const awaitsJobs = !useListsReady("jobs") && list !== sources.imagery;
@@ -44,11 +41,16 @@ const useWantedLayer = (
     (list.loading && !list.data) ||
     main.loading ||
     earlier.loading;
-  const loaded = loading ? undefined : main.grid;
-  const grid =
-    kind === "change"
-      ? loaded && earlier.grid && changeOf(earlier.grid, loaded)
-      : loaded;
+  const layer = describeLayer(
+    picks,
+    {
+      field: sources.field,
+      main: loading ? undefined : main.grid,
+      earlier: earlier.grid,
+      areas: jobLayers.data,
+    },
+    format,
+  );
   const failure =
     main.problem ??
     earlier.problem ??
@@ -59,30 +61,11 @@ const useWantedLayer = (
     earlier.retry();
   };
 
-  const rateUnit =
-    kind === "rate"
-      ? jobLayers.data?.rateUnit
-      : kind === "yield"
-        ? "t/ha"
-        : null;
-  const target =
-    rateUnit &&
-    job?.targetRate &&
-    job.rateUnit &&
-    convertRate(job.targetRate, job.rateUnit, rateUnit, season?.crop);
-
   return {
-    ...picks,
-    grid,
-    boundary: (season ?? sources.field).boundary,
-    measure: rateUnit
-      ? measures.rate(rateUnit, kind === "yield" ? season?.crop : null)
-      : undefined,
-    target: target || undefined,
-    areas: jobLayers.data,
+    ...layer,
     loading,
     problem:
-      grid || loading
+      layer.grid || loading
         ? null
         : (failure ?? whyEmpty(picks, sources.imagery.data)),
     retry: failure && !offline ? retry : undefined,

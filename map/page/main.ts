@@ -3,7 +3,7 @@ import type { Scene } from "../protocol";
 import { addBaseMap } from "./baseMap";
 import { listenToApp } from "./bridge";
 import { addCredit, addScaleBar } from "./captions";
-import { forgetGrid, keepGrid } from "./grids";
+import { forgetGrid, keepGrid, paintedGrid } from "./grids";
 import { addLayers } from "./layers";
 import {
   addCallout,
@@ -73,6 +73,8 @@ listenToApp((message) => {
       return keepGrid(message.id, message.file);
     case "forgetGrid":
       return forgetGrid(message.id);
+    case "paint":
+      return void paintedGrid(message.layer);
     case "scene":
       return showScene(message.changes);
     case "fit":

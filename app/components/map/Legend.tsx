@@ -3,7 +3,7 @@ import { rampColours } from "@fencerow/core/grid/ramps";
 import type { RampScale } from "@fencerow/core/grid/scales";
 import { roundTo } from "@fencerow/core/units/conversions";
 import type { Measure } from "@fencerow/core/units/measures";
-import { type ReactElement, useId, useState } from "react";
+import { memo, type ReactElement, useId, useState } from "react";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { shared } from "../../constants/sharedStyles";
@@ -20,10 +20,34 @@ const NEAR_END = 0.07;
 // An end number is not centred on its tick, so it reaches half as far again toward the next.
 const ROOM_PER_CHARACTER = 6.5 * 1.5;
 
+const RampBar = memo(({ ramp }: Pick<RampScale, "ramp">): ReactElement => {
+  const gradient = useId();
+  return (
+    <Svg width="100%" height={BAR_HEIGHT}>
+      <Defs>
+        <LinearGradient id={gradient}>
+          {rampColours(ramp).map((colour, index, { length }) => (
+            <Stop
+              key={index}
+              offset={index / (length - 1)}
+              stopColor={colour}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect
+        width="100%"
+        height={BAR_HEIGHT}
+        rx={BAR_HEIGHT / 2}
+        fill={`url(#${gradient})`}
+      />
+    </Svg>
+  );
+});
+
 /** A ramp with its numbers. */
 export const Legend = ({ scale, measure }: Props): ReactElement => {
   const format = useFormat();
-  const gradient = useId();
   const factor = measure?.toDisplay(1) ?? 1;
   const { fontScale, width: screenWidth } = useWindowDimensions();
   const [width, setWidth] = useState(screenWidth);
@@ -66,25 +90,7 @@ export const Legend = ({ scale, measure }: Props): ReactElement => {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       aria-label={`Colours from ${ticks[0]?.text} to ${ticks.at(-1)?.text} ${measure?.unit ?? ""}`.trim()}
     >
-      <Svg width="100%" height={BAR_HEIGHT}>
-        <Defs>
-          <LinearGradient id={gradient}>
-            {rampColours(scale.ramp).map((colour, index, { length }) => (
-              <Stop
-                key={index}
-                offset={index / (length - 1)}
-                stopColor={colour}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect
-          width="100%"
-          height={BAR_HEIGHT}
-          rx={BAR_HEIGHT / 2}
-          fill={`url(#${gradient})`}
-        />
-      </Svg>
+      <RampBar ramp={scale.ramp} />
       <View style={styles.numbers}>
         {ticks.map(({ share, text }) => (
           <Text

@@ -101,7 +101,7 @@ export const MapView = (props: MapViewProps): ReactElement => {
     () => ({
       fit: (bounds) => send({ type: "fit", bounds }),
       centre: (point, zoom) => send({ type: "centre", point, zoom }),
-      ready: (grid) => link?.ready(grid),
+      ready: (layer) => link?.ready(layer),
     }),
     [send, link],
   );

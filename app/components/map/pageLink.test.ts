@@ -32,8 +32,13 @@ test("a grid crosses to the page once, and only the parts that changed follow", 
   const { link, taken } = openLink();
   const [may, june] = [gridOf(2), gridOf(2)];
   link.show(showing(may));
-  link.ready(june);
-  expect(taken().map(({ type }) => type)).toEqual(["grid", "scene", "grid"]);
+  link.ready({ grid: june, scale: INDEX_SCALE });
+  expect(taken().map(({ type }) => type)).toEqual([
+    "grid",
+    "scene",
+    "grid",
+    "paint",
+  ]);
 
   link.show(showing(may));
   expect(taken()).toEqual([]);

@@ -14,8 +14,8 @@ export interface MapContent extends Omit<Scene, "layers"> {
 
 export interface PageLink {
   show(content: MapContent): void;
-  /** Sends a grid ahead of its being shown. */
-  ready(grid: Grid): void;
+  /** Has the page paint a layer ahead of its being shown. */
+  ready(layer: MapLayer): void;
 }
 
 /** About 24 MB in the page, with their pictures. */
@@ -41,6 +41,11 @@ export const createPageLink = (send: (message: ToPage) => void): PageLink => {
     return id;
   };
 
+  const inPage = ({ grid, ...layer }: MapLayer): SceneLayer => ({
+    ...layer,
+    gridId: idOf(grid),
+  });
+
   const forgetOldest = (inUse: readonly MapLayer[]): void => {
     for (const [grid, id] of gridIds) {
       if (
@@ -57,10 +62,7 @@ export const createPageLink = (send: (message: ToPage) => void): PageLink => {
   const show: PageLink["show"] = (content) => {
     const scene: Scene = {
       ...content,
-      layers: content.layers.map(({ grid, ...layer }) => ({
-        ...layer,
-        gridId: idOf(grid),
-      })),
+      layers: content.layers.map(inPage),
     };
     const changes = Object.entries(scene).filter(
       ([part, value]) => !isEqual(value, shown[part as keyof Scene]),
@@ -71,5 +73,8 @@ export const createPageLink = (send: (message: ToPage) => void): PageLink => {
     forgetOldest(content.layers);
   };
 
-  return { show, ready: idOf };
+  return {
+    show,
+    ready: (layer) => send({ type: "paint", layer: inPage(layer) }),
+  };
 };

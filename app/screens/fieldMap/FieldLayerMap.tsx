@@ -36,9 +36,11 @@ import { useFormat } from "../../hooks/useFormat";
 import type { ScaledLayer } from "../../layers/fieldLayer";
 import { alertsOnMap } from "../../layers/picks";
 import { spotText } from "../../layers/readings";
+import type { LayerSelection } from "../../layers/selection";
 import { useFieldBackdrop, useViewBackdrop } from "../../layers/useBackdrop";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { useStack } from "../../navigation/useStack";
+import { mapLayerOf } from "./mapLayerOf";
 import { useLingering } from "./useLingering";
 import { useReadiedLayers } from "./useReadiedLayers";
 
@@ -49,6 +51,8 @@ interface Props extends Pick<
   sources: FieldSources;
   /** One layer, or the left and right of a comparison. */
   shown: ScaledLayer[];
+  /** The one that the controls change. */
+  selection: LayerSelection;
   /** Buttons for the top right. */
   tools: ReactNode;
   /** On a tall map the buttons hide least of the field in a row, and on a wide one in a column. */
@@ -75,6 +79,7 @@ const calloutAt = (
 export const FieldLayerMap = ({
   sources,
   shown,
+  selection,
   tools,
   tall,
   onViewChange,
@@ -99,7 +104,7 @@ export const FieldLayerMap = ({
       : sources.imagery.data?.state === "searching");
   const surroundings = useViewBackdrop(showsBareGround ? view : null);
 
-  useReadiedLayers(map, sources, shown.at(-1)!);
+  useReadiedLayers(map, sources, selection);
 
   const drawing = Boolean(passed.ring);
   const pins = useMemo(
@@ -134,14 +139,8 @@ export const FieldLayerMap = ({
       layers={[
         surroundings.layer,
         backdrop.layer,
-        ...shown.map(
-          ({ kind, grid, scale, boundary }, index) =>
-            grid && {
-              grid,
-              scale,
-              clip: kind === "satellite" ? undefined : boundary,
-              side: shown.length > 1 ? SIDES[index] : undefined,
-            },
+        ...shown.map((layer, index) =>
+          mapLayerOf(layer, shown.length > 1 ? SIDES[index] : undefined),
         ),
       ]}
       outlines={[{ id: field.id, boundary: shown.at(-1)!.boundary }]}

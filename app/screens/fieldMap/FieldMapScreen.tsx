@@ -68,6 +68,7 @@ const FieldMap = ({
         style={styles.map}
         sources={sources}
         shown={shown}
+        selection={choice.selection}
         spot={spot}
         ring={drawing.ring}
         onTap={drawing.ring ? drawing.addPoint : setTapped}

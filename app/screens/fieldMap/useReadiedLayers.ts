@@ -1,65 +1,49 @@
-import { type RefObject, useEffect } from "react";
+import { type RefObject, useEffect, useEffectEvent } from "react";
 import type { MapHandle } from "../../components/map/MapView";
+import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../hooks/useServices";
-import type { FieldLayer } from "../../layers/fieldLayer";
-import {
-  jobLayerList,
-  type LayerList,
-  yieldMapList,
-} from "../../layers/layerLists";
-import { loadGrid } from "../../layers/loadGrid";
-import { pickedImage } from "../../layers/picks";
+import { withScales } from "../../layers/fieldLayer";
+import { keptLayer } from "../../layers/keptLayer";
+import { oneTapFrom } from "../../layers/picks";
+import type { LayerSelection } from "../../layers/selection";
 import type { FieldSources } from "../../layers/useFieldSources";
 import { pause } from "../../services/pacing";
+import { mapLayerOf } from "./mapLayerOf";
+import { useContrast } from "./useContrast";
 
 const PAUSE_MS = 400;
-const BETWEEN_GRIDS_MS = 80;
+const BETWEEN_LAYERS_MS = 50;
 
-/** In a pause, hands the map the kept grids that are one tap away, so a large field answers as fast as a small one. */
+/** In a pause, has the map paint the kept layers that are one tap away, so a large field answers as fast as a small one. */
 export const useReadiedLayers = (
   map: RefObject<MapHandle | null>,
-  { images, coverageJobs, rateJobs, yieldSeasons }: FieldSources,
-  { kind, image: shownImage }: FieldLayer,
+  sources: FieldSources,
+  selection: LayerSelection,
 ): void => {
   const services = useServices();
-  const date = shownImage?.date;
+  const format = useFormat();
+  const [contrast] = useContrast();
+
+  const readyAll = useEffectEvent(async (unwanted: AbortSignal) => {
+    for (const picks of oneTapFrom(selection, sources)) {
+      if (unwanted.aborted) return;
+      const kept = await keptLayer(services, sources.field, picks, format);
+      const layer = mapLayerOf(withScales([kept], contrast)[0]!);
+      if (layer) map.current?.ready(layer);
+      await pause(BETWEEN_LAYERS_MS);
+    }
+  });
 
   useEffect(() => {
-    let wanted = true;
-    const kept = async <Reply>(list: LayerList<Reply> | null | undefined) =>
-      list && (await services.replies.kept(list.path, list.schema))?.data;
-
-    const ready = async (): Promise<void> => {
-      const image = pickedImage(images, date);
-      const place = image ? images.indexOf(image) : -1;
-      const paths = [
-        ...[images[place - 1], images[place + 1]].map(
-          (near) => near?.[kind === "satellite" ? "colourPath" : "indexPath"],
-        ),
-        image?.indexPath,
-        (await kept(coverageJobs[0] && jobLayerList(coverageJobs[0])))
-          ?.coveragePath,
-        (await kept(rateJobs[0] && jobLayerList(rateJobs[0])))?.ratePath,
-        (
-          await kept(
-            yieldSeasons[0] && yieldMapList(yieldSeasons[0].id, coverageJobs),
-          )
-        )?.cleanedPath,
-      ];
-      for (const path of paths) {
-        if (!wanted || !path || !(await services.grids.has(path))) continue;
-        map.current?.ready(await loadGrid(services, path));
-        await pause(BETWEEN_GRIDS_MS);
-      }
-    };
+    const unwanted = new AbortController();
     // A grid that can't be read says so when it is picked.
     const timer = setTimeout(
-      () => void ready().catch(() => undefined),
+      () => void readyAll(unwanted.signal).catch(() => undefined),
       PAUSE_MS,
     );
     return () => {
-      wanted = false;
+      unwanted.abort();
       clearTimeout(timer);
     };
-  }, [map, services, images, coverageJobs, rateJobs, yieldSeasons, kind, date]);
+  }, [selection, contrast, sources.images, sources.jobs]);
 };

@@ -64,6 +64,7 @@ const FieldDetail = ({ field }: { field: Field }): ReactElement => {
           style={styles.map}
           sources={sources}
           shown={shown}
+          selection={selection}
           onTap={openMap}
           tools={<FullScreenButton fieldId={field.id} layer={selection} />}
         />
