@@ -7,6 +7,7 @@ import {
 } from "node:fs";
 import { resolve } from "node:path";
 import { pageHtml } from "./pageHtml";
+import { cutTiles } from "./tiles/cutTiles";
 
 const here = (path: string): string => resolve(import.meta.dirname, path);
 
@@ -31,8 +32,17 @@ const isFresh = (): boolean => {
 
 if (!isFresh()) {
   const { html, sources } = await pageHtml();
+  const tiles = Object.fromEntries(
+    Object.entries(cutTiles()).map(([key, tile]) => [
+      key,
+      JSON.stringify(tile),
+    ]),
+  );
   mkdirSync(here("dist"), { recursive: true });
-  writeFileSync(OUTPUT, `export const MAP_HTML = ${JSON.stringify(html)};\n`);
+  writeFileSync(
+    OUTPUT,
+    `export const MAP_HTML = ${JSON.stringify(html)};\nexport const BASE_TILES = ${JSON.stringify(tiles)};\n`,
+  );
   writeFileSync(SOURCE_LIST, JSON.stringify([...BUILD_SOURCES, ...sources]));
   console.log(`Built the map page: ${(html.length / 1e6).toFixed(1)} MB.`);
 }

@@ -1,6 +1,4 @@
 import { build } from "esbuild";
-import { BASE_TILES_ELEMENT } from "./tiles/baseTile";
-import { cutTiles } from "./tiles/cutTiles";
 
 // Whatever text reaches the page, it can load nothing.
 const POLICY =
@@ -30,7 +28,6 @@ export const pageHtml = async (): Promise<{
     `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<style>${output(".css")}</style></head><body><div id="map"></div>`,
-    `<script type="application/json" id="${BASE_TILES_ELEMENT}">${JSON.stringify(cutTiles())}</script>`,
     `<script>${output(".js")}</script></body></html>`,
   ].join("");
   return {

@@ -77,6 +77,9 @@ export interface TileAddress {
   y: number;
 }
 
+/** A base tile crosses as its JSON, and a picture as a data address. */
+export type TileKind = "base" | "picture";
+
 export type ToPage =
   /** `file` is a grid file in base64. The page keeps it until told to forget it. */
   | { type: "grid"; id: number; file: string }
@@ -86,8 +89,8 @@ export type ToPage =
   | { type: "scene"; changes: Partial<Scene> }
   | { type: "fit"; bounds: Bounds }
   | { type: "centre"; point: LonLat; zoom?: number }
-  /** `picture` is a data address, or null when there is none. */
-  | { type: "tile"; request: number; picture: string | null };
+  /** `content` is null when there is no such tile. */
+  | { type: "tile"; request: number; content: string | null };
 
 export type RingEdit =
   | { action: "move" | "insert"; index: number; point: LonLat }
@@ -99,4 +102,9 @@ export type FromPage =
   | { type: "view"; bounds: Bounds }
   | { type: "outlinePress" | "pinPress"; id: string }
   | { type: "ringEdit"; edit: RingEdit }
-  | { type: "tileWanted"; request: number; address: TileAddress };
+  | {
+      type: "tileWanted";
+      request: number;
+      kind: TileKind;
+      address: TileAddress;
+    };

@@ -15,8 +15,9 @@ import {
 } from "./marks";
 import { addOutlines, addZones } from "./outlines";
 import type { Show } from "./parts";
-import { addPictureTiles, receiveTile } from "./pictureTiles";
+import { addPictureTiles } from "./pictureTiles";
 import { addRing } from "./ring";
+import { receiveTile } from "./tileRequests";
 import { reportTouches } from "./touches";
 import { controlView } from "./view";
 
@@ -82,6 +83,6 @@ listenToApp((message) => {
     case "centre":
       return view.centre(message.point, message.zoom);
     case "tile":
-      return receiveTile(message.request, message.picture);
+      return receiveTile(message.request, message.content);
   }
 });

@@ -1,6 +1,7 @@
+import type { TileAddress } from "../protocol";
+
 export const BASE_MAX_ZOOM = 5;
 export const BASE_EXTENT = 2048;
-export const BASE_TILES_ELEMENT = "base-tiles";
 
 /** Named as in Natural Earth, from the bottom up. */
 export const BASE_THEMES = [
@@ -13,7 +14,10 @@ export const BASE_THEMES = [
 export type BaseTheme = (typeof BASE_THEMES)[number];
 
 /** Each theme is an SVG path, which a canvas draws with no decoding. */
-type BaseTile = Partial<Record<BaseTheme, string>>;
+export type BaseTile = Partial<Record<BaseTheme, string>>;
 
-/** Keyed by "z/x/y". Open sea has no tile. */
+export const baseTileKey = ({ z, x, y }: TileAddress): string =>
+  `${z}/${x}/${y}`;
+
+/** Open sea has no tile. */
 export type BaseTiles = Record<string, BaseTile>;

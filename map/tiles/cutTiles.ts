@@ -7,6 +7,7 @@ import {
   BASE_MAX_ZOOM,
   BASE_THEMES,
   type BaseTheme,
+  baseTileKey,
   type BaseTiles,
 } from "./baseTile";
 
@@ -93,7 +94,7 @@ export const cutTiles = (): BaseTiles => {
             ({ geometry }) => geometry as unknown as Position[][],
           );
           if (lines.length > 0)
-            (tiles[`${z}/${x}/${y}`] ??= {})[theme] = lines
+            (tiles[baseTileKey({ z, x, y })] ??= {})[theme] = lines
               .map(toPath)
               .join("");
         }

@@ -1,5 +1,5 @@
 import type { Bounds, LonLat } from "@fencerow/core/geometry/shapes";
-import { MAP_HTML } from "@fencerow/map/html";
+import { BASE_TILES, MAP_HTML } from "@fencerow/map/html";
 import type {
   FromPage,
   RingEdit,
@@ -7,6 +7,7 @@ import type {
   TileAddress,
   ToPage,
 } from "@fencerow/map/protocol";
+import { baseTileKey } from "@fencerow/map/tiles/baseTile";
 import {
   type ReactElement,
   type ReactNode,
@@ -22,6 +23,7 @@ import { palette } from "../../constants/theme";
 import { useDevice } from "../../device/DeviceContext";
 import type { WebPageHandle } from "../../device/webPage";
 import { useFarm } from "../../hooks/useMembership";
+import { Deferred } from "../Deferred";
 import {
   createPageLink,
   type MapContent,
@@ -132,20 +134,26 @@ export const MapView = (props: MapViewProps): ReactElement => {
       case "ringEdit":
         return props.onRingEdit?.(message.edit);
       case "tileWanted": {
-        const picture = (await props.tiles?.load(message.address)) ?? null;
-        return send({ type: "tile", request: message.request, picture });
+        const { request, kind, address } = message;
+        const content =
+          kind === "base"
+            ? BASE_TILES[baseTileKey(address)]
+            : await props.tiles?.load(address);
+        return send({ type: "tile", request, content: content ?? null });
       }
     }
   };
 
   return (
     <View style={[styles.window, props.style]}>
-      <WebPage
-        ref={page}
-        html={MAP_HTML}
-        title={props.title}
-        onMessage={(text) => void receive(JSON.parse(text))}
-      />
+      <Deferred>
+        <WebPage
+          ref={page}
+          html={MAP_HTML}
+          title={props.title}
+          onMessage={(text) => void receive(JSON.parse(text))}
+        />
+      </Deferred>
       {props.children}
     </View>
   );
