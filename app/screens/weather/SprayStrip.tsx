@@ -1,15 +1,25 @@
 import type { ForecastHour } from "@fencerow/core/weather/forecast";
 import { sprayObstacles } from "@fencerow/core/weather/spray";
 import { OBSTACLE_LABELS } from "@fencerow/core/weather/wording";
+import { greatest } from "d3-array";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Icon } from "../../components/Icon";
 import { shared } from "../../constants/sharedStyles";
 import { palette, radius } from "../../constants/theme";
+import { useFirstDrawing } from "../../hooks/useFirstDrawing";
 import { useFormat } from "../../hooks/useFormat";
 
 /** "6:00 AM" is shortened to "6 AM", and "06:00" stays. */
 const ZERO_MINUTES = /:00(?=\s)/;
+
+const HOUR_WIDTH = 54;
 
 export const SprayStrip = ({
   hours,
@@ -17,6 +27,10 @@ export const SprayStrip = ({
   hours: readonly ForecastHour[];
 }): ReactElement => {
   const format = useFormat();
+  const inSight = useWindowDimensions().width / HOUR_WIDTH;
+  const drawn = useFirstDrawing() ? inSight : hours.length;
+  // It is drawn from the start wherever it lies, so that the strip keeps one height.
+  const tallest = greatest(hours, (hour) => sprayObstacles(hour).length);
   return (
     <ScrollView
       horizontal
@@ -26,6 +40,7 @@ export const SprayStrip = ({
       contentContainerStyle={styles.strip}
     >
       {hours.map((hour, index) => {
+        if (index >= drawn && hour !== tallest) return null;
         const reasons = sprayObstacles(hour).map(
           (obstacle) => OBSTACLE_LABELS[obstacle],
         );
@@ -73,7 +88,7 @@ export const SprayStrip = ({
 
 const styles = StyleSheet.create({
   strip: { gap: 3, paddingBottom: 4 },
-  hour: { minWidth: 54, gap: 2 },
+  hour: { minWidth: HOUR_WIDTH, gap: 2 },
   day: { fontWeight: "700", color: palette.text, textAlign: "center" },
   time: { paddingHorizontal: 3, textAlign: "center" },
   light: {

@@ -2,6 +2,7 @@ import { describeSprayRule } from "@fencerow/core/weather/wording";
 import { type ReactElement, useTransition } from "react";
 import { Text } from "react-native";
 import { AwaitingFeed } from "../../components/AwaitingFeed";
+import { Deferred } from "../../components/Deferred";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
 import { PageHeading } from "../../components/PageHeading";
@@ -60,14 +61,16 @@ export const WeatherScreen = ({
               temperaturesC: [day.highC, day.lowC],
             }))}
           />
-          <ForecastTable
-            title="Hourly"
-            rows={weather.hourly.map((hour) => ({
-              ...hour,
-              when: `${format.weekday(hour.at)} ${format.time(hour.at)}`,
-              temperaturesC: [hour.temperatureC],
-            }))}
-          />
+          <Deferred>
+            <ForecastTable
+              title="Hourly"
+              rows={weather.hourly.map((hour) => ({
+                ...hour,
+                when: `${format.weekday(hour.at)} ${format.time(hour.at)}`,
+                temperaturesC: [hour.temperatureC],
+              }))}
+            />
+          </Deferred>
         </>
       ) : (
         <AwaitingFeed error={error} onRetry={onRefresh} />

@@ -3,12 +3,13 @@ import { CATEGORY_LABELS } from "@fencerow/core/labels/labels";
 import type { Observation } from "@fencerow/core/records/observation";
 import { PDF_LIMITS } from "@fencerow/core/scouting/shareLimits";
 import { type ReactElement, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Deferred } from "../../../components/Deferred";
 import { MapCorner } from "../../../components/map/MapCorner";
 import { MapNote } from "../../../components/map/MapNote";
 import { zoneMark } from "../../../components/map/marks";
 import { severityColour } from "../../../constants/severityTones";
-import { radius } from "../../../constants/theme";
+import { palette, radius } from "../../../constants/theme";
 import { useRecordsById } from "../../../hooks/useRecords";
 import { ScoutingMap } from "../ScoutingMap";
 
@@ -22,7 +23,7 @@ interface Props {
   chosen: readonly Observation[];
 }
 
-export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
+const PinnedMap = ({ matching, chosen }: Props): ReactElement => {
   const fieldsById = useRecordsById("fields");
   const alerts = useRecordsById("alerts");
 
@@ -41,7 +42,6 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
       style={styles.map}
       frame={frame}
       field={fields.length === 1 ? fields[0] : undefined}
-
       outlines={fields.map(({ id, boundary }) => ({ id, boundary }))}
       zones={[...alertIds].flatMap((id) => alerts[id] ?? []).map(zoneMark)}
       pins={pinned.map((observation, index) => ({
@@ -61,6 +61,17 @@ export const ChosenMap = ({ matching, chosen }: Props): ReactElement => {
   );
 };
 
+/** Finding the bounds of thousands of observations takes a while, and the map is blank until its page loads. */
+export const ChosenMap = (props: Props): ReactElement => (
+  <Deferred placeholder={<View style={styles.map} />}>
+    <PinnedMap {...props} />
+  </Deferred>
+);
+
 const styles = StyleSheet.create({
-  map: { height: 200, borderRadius: radius.panel },
+  map: {
+    height: 200,
+    borderRadius: radius.panel,
+    backgroundColor: palette.track,
+  },
 });

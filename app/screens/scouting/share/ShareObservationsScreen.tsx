@@ -1,3 +1,4 @@
+import type { Observation } from "@fencerow/core/records/observation";
 import { countPhotos, inReportOrder } from "@fencerow/core/scouting/summary";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -35,14 +36,13 @@ export const ShareObservationsScreen = ({
       ),
     [found, fields, seasons],
   );
-  const chosen = useMemo(
-    () => matching.filter(({ id }) => !unticked.has(id)),
-    [matching, unticked],
-  );
-  const numbers = useMemo(
-    () => new Map(chosen.map(({ id }, index) => [id, index + 1])),
-    [chosen],
-  );
+  const { chosen, numbers } = useMemo(() => {
+    const chosen: Observation[] = [];
+    const numbers = matching.map((observation) =>
+      unticked.has(observation.id) ? undefined : chosen.push(observation),
+    );
+    return { chosen, numbers };
+  }, [matching, unticked]);
 
   const toggle = (id: string): void => {
     const next = new Set(unticked);
@@ -66,7 +66,7 @@ export const ShareObservationsScreen = ({
         renderItem={(observation, index) => (
           <ChoiceRow
             observation={observation}
-            number={numbers.get(observation.id)}
+            number={numbers[index]}
             last={index === matching.length - 1}
             onToggle={() => toggle(observation.id)}
           />
@@ -89,7 +89,9 @@ export const ShareObservationsScreen = ({
                   look="text"
                   label={allTicked ? "Clear" : "Tick all"}
                   onPress={() =>
-                    setUnticked(new Set(allTicked ? numbers.keys() : []))
+                    setUnticked(
+                      new Set(allTicked ? matching.map(({ id }) => id) : []),
+                    )
                   }
                 />
               </View>
