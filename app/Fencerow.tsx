@@ -1,9 +1,10 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import { clientOf } from "./clientOf";
+import { loadIconFont } from "./components/Icon";
 import { ToastHost } from "./components/ToastHost";
 import { paperTheme } from "./constants/paperTheme";
 import type { Device } from "./device/device";
@@ -18,6 +19,7 @@ interface Props {
 
 export const Fencerow = ({ device, apiUrl }: Props): ReactElement => {
   const client = clientOf(device, apiUrl);
+  useEffect(() => void loadIconFont(), []);
   return (
     <DeviceContext value={device}>
       <ClientContext value={client}>

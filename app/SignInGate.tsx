@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { Portal } from "react-native-paper";
+import { useSplash } from "./device/useSplash";
 import { usePhoneState } from "./hooks/usePhoneState";
 import { OpenFarmContext, useClient } from "./hooks/useServices";
 import { FarmNavigator } from "./navigation/FarmNavigator";
@@ -24,13 +25,14 @@ const InFarm = ({ farm }: { farm: OpenFarm }): ReactElement => {
   );
 };
 
-export const SignInGate = (): ReactElement => {
+export const SignInGate = (): ReactElement | null => {
   const client = useClient();
   const stage = usePhoneState((state) => state.account.stage);
   const farm = usePhoneState(client.farm);
   const role = usePhoneState((state) => state.account.profile?.member?.role);
-  useEffect(() => void client.open(), [client]);
+  const underSplash = useSplash(stage === "opening");
 
+  if (underSplash) return null;
   if (stage === "in_farm" && farm) return <InFarm key={role} farm={farm} />;
   switch (stage) {
     case "signed_out":

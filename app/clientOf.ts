@@ -6,14 +6,16 @@ const clients = new WeakMap<Device, Client>();
 
 /** One client for each phone, because the screens and the background task write to the same storage. */
 export const clientOf = (device: Device, apiUrl: string): Client => {
-  const client =
-    clients.get(device) ??
-    createClient({
-      device,
-      apiUrl,
-      followers: SYNC_FOLLOWERS,
-      phoneTime: () => Date.now(),
-    });
+  const known = clients.get(device);
+  if (known) return known;
+  const client = createClient({
+    device,
+    apiUrl,
+    followers: SYNC_FOLLOWERS,
+    phoneTime: () => Date.now(),
+  });
   clients.set(device, client);
+  // Storage is read while React mounts.
+  void client.open();
   return client;
 };

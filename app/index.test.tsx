@@ -2,6 +2,7 @@ import { expect, jest, test } from "@jest/globals";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { setItemAsync } from "expo-secure-store";
+import { hide as hideSplash } from "expo-splash-screen";
 import { defineTask } from "expo-task-manager";
 import { AppRegistry } from "react-native";
 import { scriptServer } from "./test/scriptedServer";
@@ -26,12 +27,14 @@ test("the phone entry signs in, shows a field's map and syncs in the background"
     ([name]) => name === "main",
   )![1]();
   render(<Entry />);
+  expect(hideSplash).not.toHaveBeenCalled();
 
   fireEvent.changeText(
     await screen.findByLabelText("Email", {}, PATIENTLY),
     "someone@example.test",
   );
   await press("Send code");
+  expect(hideSplash).toHaveBeenCalledTimes(1);
   fireEvent.changeText(
     await screen.findByLabelText("Code", {}, PATIENTLY),
     "481516",

@@ -1,8 +1,13 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { loadAsync } from "expo-font";
 import { memo, type ReactElement } from "react";
 import { palette } from "../constants/theme";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** An icon that mounts before its font is drawn blank, and then again. */
+export const loadIconFont = (): Promise<void> =>
+  loadAsync(MaterialCommunityIcons.font);
 
 interface Props {
   name: IconName;

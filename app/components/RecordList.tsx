@@ -24,6 +24,9 @@ interface Props<Item> {
   empty: EmptyStateProps;
 }
 
+// By default the first screenful is drawn and measured two rows at a time.
+const FIRST_DRAWING = { initialDrawBatchSize: 12 };
+
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
 export const RecordList = <Item extends { id: string }>({
@@ -48,6 +51,7 @@ export const RecordList = <Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       // The default on a phone. In a browser it is twice this.
       drawDistance={250}
+      overrideProps={FIRST_DRAWING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.margins}
       ItemSeparatorComponent={joined ? undefined : Gap}

@@ -34,4 +34,6 @@ export interface PhoneSettings {
 export interface PhoneScreen {
   /** Stops the screen from locking, which would also stop the GPS. */
   keepAwake(): Unsubscribe;
+  /** The splash screen stays up from launch until this is called. */
+  hideSplash(): void;
 }

@@ -11,8 +11,6 @@ import { useOpenFarm } from "./useServices";
 interface SyncSummary {
   /** No signal, or the server doesn't answer. */
   offline: boolean;
-  waitingCount: number;
-  refusedCount: number;
   error: string | null;
   lastSyncAt: number | null;
   syncNow(): Promise<void>;
@@ -23,9 +21,6 @@ export const useSyncState = (): SyncSummary => {
   return usePhoneState(
     (state) => ({
       offline: selectOffline(state),
-      waitingCount: selectChanges(state).filter(isWaiting).length,
-      refusedCount: selectChanges(state).filter(({ refusal }) => refusal)
-        .length,
       error: state.sync.error,
       lastSyncAt: (state.kept[LAST_SYNC_NAME] as number | undefined) ?? null,
       syncNow,
@@ -33,6 +28,18 @@ export const useSyncState = (): SyncSummary => {
     shallowEqual,
   );
 };
+
+export const useUnsentCounts = (): {
+  waitingCount: number;
+  refusedCount: number;
+} =>
+  usePhoneState((state) => {
+    const changes = selectChanges(state);
+    return {
+      waitingCount: changes.filter(isWaiting).length,
+      refusedCount: changes.filter(({ refusal }) => refusal).length,
+    };
+  }, shallowEqual);
 
 export const useOffline = (): boolean => usePhoneState(selectOffline);
 

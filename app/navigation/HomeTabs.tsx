@@ -1,9 +1,7 @@
 import type { Role } from "@fencerow/core/records/member";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType, ReactElement } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
-import { palette, typeScale } from "../constants/theme";
 import { useMember } from "../hooks/useMembership";
 import { InCabScreen } from "../screens/cab/InCabScreen";
 import { FieldsScreen } from "../screens/fields/FieldsScreen";
@@ -15,6 +13,7 @@ import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
 import { useYieldsAhead } from "../screens/yield/useLedger";
 import type { TabRoutes } from "../types/navigation";
 import { guardScreen } from "./guardScreen";
+import { TabBar } from "./TabBar";
 
 interface Tab {
   title: string;
@@ -41,8 +40,6 @@ const TABS_OF_ROLE: Record<Role, (keyof TabRoutes)[]> = {
   scout: ["Fields", "Scouting", "More"],
 };
 
-const BAR_HEIGHT = 60;
-
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export const HomeTabs = (): ReactElement => {
@@ -51,18 +48,8 @@ export const HomeTabs = (): ReactElement => {
   return (
     <Tabs.Navigator
       screenLayout={guardScreen}
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: palette.primary,
-        tabBarInactiveTintColor: palette.textFaint,
-        tabBarLabelPosition: "below-icon",
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: typeScale.caption, fontWeight: "600" },
-        tabBarStyle: {
-          height: BAR_HEIGHT + useSafeAreaInsets().bottom,
-          paddingTop: 2,
-        },
-      }}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
     >
       {TABS_OF_ROLE[useMember().role].map((name) => (
         <Tabs.Screen
@@ -71,7 +58,6 @@ export const HomeTabs = (): ReactElement => {
           component={TABS[name].screen}
           options={{
             title: TABS[name].title,
-            tabBarAccessibilityLabel: TABS[name].title,
             tabBarIcon: ({ color }) => (
               <Icon name={TABS[name].icon} color={color} />
             ),

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 import { palette, typeScale } from "../constants/theme";
-import { useSyncState } from "../hooks/useSyncState";
+import { useOffline, useUnsentCounts } from "../hooks/useSyncState";
 
 export const OfflineStrip = (): ReactElement | null => {
-  const { offline, waitingCount } = useSyncState();
+  const offline = useOffline();
+  const { waitingCount } = useUnsentCounts();
   if (!offline) return null;
   return (
     <Text role="status" style={styles.strip}>

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { IconAction } from "../components/IconAction";
 import { palette, TOUCH_TARGET } from "../constants/theme";
-import { useRefresh, useSyncState } from "../hooks/useSyncState";
+import { useRefresh, useUnsentCounts } from "../hooks/useSyncState";
 import { useStack } from "./useStack";
 
 export const SyncButton = (): ReactElement => {
-  const { waitingCount, refusedCount } = useSyncState();
+  const { waitingCount, refusedCount } = useUnsentCounts();
   const { refreshing, onRefresh } = useRefresh();
   const stack = useStack();
 

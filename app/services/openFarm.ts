@@ -22,8 +22,10 @@ import { createWorkStorage, type WorkStorage } from "./storage/workStorage";
 
 /** The long lists, which the first screen doesn't need. */
 const READ_AFTER_OPENING: RecordKind[] = [
+  "seasons",
   "jobs",
   "strays",
+  "alerts",
   "observations",
   "loads",
 ];
@@ -82,6 +84,7 @@ export const openFarm = async (
   };
   await Promise.all([
     restoreWork(),
+    puller.restoreOpenAlerts(),
     puller.restore(
       RECORD_KINDS.filter((kind) => !READ_AFTER_OPENING.includes(kind)),
     ),

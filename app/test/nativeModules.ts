@@ -37,6 +37,11 @@ jest.mock("expo-localization", () => ({
   getCalendars: () => [{ timeZone: "America/Winnipeg" }],
 }));
 
+jest.mock("expo-splash-screen", () => ({
+  preventAutoHideAsync: async () => true,
+  hide: jest.fn(),
+}));
+
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 
 jest.mock("expo-background-task", () => ({

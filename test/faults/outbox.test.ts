@@ -105,6 +105,7 @@ describe("sending", () => {
     await changeJobStatus(jobId, { status: "in_progress", manual: true });
 
     await phone.restart();
+    await phone.farm().storage.idle();
     const kinds = [
       "fields",
       "seasons",

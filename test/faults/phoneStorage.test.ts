@@ -6,6 +6,7 @@ import { loadValues, observationValues } from "@fencerow/server/test/values";
 import { rollup } from "d3-array";
 import { afterAll, describe, expect, test } from "vitest";
 import { newLargeFarm } from "./support/largeFarm";
+import { openAlert } from "./support/openAlert";
 import { farmWithPhone, KILLED, phoneOf, type Phone } from "./support/phone";
 import { createPhoneDisk } from "./support/phoneDisk";
 
@@ -234,4 +235,42 @@ test.each([
   expect(phone.records("loads")).toMatchObject([{ netKg: 2000 }]);
   await restartOffline(phone);
   expect(phone.records("loads")).toMatchObject([{ netKg: 2000 }]);
+});
+
+const phoneWithTwoAlerts = async () => {
+  const { manager, field, phone } = await farmWithPhone(server);
+  const ids = [await openAlert(server, field), await openAlert(server, field)];
+  await phone.sync();
+  await manager.ok("PATCH", `/alerts/${ids[1]}`, { status: "dismissed" });
+  await phone.sync();
+  return { phone, ids };
+};
+
+test("the farm opens with its open alerts, and the closed ones follow", async () => {
+  const { phone, ids } = await phoneWithTwoAlerts();
+  phone.setSignal(false);
+  await phone.restart();
+  expect(phone.records("alerts")).toMatchObject([{ id: ids[0] }]);
+  expect(selectListsReady(phone.state(), ["alerts"])).toBe(false);
+
+  await phone.sync();
+  expect(phone.records("alerts")).toMatchObject([
+    { id: ids[0], status: "open" },
+    { id: ids[1], status: "dismissed" },
+  ]);
+  expect(selectListsReady(phone.state(), ["alerts"])).toBe(true);
+});
+
+test("a withdrawn alert doesn't outlive a damaged list", async () => {
+  const { phone, ids } = await phoneWithTwoAlerts();
+  await server.context.pool.query("delete from alerts where id = $1", [ids[0]]);
+  await phone.disk.storage.set(
+    [...phone.disk.values.keys()].find((key) =>
+      key.endsWith("alerts/sheet/1"),
+    )!,
+    "{not json",
+  );
+  await phone.restart();
+  await phone.sync();
+  expect(phone.records("alerts")).toMatchObject([{ id: ids[1] }]);
 });

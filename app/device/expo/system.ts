@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getCalendars, getLocales } from "expo-localization";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 import { v4 as randomId } from "uuid";
@@ -50,7 +51,10 @@ export const background: Background = {
   },
 };
 
+void preventAutoHideAsync();
+
 export const screen: PhoneScreen = {
+  hideSplash: hide,
   keepAwake: () => {
     const tag = randomId();
     // Android refuses both calls once the app's window has gone, and then there is no screen to keep on.

@@ -51,23 +51,26 @@ export const FieldThumbnail = memo(
     return (
       <View aria-hidden style={styles.tile}>
         <Svg width={SIZE} height={SIZE}>
-          <Defs>
-            <ClipPath id={clip}>
-              <Path d={outline} clipRule="evenodd" />
-            </ClipPath>
-          </Defs>
-          <Path d={outline} fill={palette.surface} fillRule="evenodd" />
           {overview && (
-            <Image
-              {...box}
-              preserveAspectRatio="none"
-              clipPath={`url(#${clip})`}
-              href={pictureOf(overview.coarse, INDEX_SCALE, field.boundary)}
-            />
+            <>
+              <Defs>
+                <ClipPath id={clip}>
+                  <Path d={outline} clipRule="evenodd" />
+                </ClipPath>
+              </Defs>
+              <Path d={outline} fill={palette.surface} fillRule="evenodd" />
+              <Image
+                {...box}
+                preserveAspectRatio="none"
+                clipPath={`url(#${clip})`}
+                href={pictureOf(overview.coarse, INDEX_SCALE, field.boundary)}
+              />
+            </>
           )}
           <Path
             d={outline}
-            fill="none"
+            fill={overview ? "none" : palette.surface}
+            fillRule="evenodd"
             stroke={palette.textSecondary}
             strokeLinejoin="round"
           />

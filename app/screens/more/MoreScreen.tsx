@@ -8,14 +8,14 @@ import { Screen } from "../../components/Screen";
 import { useFormat } from "../../hooks/useFormat";
 import { useCan, useFarm, useMember, useUser } from "../../hooks/useMembership";
 import { useClient } from "../../hooks/useServices";
-import { useSyncState } from "../../hooks/useSyncState";
+import { useUnsentCounts } from "../../hooks/useSyncState";
 import { useStack } from "../../navigation/useStack";
 import { RoleBadge } from "../team/RoleBadge";
 
 const SignOutSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const client = useClient();
   const { email } = useUser();
-  const { waitingCount, refusedCount } = useSyncState();
+  const { waitingCount, refusedCount } = useUnsentCounts();
   const format = useFormat();
   const unsent = waitingCount + refusedCount;
   return (
@@ -39,7 +39,7 @@ export const MoreScreen = (): ReactElement => {
   const { email } = useUser();
   const { displayName, role } = useMember();
   const { units } = useFarm();
-  const { waitingCount, refusedCount } = useSyncState();
+  const { waitingCount, refusedCount } = useUnsentCounts();
   const [signingOut, setSigningOut] = useState(false);
   const unsent = [
     refusedCount > 0 && `${refusedCount} refused`,

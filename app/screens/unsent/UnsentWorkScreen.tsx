@@ -11,7 +11,11 @@ import { Screen } from "../../components/Screen";
 import { shared } from "../../constants/sharedStyles";
 import { useFormat } from "../../hooks/useFormat";
 import { usePhoneState } from "../../hooks/usePhoneState";
-import { useRefresh, useSyncState } from "../../hooks/useSyncState";
+import {
+  useRefresh,
+  useSyncState,
+  useUnsentCounts,
+} from "../../hooks/useSyncState";
 import { isWaiting, type Change } from "../../services/outbox/change";
 import { heldChanges } from "../../services/outbox/ordering";
 import { selectChanges } from "../../store/outboxSlice";
@@ -63,7 +67,8 @@ const ChangeCard = ({ change, held }: Row): ReactElement => {
 
 export const UnsentWorkScreen = (): ReactElement => {
   const changes = usePhoneState(selectChanges);
-  const { offline, error, waitingCount, lastSyncAt } = useSyncState();
+  const { offline, error, lastSyncAt } = useSyncState();
+  const { waitingCount } = useUnsentCounts();
   const { refreshing, onRefresh } = useRefresh();
   const format = useFormat();
 

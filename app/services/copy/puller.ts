@@ -14,6 +14,8 @@ type AnyRecord = RecordOf[RecordKind];
 /** The only way that records enter the copy. */
 export interface Puller {
   restore(kinds: readonly RecordKind[]): Promise<void>;
+  /** The list of alerts is still to be restored after this. */
+  restoreOpenAlerts(): Promise<void>;
   /** Pulls each list to its end. One that fails doesn't stop the others. */
   pull(
     kinds: readonly RecordKind[],
@@ -37,6 +39,13 @@ export const createPuller = (
       path: `/${kind}?deleted=true${cursor ? `&since=${encodeURIComponent(cursor)}` : ""}`,
     });
 
+  const forget = (kind: RecordKind): void => {
+    const { copy, sync } = scope.getState();
+    const emptied = { items: [], removed: copy[kind].ids, more: true };
+    scope.dispatch(syncMoved({ ready: { ...sync.ready, [kind]: undefined } }));
+    scope.dispatch(listsArrived({ [kind]: emptied }));
+  };
+
   const nextPage = async (kind: RecordKind): Promise<KindPage> => {
     try {
       return [kind, await fetchPage(kind, cursors.get(kind))];
@@ -47,12 +56,7 @@ export const createPuller = (
       // The server was restored from a backup, so the list starts again.
       await storedCopy.erase(kind);
       cursors.delete(kind);
-      const { copy, sync } = scope.getState();
-      const emptied = { items: [], removed: copy[kind].ids, more: true };
-      scope.dispatch(
-        syncMoved({ ready: { ...sync.ready, [kind]: undefined } }),
-      );
-      scope.dispatch(listsArrived({ [kind]: emptied }));
+      forget(kind);
       return [kind, await fetchPage(kind, undefined)];
     }
   };
@@ -108,7 +112,16 @@ export const createPuller = (
         for (const [kind, cursor] of found.cursors) cursors.set(kind, cursor);
         scope.dispatch(syncMoved({ partialSeasonIds: found.partialSeasonIds }));
         scope.dispatch(listsArrived(found.lists));
+        // A pull from the start names no removals, so the open alerts can't outlive their list.
+        if (kinds.includes("alerts") && !found.lists.alerts) forget("alerts");
       }),
+
+    restoreOpenAlerts: async () => {
+      const items = await storedCopy.peekAtOpenAlerts();
+      scope.dispatch(
+        listsArrived({ alerts: { items, removed: [], more: true } }),
+      );
+    },
 
     pull: (kinds) => inTurn(() => pull(kinds)),
 

@@ -1,4 +1,5 @@
 import type { ListPage } from "@fencerow/core/api/envelopes";
+import type { HealthAlert } from "@fencerow/core/records/alert";
 import type { RecordKind, RecordOf } from "@fencerow/core/records/kinds";
 import type { ListUpdates } from "../../store/recordSlices";
 import type { FarmScope } from "../farmScope";
@@ -21,6 +22,8 @@ export interface StoredCopy {
     cursors: [RecordKind, string][];
     partialSeasonIds: string[];
   }>;
+  /** Ahead of the whole list, whose years of closed alerts hold megabytes of zones. */
+  peekAtOpenAlerts(): Promise<HealthAlert[]>;
   save(pages: readonly KindPage[]): Promise<void>;
   erase(kind: RecordKind): Promise<void>;
   /** Takes whole lists, to fill the gaps left by dropped seasons as far as there is room. */
@@ -44,7 +47,12 @@ export const createStoredCopy = ({
   const listOf = <Kind extends RecordKind>(kind: Kind) => {
     const list =
       lists.get(kind) ??
-      new StoredList<AnyRecord>(storage, `${places.copyPrefix}${kind}/`);
+      new StoredList<AnyRecord>(
+        storage,
+        `${places.copyPrefix}${kind}/`,
+        (record) =>
+          kind === "alerts" && (record as HealthAlert).status === "open",
+      );
     lists.set(kind, list);
     return list as unknown as StoredList<RecordOf[Kind]>;
   };
@@ -117,6 +125,12 @@ export const createStoredCopy = ({
         const partialSeasonIds = [...dropped].filter(isSeasonGroup);
         return { lists: found, cursors, partialSeasonIds };
       }),
+
+    // A damaged sheet is dealt with when the list is read.
+    peekAtOpenAlerts: async () =>
+      listOf("alerts")
+        .peekAtFront(await storage.keys())
+        .catch(() => []),
 
     save: (pages) =>
       whileKept(() => {

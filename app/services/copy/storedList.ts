@@ -8,12 +8,30 @@ const SHEET_LENGTH = 128_000;
 /** Few enough that the screen goes on answering while a long list is read. */
 const SHEETS_PER_READ = 8;
 
+/** Front sheets hold the few records of a long list that are wanted before the rest. */
+type Section = "front" | "sheet";
+
 interface Sheet<Item> {
+  section: Section;
   number: number;
   records: Map<string, Item>;
   dropped: Set<string>;
   length: number;
 }
+
+const recordsOn = <Item>(sheets: readonly Sheet<Item>[]): Item[] =>
+  sheets.flatMap((sheet) => [...sheet.records.values()]);
+
+const parseSheet = <Item extends { id: string }>(
+  text: string,
+): Omit<Sheet<Item>, "section" | "number"> => {
+  const { columns, dropped } = JSON.parse(text) as StoredSheet;
+  const records = new Map<string, Item>();
+  for (const record of unpackRecords(columns) as Item[]) {
+    records.set(record.id, record);
+  }
+  return { records, dropped: new Set(dropped), length: text.length };
+};
 
 export interface Bookmark {
   cursor: string;
@@ -35,18 +53,19 @@ export class StoredList<Item extends { id: string }> {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
+    private readonly goesInFront: (record: Item) => boolean,
   ) {}
 
   private get bookmarkKey(): string {
     return `${this.prefix}bookmark`;
   }
 
-  private get sheetPrefix(): string {
-    return `${this.prefix}sheet/`;
+  private prefixOf(section: Section): string {
+    return `${this.prefix}${section}/`;
   }
 
   records(): Item[] {
-    return this.sheets.flatMap((sheet) => [...sheet.records.values()]);
+    return recordsOn(this.sheets);
   }
 
   droppedGroups(): string[] {
@@ -54,16 +73,19 @@ export class StoredList<Item extends { id: string }> {
   }
 
   async read(allKeys: readonly string[]): Promise<void> {
-    const keys = allKeys.filter((key) => key.startsWith(this.sheetPrefix));
-    const bookmark = await this.storage.get(this.bookmarkKey);
-    while (keys.length > 0) {
-      const batch = keys.splice(0, SHEETS_PER_READ);
-      const texts = await this.storage.getMany(batch);
-      batch.forEach((key, index) => this.readSheet(key, texts[index] ?? ""));
-    }
-    this.sheets.sort((a, b) => a.number - b.number);
+    const [bookmark, front, rest] = await Promise.all([
+      this.storage.get(this.bookmarkKey),
+      this.readSection("front", allKeys),
+      this.readSection("sheet", allKeys),
+    ]);
+    this.sheets = [...front, ...rest];
     this.bookmark = JSON.parse(bookmark ?? "null") as Bookmark | null;
     this.storedBookmark = bookmark;
+  }
+
+  /** A look ahead, which leaves the list still to be read. */
+  async peekAtFront(allKeys: readonly string[]): Promise<Item[]> {
+    return recordsOn(await this.readSection("front", allKeys));
   }
 
   apply({ items, removed, cursor, more }: ListPage<Item>): void {
@@ -75,8 +97,11 @@ export class StoredList<Item extends { id: string }> {
   put(record: Item): void {
     const { length } = JSON.stringify(record);
     const home = this.take(record.id);
+    const section = this.goesInFront(record) ? "front" : "sheet";
     const sheet =
-      home && home.length + length < 2 * SHEET_LENGTH ? home : this.openSheet();
+      home?.section === section && home.length + length < 2 * SHEET_LENGTH
+        ? home
+        : this.openSheet(section);
     sheet.records.set(record.id, record);
     sheet.length += length;
     this.unwritten.add(sheet);
@@ -144,24 +169,32 @@ export class StoredList<Item extends { id: string }> {
     return homes[0];
   }
 
-  private readSheet(key: string, text: string): void {
-    const { columns, dropped } = JSON.parse(text) as StoredSheet;
-    const records = new Map<string, Item>();
-    for (const record of unpackRecords(columns) as Item[]) {
-      records.set(record.id, record);
+  private async readSection(
+    section: Section,
+    allKeys: readonly string[],
+  ): Promise<Sheet<Item>[]> {
+    const prefix = this.prefixOf(section);
+    const keys = allKeys.filter((key) => key.startsWith(prefix));
+    const sheets: Sheet<Item>[] = [];
+    while (keys.length > 0) {
+      const batch = keys.splice(0, SHEETS_PER_READ);
+      const texts = await this.storage.getMany(batch);
+      batch.forEach((key, index) =>
+        sheets.push({
+          section,
+          number: Number(key.slice(prefix.length)),
+          ...parseSheet<Item>(texts[index] ?? ""),
+        }),
+      );
     }
-    this.sheets.push({
-      number: Number(key.slice(this.sheetPrefix.length)),
-      records,
-      dropped: new Set(dropped),
-      length: text.length,
-    });
+    return sheets.sort((a, b) => a.number - b.number);
   }
 
-  private openSheet(): Sheet<Item> {
-    const last = this.sheets.at(-1);
+  private openSheet(section: Section): Sheet<Item> {
+    const last = this.sheets.findLast((sheet) => sheet.section === section);
     if (last && last.length < SHEET_LENGTH) return last;
     const sheet: Sheet<Item> = {
+      section,
       number: (last?.number ?? 0) + 1,
       records: new Map(),
       dropped: new Set(),
@@ -176,7 +209,10 @@ export class StoredList<Item extends { id: string }> {
       columns: packRecords([...sheet.records.values()]),
       dropped: [...sheet.dropped],
     } satisfies StoredSheet);
-    if (!(await this.tryToSet(this.sheetPrefix + sheet.number, text))) return;
+    if (
+      !(await this.tryToSet(this.prefixOf(sheet.section) + sheet.number, text))
+    )
+      return;
     sheet.length = text.length;
     this.unwritten.delete(sheet);
   }

@@ -46,6 +46,8 @@ export const createBrowserDevice = async (): Promise<Device> => ({
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   screen: {
+    // A browser shows none.
+    hideSplash: () => {},
     keepAwake: () => {
       const lock = navigator.wakeLock.request().catch(() => null);
       return () => void lock.then((held) => held?.release());

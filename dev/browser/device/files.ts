@@ -1,5 +1,12 @@
 import type { Files } from "@fencerow/app/device/files";
-import { createStore, delMany, get, getMany, keys, set } from "idb-keyval";
+import {
+  createStore,
+  delMany,
+  get,
+  getMany,
+  promisifyRequest,
+  set,
+} from "idb-keyval";
 import { PHONE_NAME } from "../phoneName";
 
 interface Entry {
@@ -29,10 +36,13 @@ export const blobToBase64 = (blob: Blob): Promise<string> =>
     reader.readAsDataURL(blob);
   });
 
-const pathsUnder = async (folder: string): Promise<string[]> =>
-  (await keys<string>(store)).filter((path) =>
-    path.startsWith(folder.replace(/\/?$/, "/")),
-  );
+const pathsUnder = (folder: string): Promise<string[]> => {
+  const prefix = folder.replace(/\/?$/, "/");
+  const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+  return store("readonly", (entries) =>
+    promisifyRequest(entries.getAllKeys(range)),
+  ) as Promise<string[]>;
+};
 
 export const files: Files = {
   exists: async (path) => (await get(path, store)) !== undefined,
