@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import type { Context } from "../context";
+import { Refused } from "../http/refusals";
 import { threadsFor } from "../threads/threads";
 import { type LayerOwner, planLayers, type Summaries } from "./layerPlans";
 import { keptSummary } from "./layerSets";
@@ -18,6 +19,13 @@ export const startLayerDrawer = ({ db, databaseUrl }: Context): LayerDrawer => {
   });
   const inTurn = pLimit(1);
 
+  // A drawing can outlast the phone that asked for it. One that closing cuts short is no failure to log.
+  const closing = new AbortController();
+  const run = (owner: LayerOwner) => {
+    closing.signal.throwIfAborted();
+    return thread.run(owner).finally(() => closing.signal.throwIfAborted());
+  };
+
   // A running job has a new version every few seconds. All who ask before its turn comes share one drawing.
   const waiting = new Map<string, Promise<unknown>>();
   const draw = (owner: LayerOwner) => {
@@ -25,7 +33,7 @@ export const startLayerDrawer = ({ db, databaseUrl }: Context): LayerDrawer => {
       waiting.get(owner.id) ??
       inTurn(() => {
         waiting.delete(owner.id);
-        return thread.run(owner);
+        return run(owner);
       });
     waiting.set(owner.id, drawing);
     return drawing;
@@ -40,6 +48,14 @@ export const startLayerDrawer = ({ db, databaseUrl }: Context): LayerDrawer => {
           (await draw(owner)));
       return summary as Summaries[typeof owner.kind];
     },
-    stop: () => thread.destroy(),
+    stop: () => {
+      closing.abort(
+        new Refused(503, {
+          code: "server_error",
+          message: "The server is stopping. Try again in a moment.",
+        }),
+      );
+      return thread.destroy();
+    },
   };
 };

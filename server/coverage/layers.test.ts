@@ -2,9 +2,11 @@ import { COVERAGE_CLASS } from "@fencerow/core/api/layers";
 import { valueAt } from "@fencerow/core/grid/grid";
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
 import { drive, place, START_MS } from "@fencerow/core/test/tracks";
+import { sql } from "kysely";
 import { afterAll, describe, expect, test } from "vitest";
 import { harvestFarm } from "../test/harvestFarm";
 import { startTestServer } from "../test/server";
+import { startLayerDrawer } from "./layerDrawer";
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -58,6 +60,31 @@ describe("layers", () => {
     for (const path of [rawPath, cleanedPath]) {
       expect(await valueIn(manager, path, place(0, 50))).toEqual(near(9.467));
     }
+  });
+
+  test("are refused, and don't fail, when closing cuts their drawing short", async () => {
+    const { combine, start } = await harvestFarm(server);
+    const { id } = await start();
+    await combine.send(drive());
+    const { summaryOf, stop } = startLayerDrawer(server.context);
+    const ask = () => summaryOf({ kind: "job", id }).catch((error) => error);
+    const isHeldUp = async () => {
+      const { rowCount } = await server.context.pool.query(`
+        select from pg_locks join pg_database on pg_database.oid = database
+        where datname = current_database() and relation = 'layer_files'::regclass and mode = 'RowExclusiveLock' and not granted`);
+      return rowCount > 0;
+    };
+
+    await server.db.transaction().execute(async (db) => {
+      await sql`lock table layer_files in share mode`.execute(db);
+      const answer = ask();
+      await expect.poll(isHeldUp, { timeout: 240_000 }).toBe(true);
+      await stop();
+      expect([await answer, await ask()]).toMatchObject([
+        { status: 503 },
+        { status: 503 },
+      ]);
+    });
   });
 
   test("keep a harvest's rates and tonnes from all but the farm's managers", async () => {
