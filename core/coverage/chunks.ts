@@ -1,5 +1,3 @@
-import type { Ground } from "./ground";
-
 /**
  * A chunk is 256 by 256 cells at one bit each, in two planes: worked at least once, then at least twice.
  * A word holds 32 cells of a row, so a swath is laid with a few operations a row.
@@ -44,25 +42,6 @@ export const fieldBits = (spans: readonly number[], column: number): number => {
     bits |= bitsBetween(spans[index]! - column, spans[index + 1]! - column);
   }
   return bits;
-};
-
-export const clipToField = (chunks: Chunks, ground: Ground): void => {
-  for (const [key, chunk] of chunks) {
-    const top = Math.floor(key / KEYS_PER_ROW) * CHUNK_CELLS;
-    const left = (key % KEYS_PER_ROW) * CHUNK_CELLS;
-    const right = left + CHUNK_CELLS;
-    for (let row = top; row < top + CHUNK_CELLS; row++) {
-      const spans = ground.spansAt(row);
-      if (spans.length > 0 && spans[0]! <= left && spans[1]! >= right) continue;
-      for (let column = left; column < right; column += 32) {
-        const inside = fieldBits(spans, column);
-        if (inside === -1) continue;
-        const word = wordIndex(column, row);
-        chunk[word]! &= inside;
-        chunk[word + PLANE_WORDS]! &= inside;
-      }
-    }
-  }
 };
 
 export interface CellCounts {

@@ -5,12 +5,14 @@ import { areaHa } from "../geometry/measure";
 import { MAX_GRID_CELLS, valueAt } from "../grid/grid";
 import { polygon, pondField, ring, squareField } from "../test/shapes";
 import { asTrack, drive, place, START_MS } from "../test/tracks";
-import { clipToField, countCells, countUnion } from "./chunks";
+import { countCells, countUnion } from "./chunks";
 import { coverageLayer } from "./coverageLayer";
 import { CELL_HA, groundOf } from "./ground";
 import { addToMeter, EMPTY_METER, readMeter } from "./meter";
 import { chunkKeysOf, laySwaths } from "./passGrid";
 import { rateLayer, readingsIn } from "./rateLayer";
+import { ribbonEnd } from "./ribbon";
+import { clipToField, newSheet } from "./sheet";
 import { swathsOf } from "./swaths";
 
 const ground = groundOf(squareField);
@@ -26,10 +28,11 @@ const cover = (samples, changes = {}) => {
     ...changes,
   };
   const swaths = swathsOf(asTrack(samples), work);
-  const chunks = new Map();
-  laySwaths(work.ground, chunks, swaths);
-  clipToField(chunks, work.ground);
-  const { covered, overlapped } = countCells(chunks);
+  const sheet = newSheet(work.ground);
+  laySwaths(sheet, swaths);
+  clipToField(sheet);
+  const { chunks, covered, overlapped } = sheet;
+  expect(countCells(chunks)).toEqual({ covered, overlapped });
   return {
     swaths,
     chunks,
@@ -108,8 +111,44 @@ describe("covered area", () => {
     const jobs = [cover(drive()).chunks, cover(drive({ from: [5, 0] })).chunks];
     expect(countUnion(jobs) * CELL_HA).toBeCloseTo(0.15, 3);
   });
+});
 
-  test("laying a wandering track a swath at a time equals laying it whole", () => {
+describe("laying a swath at a time gives the same cells as laying the whole of", () => {
+  const trackThrough = (places) =>
+    drive({ metres: 10 * (places.length - 1) }).map((sample, index) => {
+      const [east, north, widthM = null] = places[index];
+      const [lon, lat] = place(east, north);
+      return { ...sample, lon, lat, widthM };
+    });
+
+  const workedCells = (chunks) =>
+    Object.fromEntries(
+      [...chunks]
+        .filter(([, chunk]) => chunk.some(Boolean))
+        .map(([key, chunk]) => [key, chunk.join()]),
+    );
+
+  const expectSameCells = (samples, work) => {
+    const whole = cover(samples, work);
+    const stored = new Map();
+    const gained = { covered: 0, overlapped: 0 };
+    let trail = [];
+    for (const swath of whole.swaths) {
+      const sheet = newSheet(work.ground);
+      for (const key of chunkKeysOf(work.ground, [swath]))
+        if (stored.has(key)) sheet.chunks.set(key, stored.get(key));
+      trail = laySwaths(sheet, [swath], JSON.parse(JSON.stringify(trail)));
+      clipToField(sheet);
+      sheet.chunks.forEach((chunk, key) => stored.set(key, chunk));
+      gained.covered += sheet.covered;
+      gained.overlapped += sheet.overlapped;
+    }
+    expect(gained).toEqual(countCells(whole.chunks));
+    expect(workedCells(stored)).toEqual(workedCells(whole.chunks));
+    return whole;
+  };
+
+  test("a wandering track", () => {
     const step = fc.tuple(
       fc.integer({ min: -4, max: 4 }),
       fc.integer({ min: -2, max: 4 }),
@@ -117,36 +156,87 @@ describe("covered area", () => {
     fc.assert(
       fc.property(fc.array(step, { minLength: 20, maxLength: 60 }), (steps) => {
         let [east, north] = [0.13, 0.07];
-        const samples = drive({ metres: steps.length * 10 - 10 }).map(
-          (sample, index) => {
-            const [lon, lat] = place(
-              (east += steps[index][0] * 1.7),
-              (north += steps[index][1] * 1.3),
-            );
-            return { ...sample, lon, lat };
-          },
-        );
-        const whole = cover(samples);
-        const stored = new Map();
-        let trail = [];
-        for (const swath of whole.swaths) {
-          const keys = chunkKeysOf(ground, [swath]);
-          const touched = new Map(
-            [...stored].filter(([key]) => keys.includes(key)),
-          );
-          trail = laySwaths(
-            ground,
-            touched,
-            [swath],
-            JSON.parse(JSON.stringify(trail)),
-          );
-          clipToField(touched, ground);
-          touched.forEach((chunk, key) => stored.set(key, chunk));
-        }
-        expect(countCells(stored)).toEqual(countCells(whole.chunks));
+        const places = steps.map(([across, along]) => [
+          (east += across * 1.7),
+          (north += along * 1.3),
+        ]);
+        expectSameCells(trackThrough(places), { ground });
       }),
       { seed: 1, numRuns: 60 },
     );
+  });
+
+  test("a steered track with bends, halts, corners and part widths", () => {
+    const mostly = (usual, rare) =>
+      fc.oneof(
+        { arbitrary: usual, weight: 40 },
+        { arbitrary: rare, weight: 1 },
+      );
+    const upTo = (max) => fc.integer({ min: -max, max });
+    const step = fc.record({
+      pace: mostly(fc.constantFrom(0.8, 1, 1.3), fc.constantFrom(0, 0.02)),
+      turnDeg: mostly(
+        upTo(20).map((tenths) => tenths / 10),
+        upTo(180),
+      ),
+      widthShare: mostly(fc.constant(1), fc.constant(0.4)),
+    });
+    const route = fc.record({
+      from: fc.constantFrom(
+        [80.13, 100.07],
+        [-340.13, 530.07],
+        [340.13, -530.07],
+      ),
+      headingDeg: fc.oneof(upTo(180), fc.constantFrom(0, 90, 180, 270)),
+      bendDeg: fc.oneof(fc.constant(0), upTo(15)),
+      stepM: fc.constantFrom(0.4, 2, 10, 60),
+      widthM: fc.constantFrom(0.6, 4.6, 12, 36.6),
+      steps: fc.array(step, { minLength: 40, maxLength: 80 }),
+    });
+    const pond = groundOf(pondField);
+    fc.assert(
+      fc.property(
+        route,
+        ({ from, headingDeg, bendDeg, stepM, widthM, steps }) => {
+          let [east, north] = from;
+          const places = steps.map(({ pace, turnDeg, widthShare }) => {
+            const heading = ((headingDeg += bendDeg + turnDeg) * Math.PI) / 180;
+            east += pace * stepM * Math.sin(heading);
+            north += pace * stepM * Math.cos(heading);
+            return [east, north, widthM * widthShare];
+          });
+          expectSameCells(trackThrough(places), { ground: pond });
+        },
+      ),
+      { seed: 1, numRuns: 150 },
+    );
+  });
+
+  test.each([1.5, 4.5, 7.5, 10.5])(
+    "a pass on the boundary, %f m wide, whose side runs through cells' centres",
+    (widthM) => {
+      const places = Array.from({ length: 60 }, (_, step) => [
+        0,
+        7 * step + Math.sin(step),
+        widthM,
+      ]);
+      expectSameCells(
+        trackThrough(places).map((sample) => ({ ...sample, lon: -98 })),
+        { ground },
+      );
+    },
+  );
+
+  test("a circle, whose second lap is overlap", () => {
+    const places = Array.from({ length: 76 }, (_, step) => [
+      100 * Math.cos((step * Math.PI) / 30),
+      100 * Math.sin((step * Math.PI) / 30),
+    ]);
+    const { swaths, ha, overlapHa } = expectSameCells(trackThrough(places), {
+      ground,
+    });
+    expect(ribbonEnd(swaths, 0, 0)).toBe(8);
+    expect(overlapHa).toBeCloseTo(ha / 4, 3);
   });
 });
 

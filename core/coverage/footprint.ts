@@ -13,7 +13,7 @@ export interface Footprint {
   spans: Int32Array;
 }
 
-const ARC_STEP = Math.PI / 12;
+export const ARC_STEP = Math.PI / 12;
 const ARC_STEP_COSINE = Math.cos(ARC_STEP);
 
 export const newFootprint = (): Footprint => ({
@@ -31,8 +31,12 @@ export const cellsOf = ({ top, bottom, spans }: Footprint): number => {
   return cells;
 };
 
+/** A hair past the middle of a cell, so that rounding never decides which side of an edge at a round position it is on. */
+export const CENTRE = 0.5000001;
+
 /** The first cell whose centre is at or past a position. */
-const cellFrom = (position: number): number => Math.ceil(position - 0.5) | 0;
+export const cellFrom = (position: number): number =>
+  Math.ceil(position - CENTRE) | 0;
 
 /** The outline being traced: x, y, x, y and so on, clockwise as seen with rows running down. The widest fan has 14 corners. */
 const corners = new Float64Array(32);
@@ -76,7 +80,7 @@ const traceConvex = (footprint: Footprint, cornerCount: number): void => {
       const first = Math.min(row1, row2);
       const slope = (x2 - x1) / (y2 - y1);
       const end = 2 * (Math.max(row1, row2) - top);
-      let x = x1 + (first + 0.5 - y1) * slope;
+      let x = x1 + (first + CENTRE - y1) * slope;
       let at = 2 * (first - top) + (row2 > row1 ? 1 : 0);
       for (; at < end; at += 2, x += slope) spans[at] = cellFrom(x);
     }

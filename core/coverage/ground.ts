@@ -19,6 +19,7 @@ export const CELL_M = 0.5;
 export const CELL_HA = (CELL_M * CELL_M) / M2_PER_HA;
 
 const BAND_ROWS = 128;
+const NO_SPANS: number[] = [];
 
 /** A field on its 0.5 m lattice. The lattice depends on the boundary alone, so a season's jobs share it. */
 export interface Ground extends Lattice {
@@ -51,16 +52,19 @@ export const groundOf = (boundary: Polygon): Ground => {
   // Rows are scanned a band at a time as they are needed, so one sample costs the same in any size of field.
   const bands: number[][][] = [];
   const scanBand = (top: number): number[][] => {
-    const rows = Array.from({ length: BAND_ROWS }, (): number[] => []);
+    const rows = new Array<number[]>(BAND_ROWS).fill(NO_SPANS);
     forEachSpan(
       rings.map((ring) => ring.map(([x, y]): Point => [x, y - top])),
       { width, height: BAND_ROWS },
-      (row, from, to) => rows[row]!.push(from, to),
+      (row, from, to) => {
+        if (rows[row] === NO_SPANS) rows[row] = [from | 0, to | 0];
+        else rows[row]!.push(from | 0, to | 0);
+      },
     );
     return rows;
   };
   const spansAt = (row: number): number[] => {
-    if (row < 0 || row >= height) return [];
+    if (row < 0 || row >= height) return NO_SPANS;
     const band = (row / BAND_ROWS) | 0;
     const top = band * BAND_ROWS;
     return (bands[band] ??= scanBand(top))[row - top]!;

@@ -3,6 +3,7 @@ import type { YieldMap } from "../api/layers";
 import type { Ground } from "./ground";
 import { laySwaths } from "./passGrid";
 import type { Reading } from "./rateLayer";
+import { newSheet } from "./sheet";
 import { follows, type Swath } from "./swaths";
 
 const MIN_SPEED_KPH = 1.8;
@@ -42,7 +43,7 @@ const recutReadings = (
     .sort((a, b) => a[0]!.fromMs - b[0]!.fromMs)
     .flat();
   const recut = new Set<Swath>();
-  laySwaths(ground, new Map(), ordered, [], (reading, share) => {
+  laySwaths(newSheet(ground), ordered, [], (reading, share) => {
     if (share > MAX_RECUT_SHARE) recut.add(reading);
   });
   return recut;

@@ -1,12 +1,7 @@
-import { constants, deflateRawSync, inflateRawSync } from "node:zlib";
 import type { Chunks } from "@fencerow/core/coverage/chunks";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Db } from "../database/tables";
-import { meanwhile } from "./meanwhile";
-
-/** A chunk packs into a few hundred bytes, so zlib's usual 16 KB of output space would be wasted. */
-const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 1024 };
-const CHUNKS_PER_WRITE = 100;
+import { packChunk, unpackChunk } from "./chunkPacking";
 
 /** With no `keys`, all the job's chunks. */
 export const readChunks = async (
@@ -23,34 +18,27 @@ export const readChunks = async (
       query.where(sql<boolean>`key = any(${keys})`),
     )
     .execute();
-  return new Map(
-    rows.map(({ key, cells }) => [
-      key,
-      new Int32Array(new Uint8Array(inflateRawSync(cells)).buffer),
-    ]),
-  );
+  return new Map(rows.map(({ key, cells }) => [key, unpackChunk(cells)]));
 };
 
-/** Packs each batch while the database stores the one before. */
-export const writeChunks = async (
-  db: Db,
+/** The chunks travel as one value, which is sent as bytes, where an array would be sent as text. */
+export const chunksUpsert = async (
   jobId: string,
   chunks: Chunks,
-): Promise<void> => {
-  const unpacked = [...chunks.keys()];
-  const packBatch = () => {
-    const keys = unpacked.splice(0, CHUNKS_PER_WRITE);
-    return {
-      keys,
-      cells: keys.map((key) => deflateRawSync(chunks.get(key)!, PACKING)),
-    };
-  };
-  let batch = packBatch();
-  while (batch.keys.length > 0) {
-    const write = sql`
-      insert into coverage_chunks (job_id, key, cells)
-      select ${jobId}, * from unnest(${batch.keys}::integer[], ${batch.cells}::bytea[])
-      on conflict (job_id, key) do update set cells = excluded.cells`;
-    [, batch] = await meanwhile(write.execute(db), packBatch);
-  }
+): Promise<RawBuilder<unknown>> => {
+  const packed = await Promise.all([...chunks.values()].map(packChunk));
+  const sizes = packed.map(({ length }) => length);
+  let end = 0;
+  const ends = sizes.map((size) => (end += size));
+  return sql`
+    insert into coverage_chunks (job_id, key, cells)
+    select ${jobId}, key, substr(${Buffer.concat(packed)}::bytea, last - size + 1, size)
+    from unnest(${[...chunks.keys()]}::integer[], ${ends}::integer[], ${sizes}::integer[]) as chunk (key, last, size)
+    on conflict (job_id, key) do update set cells = excluded.cells`;
 };
+
+export const otherChunksDelete = (
+  jobId: string,
+  kept: Chunks,
+): RawBuilder<unknown> =>
+  sql`delete from coverage_chunks where job_id = ${jobId} and key <> all(${[...kept.keys()]})`;

@@ -1,6 +1,7 @@
 import { countCells } from "@fencerow/core/coverage/chunks";
 import { CELL_HA } from "@fencerow/core/coverage/ground";
 import { laySwaths } from "@fencerow/core/coverage/passGrid";
+import { newSheet } from "@fencerow/core/coverage/sheet";
 import { swathsOf } from "@fencerow/core/coverage/swaths";
 import { polygon, ring } from "@fencerow/core/test/shapes";
 import { drive, place, START_MS } from "@fencerow/core/test/tracks";
@@ -10,7 +11,8 @@ import { harvestFarm } from "../test/harvestFarm";
 import { moveJob } from "../test/machines";
 import { startTestServer } from "../test/server";
 import { fieldValues } from "../test/values";
-import { readTrack } from "./track";
+import { readChunks } from "./chunkStore";
+import { PAGE_SAMPLES, readTrack } from "./track";
 import { periodsOf, workingJobs } from "./workingJobs";
 
 const server = await startTestServer();
@@ -67,41 +69,51 @@ describe("a job's figures", () => {
     expect(results.slice(1)).toEqual([results[0], results[0]]);
   });
 
-  test("lose nothing where a long track is read in pages", async () => {
-    const samples = drive({ metres: 25_000 }).map((sample, step) => {
-      const radiusM = 20 + step / 10;
-      const [lon, lat] = place(
-        radiusM * Math.cos(step / 5),
-        radiusM * Math.sin(step / 5),
+  test.each([PAGE_SAMPLES, PAGE_SAMPLES + 100])(
+    "lose nothing where %i samples are read in pages",
+    async (count) => {
+      const samples = drive({ metres: 10 * (count - 1) }).map(
+        (sample, step) => {
+          const radiusM = 20 + step / 10;
+          const [lon, lat] = place(
+            radiusM * Math.cos(step / 5),
+            radiusM * Math.sin(step / 5),
+          );
+          return {
+            ...sample,
+            lon,
+            lat,
+            ...(step % 97 === 0 && { activity: "idle" }),
+            ...(step % 11 < 5 && {
+              appliedRate: null,
+              rateUnit: null,
+              widthM: 2,
+            }),
+          };
+        },
       );
-      return {
-        ...sample,
-        lon,
-        lat,
-        ...(step % 97 === 0 && { activity: "idle" }),
-        ...(step % 11 < 5 && { appliedRate: null, rateUnit: null, widthM: 2 }),
-      };
-    });
-    const { combine, start, read } = await harvestFarm(server);
-    const job = await start();
-    await combine.send(samples);
+      const { combine, start, read } = await harvestFarm(server);
+      const job = await start();
+      await combine.send(samples);
 
-    const [work] = await workingJobs(server.db, { id: job.id });
-    const track = samples.map(({ ts, ...point }) => ({
-      ...point,
-      ms: Date.parse(ts),
-    }));
-    expect(await readTrack(server.db, combine.id, periodsOf(work))).toEqual(
-      track,
-    );
-    const chunks = new Map();
-    laySwaths(work.ground, chunks, swathsOf(track, work));
-    const { covered, overlapped } = countCells(chunks);
-    expect(await read(job)).toMatchObject({
-      coveredHa: covered * CELL_HA,
-      overlapHa: overlapped * CELL_HA,
-    });
-  });
+      const [work] = await workingJobs(server.db, { id: job.id });
+      const track = samples.map(({ ts, ...point }) => ({
+        ...point,
+        ms: Date.parse(ts),
+      }));
+      expect(await readTrack(server.db, combine.id, periodsOf(work))).toEqual(
+        track,
+      );
+      const sheet = newSheet(work.ground);
+      laySwaths(sheet, swathsOf(track, work));
+      const { covered, overlapped } = countCells(sheet.chunks);
+      expect(await readChunks(server.db, job.id)).toEqual(sheet.chunks);
+      expect(await read(job)).toMatchObject({
+        coveredHa: covered * CELL_HA,
+        overlapHa: overlapped * CELL_HA,
+      });
+    },
+  );
 
   test("catch up by themselves with single samples, and reach the list", async () => {
     const { manager, combine, start } = await harvestFarm(server);
@@ -134,7 +146,7 @@ describe("a job's figures", () => {
     );
   });
 
-  test("lose no step where a long job is read in pages", async () => {
+  test("lose no step where a job spans hours of silence", async () => {
     const { combine, start } = await harvestFarm(server);
     await combine.send([
       ...drive({ startMs: after(3 * 3600 - 40) }),
@@ -145,6 +157,28 @@ describe("a job's figures", () => {
       overlapHa: 0,
       machineT: near(2),
     });
+  });
+
+  test("count each sample once around a pause of a few seconds", async () => {
+    const { manager, combine, start, read } = await harvestFarm(server);
+    const job = await start();
+    await moveJob(manager, job, "paused", after(20));
+    await moveJob(manager, job, "in_progress", after(25));
+    await combine.send(drive());
+    expect(await read(job)).toMatchObject({
+      coveredHa: near(0.09),
+      overlapHa: 0,
+      machineT: near(0.9),
+    });
+  });
+
+  test("keep no ground that a replay no longer reaches", async () => {
+    const { manager, combine, start } = await harvestFarm(server);
+    const job = await start();
+    await combine.send(drive({ metres: 500 }));
+    await moveJob(manager, job, "done", after(50));
+    const { covered } = countCells(await readChunks(server.db, job.id));
+    expect(covered * CELL_HA).toEqual(near(0.1));
   });
 
   test("take the job's width, else the machine's, else 12 m", async () => {

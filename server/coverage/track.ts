@@ -1,59 +1,66 @@
 import type { TrackPoint } from "@fencerow/core/coverage/swaths";
 import type { Activity, RateUnit } from "@fencerow/core/records/sample";
-import { HOUR_MS } from "@fencerow/core/units/dates";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
 import { type Period, timestampOf } from "../telemetry/samples";
 import { meanwhile } from "./meanwhile";
 
-/** About 2,000 samples, which take a few milliseconds to lay. */
-const PAGE_MS = 3 * HOUR_MS;
+/** They take a few milliseconds to lay. */
+export const PAGE_SAMPLES = 2500;
 const POINTS_AT_ONCE = 360;
 
 /** Where PostgreSQL's binary timestamps count from. */
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0);
 
-/** Samples by column, which is several times faster to read than by row. A point or circle packs two or three doubles in one call. */
+/** No width's eight bytes begin with this one. */
+const NO_WIDTH = 0xff;
+
+/**
+ * Samples by column, which is several times faster to read than by row. With no samples, the columns are null.
+ * Numbers come as hex text, so that the next page is asked for before they are decoded.
+ */
 interface Page {
-  times: Buffer;
-  placesAndSpeeds: Buffer;
-  ratesAndWidths: Buffer;
-  /** Null when the page has no samples. */
-  activities: string | null;
+  samples: number;
+  times: string;
+  /** Longitude, latitude, speed and rate. A line segment packs four doubles in one call. */
+  readings: string;
+  widths: string;
+  activities: string;
   rateUnits: string;
-  nextTs: string | null;
 }
 
+/** The limit is a subquery so that the planner follows the index and never sorts, whatever it expects to find. */
 const readPage = async (
   db: Db,
   machineId: string,
-  periods: readonly Period[],
-  fromMs: number,
+  { fromMs, toMs }: Period,
 ): Promise<Page> => {
-  const wanted = sql`machine_id = ${machineId} and (${sql.join(
-    periods.map(
-      ({ fromMs, toMs }) =>
-        sql`ts between ${timestampOf(fromMs)} and ${timestampOf(toMs)}`,
-    ),
-    sql` or `,
-  )})`;
-  const end = timestampOf(fromMs + PAGE_MS);
   const { rows } = await sql<Page>`
     select
-      string_agg(timestamptz_send(ts), null) as times,
-      string_agg(circle_send(circle(point(lon, lat), speed_kph)), null) as places_and_speeds,
-      string_agg(point_send(point(coalesce(applied_rate, 'NaN'), coalesce(width_m, 'NaN'))), null) as rates_and_widths,
+      count(*) as samples,
+      encode(string_agg(timestamptz_send(ts), null), 'hex') as times,
+      encode(string_agg(lseg_send(lseg(point(lon, lat), point(speed_kph, coalesce(applied_rate, 'NaN')))), null), 'hex') as readings,
+      encode(string_agg(coalesce(float8send(width_m), '\\xff'), null), 'hex') as widths,
       string_agg(activity, ',') || ',' as activities,
-      string_agg(coalesce(rate_unit, ''), ',') || ',' as rate_units,
-      (select min(ts) from samples where ${wanted} and ts >= ${end}) as next_ts
+      string_agg(coalesce(rate_unit, ''), ',') || ',' as rate_units
     from (
-      select * from samples where ${wanted} and ts >= ${timestampOf(fromMs)} and ts < ${end} order by ts
+      select ts, lon, lat, speed_kph, applied_rate, width_m, activity, rate_unit from samples
+      where machine_id = ${machineId} and ts between ${timestampOf(fromMs)} and ${timestampOf(toMs)}
+      order by ts limit (select ${sql.lit(PAGE_SAMPLES)})
     ) as page`.execute(db);
   return rows[0]!;
 };
 
-const viewOf = ({ buffer, byteOffset, length }: Buffer): DataView =>
-  new DataView(buffer, byteOffset, length);
+const viewOf = (hex: string): DataView => {
+  const { buffer, byteOffset, length } = Buffer.from(hex, "hex");
+  return new DataView(buffer, byteOffset, length);
+};
+
+const msAt = (times: DataView, index: number): number => {
+  const micros =
+    times.getInt32(8 * index) * 2 ** 32 + times.getUint32(8 * index + 4);
+  return POSTGRES_EPOCH_MS + Math.round(micros / 1000);
+};
 
 const orNull = (value: number): number | null =>
   Number.isNaN(value) ? null : value;
@@ -84,33 +91,33 @@ const blankPoint = (): TrackPoint => ({
 export const copyPoint = (point: TrackPoint): TrackPoint =>
   Object.assign(blankPoint(), point);
 
-/** Each batch is written over the one before, in `stock`. */
-function* batchesOf(page: Page, stock: TrackPoint[]): Generator<TrackPoint[]> {
-  if (page.activities === null) return;
+/** Gives a page's points a batch at a time, and then none. Each batch is written over the one before, in `stock`. */
+const batchesOf = (page: Page, stock: TrackPoint[]): (() => TrackPoint[]) => {
   const times = viewOf(page.times);
-  const placesAndSpeeds = viewOf(page.placesAndSpeeds);
-  const ratesAndWidths = viewOf(page.ratesAndWidths);
+  const readings = viewOf(page.readings);
+  const widths = viewOf(page.widths);
   const nextActivity = wordsIn(page.activities);
   const nextRateUnit = wordsIn(page.rateUnits);
-  let count = 0;
-  for (let at = 0, end = page.times.length; at < end; at += 8) {
-    if (count === POINTS_AT_ONCE) {
-      yield stock;
-      count = 0;
+  let given = 0;
+  let widthAt = 0;
+  return () => {
+    const count = Math.min(POINTS_AT_ONCE, page.samples - given);
+    for (let index = 0; index < count; index++, given++) {
+      const point = (stock[index] ??= blankPoint());
+      const hasWidth = widths.getUint8(widthAt) !== NO_WIDTH;
+      point.ms = msAt(times, given);
+      point.lon = readings.getFloat64(32 * given);
+      point.lat = readings.getFloat64(32 * given + 8);
+      point.speedKph = readings.getFloat64(32 * given + 16);
+      point.appliedRate = orNull(readings.getFloat64(32 * given + 24));
+      point.widthM = hasWidth ? widths.getFloat64(widthAt) : null;
+      point.activity = nextActivity() as Activity;
+      point.rateUnit = (nextRateUnit() as RateUnit | "") || null;
+      widthAt += hasWidth ? 8 : 1;
     }
-    const point = (stock[count++] ??= blankPoint());
-    const micros = times.getInt32(at) * 2 ** 32 + times.getUint32(at + 4);
-    point.ms = POSTGRES_EPOCH_MS + Math.round(micros / 1000);
-    point.lon = placesAndSpeeds.getFloat64(3 * at);
-    point.lat = placesAndSpeeds.getFloat64(3 * at + 8);
-    point.speedKph = placesAndSpeeds.getFloat64(3 * at + 16);
-    point.appliedRate = orNull(ratesAndWidths.getFloat64(2 * at));
-    point.widthM = orNull(ratesAndWidths.getFloat64(2 * at + 8));
-    point.activity = nextActivity() as Activity;
-    point.rateUnit = (nextRateUnit() as RateUnit | "") || null;
-  }
-  yield stock.slice(0, count);
-}
+    return stock.slice(0, count);
+  };
+};
 
 /**
  * Hands over a machine's samples in time order, a page at a time, while the database reads the next.
@@ -123,24 +130,27 @@ export const followTrack = async (
   periods: readonly Period[],
   take: (points: TrackPoint[]) => unknown,
 ): Promise<void> => {
-  if (!machineId || !periods[0]) return;
+  if (!machineId) return;
   const stock: TrackPoint[] = [];
-  let page: Page | null = await readPage(
-    db,
-    machineId,
-    periods,
-    periods[0].fromMs,
-  );
-  while (page) {
-    const read: Page = page;
-    [page] = await meanwhile(
-      read.nextTs
-        ? readPage(db, machineId, periods, Date.parse(read.nextTs))
-        : null,
-      async () => {
-        for (const points of batchesOf(read, stock)) await take(points);
-      },
-    );
+  const takePage = async (page: Page) => {
+    const nextBatch = batchesOf(page, stock);
+    for (let points = nextBatch(); points.length > 0; points = nextBatch())
+      await take(points);
+  };
+
+  let nextMs = -Infinity;
+  for (const { fromMs, toMs } of periods) {
+    const readOn = () =>
+      readPage(db, machineId, { fromMs: Math.max(fromMs, nextMs), toMs });
+    let page: Page | null = await readOn();
+    while (page?.samples) {
+      const read: Page = page;
+      nextMs = msAt(viewOf(read.times.slice(-16)), 0) + 1;
+      [page] = await meanwhile(
+        read.samples === PAGE_SAMPLES ? readOn() : null,
+        () => takePage(read),
+      );
+    }
   }
 };
 

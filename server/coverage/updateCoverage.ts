@@ -1,8 +1,4 @@
-import {
-  type Chunks,
-  clipToField,
-  countCells,
-} from "@fencerow/core/coverage/chunks";
+import type { Chunks } from "@fencerow/core/coverage/chunks";
 import { CELL_HA } from "@fencerow/core/coverage/ground";
 import {
   addToMeter,
@@ -10,6 +6,7 @@ import {
   readMeter,
 } from "@fencerow/core/coverage/meter";
 import { chunkKeysOf, laySwaths } from "@fencerow/core/coverage/passGrid";
+import { clipToField, newSheet } from "@fencerow/core/coverage/sheet";
 import {
   type Swath,
   swathsOf,
@@ -19,8 +16,8 @@ import { sha256 } from "../accounts/secrets";
 import type { Db } from "../database/tables";
 import type { Period } from "../telemetry/samples";
 import type { CoverageState } from "../telemetry/tables";
-import { readChunks, writeChunks } from "./chunkStore";
-import { meanwhile } from "./meanwhile";
+import { readChunks } from "./chunkStore";
+import { readProgress, saveProgress } from "./progress";
 import { growSeasonCut, recountSeasonCut } from "./seasonCut";
 import { copyPoint, followTrack } from "./track";
 import { periodsOf, type WorkingJob } from "./workingJobs";
@@ -49,28 +46,12 @@ const basisOf = (job: WorkingJob, throughMs: number): string =>
       .map(({ fromMs, toMs }) => [fromMs, Math.min(toMs, throughMs)]),
   );
 
-/** The stored state, unless a late sample or a change to the job has outdated it. */
-const usableState = async (db: Db, job: WorkingJob, arrived?: Period) => {
-  const { state } =
-    (await db
-      .selectFrom("jobCoverage")
-      .select("state")
-      .where("jobId", "=", job.id)
-      .executeTakeFirst()) ?? {};
-  const isLate = state && arrived && arrived.fromMs <= state.throughMs;
-  return state && !isLate && state.basis === basisOf(job, state.throughMs)
-    ? state
-    : null;
-};
+/** False once a late sample or a change to the job has outdated it. */
+const isCurrent = (state: CoverageState, job: WorkingJob, arrived?: Period) =>
+  !(arrived && arrived.fromMs <= state.throughMs) &&
+  state.basis === basisOf(job, state.throughMs);
 
-const save = async (db: Db, job: WorkingJob, state: CoverageState) => {
-  const row = { jobId: job.id, state: JSON.stringify(state) };
-  await db
-    .insertInto("jobCoverage")
-    .values(row)
-    .onConflict((conflict) => conflict.column("jobId").doUpdateSet(row))
-    .execute();
-
+const figuresOf = (job: WorkingJob, state: CoverageState) => {
   const figures = {
     coveredHa: state.covered * CELL_HA,
     overlapHa: state.overlapped * CELL_HA,
@@ -88,12 +69,7 @@ const save = async (db: Db, job: WorkingJob, state: CoverageState) => {
           job.crop,
         )
       : null;
-  if (layersVersion === job.layersVersion) return;
-  await db
-    .updateTable("jobs")
-    .set({ ...figures, layersVersion })
-    .where("id", "=", job.id)
-    .execute();
+  return { ...figures, layersVersion };
 };
 
 /**
@@ -105,17 +81,17 @@ export const updateCoverage = async (
   job: WorkingJob,
   arrived?: Period,
 ): Promise<void> => {
-  const stored = await usableState(db, job, arrived);
+  const { state: found, hasOtherHarvests } = await readProgress(db, job);
+  const stored = found && isCurrent(found, job, arrived) ? found : null;
   const start = stored ?? NOTHING_YET;
   // Samples past the arrival have one of their own waiting, and would look late if they were taken now.
   const periods = stored
     ? periodsOf(job, stored.throughMs, arrived?.toMs)
     : periodsOf(job);
-  if (!stored)
-    await db.deleteFrom("coverageChunks").where("jobId", "=", job.id).execute();
 
   const before: Chunks = new Map();
-  const after: Chunks = new Map();
+  const sheet = newSheet(job.ground);
+  const after = sheet.chunks;
   let { meter, trail } = start;
   let last: TrackPoint | undefined;
   const stock: Swath[] = [];
@@ -129,26 +105,32 @@ export const updateCoverage = async (
       before.set(key, chunk);
       after.set(key, chunk.slice());
     }
-    trail = laySwaths(job.ground, after, swaths, trail);
+    trail = laySwaths(sheet, swaths, trail);
     meter = addToMeter(meter, swaths);
   });
-  clipToField(after, job.ground);
-  const [, now] = await meanwhile(writeChunks(db, job.id, after), () =>
-    countCells(after),
-  );
+  clipToField(sheet);
 
-  const was = countCells(before);
   const throughMs = last?.ms ?? start.throughMs;
-  await save(db, job, {
+  const state = {
     basis: basisOf(job, throughMs),
     throughMs,
-    covered: start.covered + now.covered - was.covered,
-    overlapped: start.overlapped + now.overlapped - was.overlapped,
+    covered: start.covered + sheet.covered,
+    overlapped: start.overlapped + sheet.overlapped,
     meter,
     trail,
+  };
+  const figures = figuresOf(job, state);
+  const isOnlyHarvest = job.type === "harvest" && !hasOtherHarvests;
+  await saveProgress(db, job, {
+    state,
+    figures: isOnlyHarvest
+      ? { ...figures, seasonCutHa: figures.coveredHa }
+      : figures,
+    chunks: after,
+    isReplay: !stored,
   });
 
-  if (job.type !== "harvest") return;
+  if (job.type !== "harvest" || isOnlyHarvest) return;
   if (!stored) await recountSeasonCut(db, job.seasonId, { [job.id]: after });
   else if (after.size > 0) await growSeasonCut(db, job, before, after);
 };

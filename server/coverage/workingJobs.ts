@@ -62,13 +62,15 @@ export const workingJobs = async (
     )
     .orderBy("jobs.id")
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    ground: groundOf(row.boundary),
-    activity: ACTIVITY_OF_JOB[row.type],
-    times: runningTimes(row),
-    widthM: row.widthM ?? DEFAULT_WIDTH_M,
-  }));
+  // A spread would give each job a hidden class of its own, and V8 would compile the loops over samples again for each.
+  return rows.map((row) =>
+    Object.assign(row, {
+      ground: groundOf(row.boundary),
+      activity: ACTIVITY_OF_JOB[row.type],
+      times: runningTimes(row),
+      widthM: row.widthM ?? DEFAULT_WIDTH_M,
+    }),
+  );
 };
 
 /** The job's running times, each reaching back for the sample that its first swath starts from. */
