@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions } from "./dev/chromium";
 
@@ -11,6 +12,8 @@ export default defineConfig({
   // A test that needs its second try is still listed, as flaky.
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
+  // A worker holds up to two servers' pools, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

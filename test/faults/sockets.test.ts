@@ -21,10 +21,13 @@ const users = {
 const open = ({ token }, subscription?) =>
   openLive(server.url, token, subscription);
 
-test("a stranger, a device key and a user with no farm can't open the socket", async () => {
+test("a stranger, a device key, a user with no farm and a removed member can't open the socket", async () => {
   await expect(open({ token: "" })).rejects.toThrow("401");
   await expect(open({ token: machine.deviceKey })).rejects.toThrow("401");
   await expect(open(await server.signUp())).rejects.toThrow("403");
+  const removed = await server.join(manager, "scout");
+  await manager.ok("DELETE", `/members/${removed.member.id}`);
+  await expect(open(removed)).rejects.toThrow("403");
 });
 
 test.each([
