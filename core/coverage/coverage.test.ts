@@ -189,6 +189,7 @@ describe("laying a swath at a time gives the same cells as laying the whole of",
       ),
       headingDeg: fc.oneof(upTo(180), fc.constantFrom(0, 90, 180, 270)),
       bendDeg: fc.oneof(fc.constant(0), upTo(15)),
+      wobble: fc.constantFrom(1, 0.1),
       stepM: fc.constantFrom(0.4, 2, 10, 60),
       widthM: fc.constantFrom(0.6, 4.6, 12, 36.6),
       steps: fc.array(step, { minLength: 40, maxLength: 80 }),
@@ -197,10 +198,11 @@ describe("laying a swath at a time gives the same cells as laying the whole of",
     fc.assert(
       fc.property(
         route,
-        ({ from, headingDeg, bendDeg, stepM, widthM, steps }) => {
+        ({ from, headingDeg, bendDeg, wobble, stepM, widthM, steps }) => {
           let [east, north] = from;
           const places = steps.map(({ pace, turnDeg, widthShare }) => {
-            const heading = ((headingDeg += bendDeg + turnDeg) * Math.PI) / 180;
+            const heading =
+              ((headingDeg += bendDeg + wobble * turnDeg) * Math.PI) / 180;
             east += pace * stepM * Math.sin(heading);
             north += pace * stepM * Math.cos(heading);
             return [east, north, widthM * widthShare];
@@ -208,7 +210,7 @@ describe("laying a swath at a time gives the same cells as laying the whole of",
           expectSameCells(trackThrough(places), { ground: pond });
         },
       ),
-      { seed: 1, numRuns: 150 },
+      { seed: 1, numRuns: 400 },
     );
   });
 
@@ -226,6 +228,17 @@ describe("laying a swath at a time gives the same cells as laying the whole of",
       );
     },
   );
+
+  test("a slanting pass of 10 km, at the greatest width", () => {
+    const places = Array.from({ length: 130 }, (_, step) => [
+      55 * step,
+      54 * step,
+      100,
+    ]);
+    const wide = groundOf(polygon(ring(-98, 50, -97.88, 50.08)));
+    const { ha } = expectSameCells(trackThrough(places), { ground: wide });
+    expect(ha).toBeCloseTo((129 * Math.hypot(55, 54)) / 100, 0);
+  });
 
   test("a circle, whose second lap is overlap", () => {
     const places = Array.from({ length: 76 }, (_, step) => [

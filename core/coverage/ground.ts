@@ -18,7 +18,7 @@ import {
 export const CELL_M = 0.5;
 export const CELL_HA = (CELL_M * CELL_M) / M2_PER_HA;
 
-const BAND_ROWS = 128;
+const BAND_ROWS = 256;
 const NO_SPANS: number[] = [];
 
 /** A field on its 0.5 m lattice. The lattice depends on the boundary alone, so a season's jobs share it. */
@@ -50,15 +50,15 @@ export const groundOf = (boundary: Polygon): Ground => {
   );
 
   // Rows are scanned a band at a time as they are needed, so one sample costs the same in any size of field.
-  const bands: number[][][] = [];
+  const bands = new Array<number[][]>(Math.ceil(height / BAND_ROWS));
   const scanBand = (top: number): number[][] => {
     const rows = new Array<number[]>(BAND_ROWS).fill(NO_SPANS);
     forEachSpan(
       rings.map((ring) => ring.map(([x, y]): Point => [x, y - top])),
       { width, height: BAND_ROWS },
       (row, from, to) => {
-        if (rows[row] === NO_SPANS) rows[row] = [from | 0, to | 0];
-        else rows[row]!.push(from | 0, to | 0);
+        if (rows[row] === NO_SPANS) rows[row] = [from, to];
+        else rows[row]!.push(from, to);
       },
     );
     return rows;
@@ -71,7 +71,7 @@ export const groundOf = (boundary: Polygon): Ground => {
   };
 
   const holds = (x: number, y: number): boolean => {
-    const spans = spansAt(Math.floor(y));
+    const spans = spansAt(Math.floor(y) | 0);
     for (let at = 0; at < spans.length; at += 2) {
       if (x < spans[at + 1]!) return x >= spans[at]!;
     }

@@ -45,6 +45,7 @@ const layPass = (
       traceFootprints(pass, traced);
     const join = footprintAt(2 * next);
     const strip = footprintAt(2 * next + 1);
+    // A ribbon can't tell which of its swaths reworked a cell.
     const end = onRework ? next + 1 : ribbonEnd(pass, oldest, next);
 
     sheet.reworked = 0;
@@ -80,7 +81,8 @@ export const laySwaths = (
   let pass = earlierTrail.map(copySwath);
   let firstNew = pass.length;
   let previous = pass.at(-1);
-  for (const swath of swaths) {
+  for (let index = 0; index < swaths.length; index++) {
+    const swath = swaths[index]!;
     if (!follows(swath, previous)) {
       layPass(sheet, pass, firstNew, onRework);
       pass = [];

@@ -1,7 +1,7 @@
 import { ARC_STEP } from "./footprint";
 import { CELL_M } from "./ground";
-import { closeOutline, drawTo, openOutline } from "./outline";
 import type { Sheet } from "./sheet";
+import { drawTo, layBetween, MAX_STEPS, newStairs, startAt } from "./stairs";
 import type { Swath } from "./swaths";
 
 // A ribbon is a stretch of a pass that bends so gently that its strips and joins have one simple outline.
@@ -12,11 +12,22 @@ const MIN_JOIN_COSINE = Math.cos(0.99 * ARC_STEP);
 /** A ribbon keeps within 45° of its first heading, so it never comes back to its own start. */
 const MIN_HEADING_COSINE = Math.SQRT1_2;
 
+/** A ribbon that starts flatter than the first slope follows the rows, until it is steeper than the second. */
+const FLAT_SLOPE = 1 / 32;
+const MAX_FLAT_SLOPE = 1 / 8;
+
+/** It leaves steps to spare for the ends of the widest swath. */
+const MAX_RIBBON_M = (MAX_STEPS - 1000) * CELL_M;
+
+const runOf = ({ from, to }: Swath, axis: 0 | 1): number =>
+  to[axis] - from[axis];
+
+const isFlatterThan = (swath: Swath, slope: number): boolean =>
+  Math.abs(runOf(swath, 1)) < slope * Math.abs(runOf(swath, 0));
+
 /** The cosine between two swaths' headings, times both their lengths in metres. */
 const dot = (a: Swath, b: Swath): number =>
-  ((a.to[0] - a.from[0]) * (b.to[0] - b.from[0]) +
-    (a.to[1] - a.from[1]) * (b.to[1] - b.from[1])) *
-  (CELL_M * CELL_M);
+  (runOf(a, 0) * runOf(b, 0) + runOf(a, 1) * runOf(b, 1)) * (CELL_M * CELL_M);
 
 /** Inside the bend, each strip's corner must end in the nearer half of the other. */
 const joinsGently = (previous: Swath, swath: Swath): boolean => {
@@ -40,16 +51,25 @@ export const ribbonEnd = (
   for (let index = first; index > oldest; index--)
     if (!joinsGently(pass[index - 1]!, pass[index]!)) return end;
   const start = pass[first]!;
-  for (; end < pass.length; end++) {
+  const followsRows = isFlatterThan(start, FLAT_SLOPE);
+  for (let metres = start.lengthM; end < pass.length; end++) {
     const swath = pass[end]!;
+    const keepsToAxis = followsRows
+      ? isFlatterThan(swath, MAX_FLAT_SLOPE)
+      : runOf(swath, 1) * runOf(start, 1) > 0 &&
+        dot(start, swath) > start.lengthM * swath.lengthM * MIN_HEADING_COSINE;
     if (
+      !keepsToAxis ||
       !joinsGently(pass[end - 1]!, swath) ||
-      dot(start, swath) < start.lengthM * swath.lengthM * MIN_HEADING_COSINE
+      (metres += swath.lengthM) > MAX_RIBBON_M
     )
       break;
   }
   return end;
 };
+
+const oneSide = newStairs();
+const otherSide = newStairs();
 
 /** Follows only the outline, so the ends that the swaths share cost nothing. */
 export const layRibbon = (
@@ -58,38 +78,50 @@ export const layRibbon = (
   first: number,
   end: number,
 ): void => {
-  const { from, to, widthM, lengthM } = pass[first]!;
-  const radiusSquared = (widthM / 2 / CELL_M) ** 2;
-  // From the track to its left side.
-  let outX = (to[1] - from[1]) * (widthM / 2 / lengthM);
-  let outY = (from[0] - to[0]) * (widthM / 2 / lengthM);
-  const outline = openOutline(sheet, from[0] + outX, from[1] + outY);
-  const { leftPen: left, rightPen: right } = outline;
-  drawTo(outline, right, from[0] - outX, from[1] - outY);
+  const start = pass[first]!;
+  const followsRows = isFlatterThan(start, FLAT_SLOPE);
+  // Below, x is along the axis that the ribbon follows, and y is across it.
+  const xAxis = followsRows ? 0 : 1;
+  const yAxis = followsRows ? 1 : 0;
+  const way = runOf(start, xAxis) > 0 ? 1 : -1;
+  const halfM = start.widthM / 2;
+  const radiusSquared = (halfM / CELL_M) ** 2;
+  let x = start.from[xAxis];
+  let y = start.from[yAxis];
+  // From the track out to one side.
+  let outX = runOf(start, yAxis) * (halfM / start.lengthM);
+  let outY = -runOf(start, xAxis) * (halfM / start.lengthM);
+
+  const rear = way * outX < 0 ? 1 : -1;
+  startAt(oneSide, way, x + rear * outX, y + rear * outY);
+  startAt(otherSide, way, x + rear * outX, y + rear * outY);
+  drawTo(oneSide, x + outX, y + outY);
+  drawTo(otherSide, x - outX, y - outY);
 
   for (let index = first + 1; index < end; index++) {
     const { from, to, lengthM } = pass[index]!;
-    const x = from[0];
-    const y = from[1];
-    const nextX = (to[1] - y) * (widthM / 2 / lengthM);
-    const nextY = (x - to[0]) * (widthM / 2 / lengthM);
-    const mitre = radiusSquared / (radiusSquared + outX * nextX + outY * nextY);
+    x = from[xAxis];
+    y = from[yAxis];
+    const nextX = (to[yAxis] - y) * (halfM / lengthM);
+    const nextY = (x - to[xAxis]) * (halfM / lengthM);
     const side = outX * nextY > outY * nextX ? 1 : -1;
-    const outer = side > 0 ? left : right;
-    drawTo(
-      outline,
-      side > 0 ? right : left,
-      x - side * (outX + nextX) * mitre,
-      y - side * (outY + nextY) * mitre,
-    );
-    drawTo(outline, outer, x + side * outX, y + side * outY);
-    drawTo(outline, outer, x + side * nextX, y + side * nextY);
+    const outer = side > 0 ? oneSide : otherSide;
+    drawTo(outer, x + side * outX, y + side * outY);
+    drawTo(outer, x + side * nextX, y + side * nextY);
+    // Inside the bend, the strips' sides cross.
+    const inner = side > 0 ? otherSide : oneSide;
+    const mitre =
+      (side * radiusSquared) / (radiusSquared + outX * nextX + outY * nextY);
+    drawTo(inner, x - (outX + nextX) * mitre, y - (outY + nextY) * mitre);
     outX = nextX;
     outY = nextY;
   }
 
-  const last = pass[end - 1]!.to;
-  drawTo(outline, left, last[0] + outX, last[1] + outY);
-  drawTo(outline, right, last[0] - outX, last[1] - outY);
-  closeOutline(outline);
+  x = pass[end - 1]!.to[xAxis];
+  y = pass[end - 1]!.to[yAxis];
+  drawTo(oneSide, x + outX, y + outY);
+  drawTo(otherSide, x - outX, y - outY);
+  if (oneSide.reached < otherSide.reached) drawTo(oneSide, x - outX, y - outY);
+  else drawTo(otherSide, x + outX, y + outY);
+  layBetween(sheet, oneSide, otherSide, followsRows);
 };

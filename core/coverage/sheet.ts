@@ -20,6 +20,7 @@ export interface Sheet extends CellCounts {
   reworked: number;
   wake: Wake;
   ground: Ground;
+  /** The ground's size, as small integers. */
   width: number;
   height: number;
   chunks: Chunks;
@@ -60,7 +61,7 @@ const layRun = (chunk: Chunk, first: number, most: number, bits: number) => {
   return word - first;
 };
 
-/** Marks bits that were laid on worked ground as overlap, except in the wake. */
+/** Bits that were laid on worked ground are no gain, and are overlap unless they are in the wake. */
 const layOverlap = (
   sheet: Sheet,
   chunk: Chunk,
@@ -70,18 +71,19 @@ const layOverlap = (
   bottom: number,
 ): void => {
   const { wake } = sheet;
-  const nearsWake =
-    top < wake.bottom &&
-    wake.top < bottom &&
-    column < wake.right &&
-    wake.left < column + 32;
+  const cells = countBits(bits);
+  sheet.covered -= (bottom - top) * cells;
   for (let row = top; row < bottom;) {
-    const overlap = nearsWake ? foreignBits(wake, bits, column, row) : bits;
+    const mayMeetWake =
+      row < wake.bottom && column < wake.right && wake.left < column + 32;
+    const clearUntil = mayMeetWake ? Math.min(wake.top, bottom) : bottom;
+    const overlap =
+      row < clearUntil ? bits : foreignBits(wake, bits, column, row);
     const word = wordIndex(column, row) + PLANE_WORDS;
     const fresh = overlap & ~chunk[word]!;
-    const rows = layRun(chunk, word, nearsWake ? 1 : bottom - row, overlap);
-    sheet.reworked += rows * countBits(overlap);
-    sheet.overlapped += rows * countBits(fresh);
+    const rows = layRun(chunk, word, Math.max(1, clearUntil - row), overlap);
+    sheet.reworked += rows * (overlap === bits ? cells : countBits(overlap));
+    sheet.overlapped += rows * (fresh === bits ? cells : countBits(fresh));
     row += rows;
   }
 };
@@ -97,28 +99,29 @@ export const layBlock = (
   const { width, touched } = sheet;
   const from = Math.max(left, 0);
   const to = Math.min(right, width);
-  const first = Math.max(top, 0);
   const end = Math.min(bottom, sheet.height);
-  if (from >= to || first >= end) return;
-  sheet.covered += (to - from) * (end - first);
-  for (let column = from & -32; column < to; column += 32) {
-    const bits = bitsBetween(from - column, to - column);
-    for (let row = first; row < end;) {
-      const chunk = (touched[placeOf(width, column, row)] ??= chunkAt(
-        sheet,
-        column,
-        row,
-      ));
-      const word = wordIndex(column, row);
-      const worked = chunk[word]! & bits;
-      const most = Math.min(end - row, CHUNK_CELLS - (row & 255));
-      const rows = layRun(chunk, word, most, bits);
-      if (worked !== 0) {
-        sheet.covered -= rows * countBits(worked);
-        layOverlap(sheet, chunk, worked, column, row, row + rows);
-      }
-      row += rows;
+  if (from >= to) return;
+  for (let first = Math.max(top, 0); first < end;) {
+    const stop = Math.min(end, (first & -CHUNK_CELLS) + CHUNK_CELLS);
+    sheet.covered += (to - from) * (stop - first);
+    const firstPlace = placeOf(width, 0, first);
+    // A shift counts modulo 32.
+    let bits = -1 << from;
+    for (let column = from & -32; column < to; column += 32, bits = -1) {
+      if (to - column < 32) bits &= ~(-1 << to);
+      const place = firstPlace + (column >> 8);
+      const chunk = (touched[place] ??= chunkAt(sheet, column, first));
+      let row = first;
+      do {
+        const word = wordIndex(column, row);
+        const worked = chunk[word]! & bits;
+        const rows = layRun(chunk, word, stop - row, bits);
+        if (worked !== 0)
+          layOverlap(sheet, chunk, worked, column, row, row + rows);
+        row += rows;
+      } while (row < stop);
     }
+    first = stop;
   }
 };
 

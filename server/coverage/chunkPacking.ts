@@ -1,5 +1,4 @@
-import { promisify } from "node:util";
-import { constants, deflateRaw, inflateRawSync } from "node:zlib";
+import { brotliCompressSync, brotliDecompressSync, constants } from "node:zlib";
 import {
   type Chunk,
   newChunk,
@@ -7,24 +6,19 @@ import {
 } from "@fencerow/core/coverage/chunks";
 
 // A word mostly repeats the one above it, so a chunk is stored as runs: a word, then a byte for its repeats.
-// A first byte says whether the runs are deflated.
+// A first byte says whether the runs are compressed.
 const PLAIN = 0;
-const DEFLATED = 1;
+const COMPRESSED = 1;
 const RUN_BYTES = 5;
 const MAX_RUN = 256;
 const CHUNK_WORDS = 2 * PLANE_WORDS;
 
 /** Slanting passes leave many runs. From about this size PostgreSQL would compress them itself, several times more slowly. */
-const DEFLATE_FROM_BYTES = 1900;
-/** A job's chunks are all deflated at once, so each takes little memory. */
-const DEFLATING = {
-  level: constants.Z_BEST_SPEED,
-  windowBits: 12,
-  memLevel: 5,
+const COMPRESS_FROM_BYTES = 1900;
+const FASTEST = {
+  params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY },
   chunkSize: 4096,
 };
-
-const deflate = promisify(deflateRaw);
 
 const scratch = new Uint8Array(1 + CHUNK_WORDS * RUN_BYTES).fill(PLAIN);
 const scratchView = new DataView(scratch.buffer);
@@ -42,17 +36,17 @@ const packPlain = (chunk: Chunk): Buffer => {
   return Buffer.from(scratch.subarray(0, size));
 };
 
-export const packChunk = async (chunk: Chunk): Promise<Buffer> => {
+export const packChunk = (chunk: Chunk): Buffer => {
   const plain = packPlain(chunk);
-  if (plain.length < DEFLATE_FROM_BYTES) return plain;
-  const deflated = await deflate(plain.subarray(1), DEFLATING);
-  return Buffer.concat([Buffer.of(DEFLATED), deflated]);
+  if (plain.length < COMPRESS_FROM_BYTES) return plain;
+  const compressed = brotliCompressSync(plain.subarray(1), FASTEST);
+  return Buffer.concat([Buffer.of(COMPRESSED), compressed]);
 };
 
 export const unpackChunk = (packed: Buffer): Chunk => {
   const body = packed.subarray(1);
   const { buffer, byteOffset, length } =
-    packed[0] === DEFLATED ? inflateRawSync(body) : body;
+    packed[0] === COMPRESSED ? brotliDecompressSync(body) : body;
   const runs = new DataView(buffer, byteOffset, length);
   const chunk = newChunk();
   for (let at = 0, run = 0; run < length; run += RUN_BYTES) {

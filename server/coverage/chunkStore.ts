@@ -1,7 +1,11 @@
+import { setImmediate } from "node:timers/promises";
 import type { Chunks } from "@fencerow/core/coverage/chunks";
 import { type RawBuilder, sql } from "kysely";
 import type { Db } from "../database/tables";
 import { packChunk, unpackChunk } from "./chunkPacking";
+
+/** A few milliseconds of packing, after which other requests get a turn. */
+const CHUNKS_AT_ONCE = 100;
 
 /** With no `keys`, all the job's chunks. */
 export const readChunks = async (
@@ -26,7 +30,11 @@ export const chunksUpsert = async (
   jobId: string,
   chunks: Chunks,
 ): Promise<RawBuilder<unknown>> => {
-  const packed = await Promise.all([...chunks.values()].map(packChunk));
+  const packed: Buffer[] = [];
+  for (const chunk of chunks.values()) {
+    packed.push(packChunk(chunk));
+    if (packed.length % CHUNKS_AT_ONCE === 0) await setImmediate();
+  }
   const sizes = packed.map(({ length }) => length);
   let end = 0;
   const ends = sizes.map((size) => (end += size));

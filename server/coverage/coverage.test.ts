@@ -12,7 +12,7 @@ import { moveJob } from "../test/machines";
 import { startTestServer } from "../test/server";
 import { fieldValues } from "../test/values";
 import { readChunks } from "./chunkStore";
-import { PAGE_SAMPLES, readTrack } from "./track";
+import { FIRST_PAGE_SAMPLES, readTrack } from "./track";
 import { periodsOf, workingJobs } from "./workingJobs";
 
 const server = await startTestServer();
@@ -69,7 +69,7 @@ describe("a job's figures", () => {
     expect(results.slice(1)).toEqual([results[0], results[0]]);
   });
 
-  test.each([PAGE_SAMPLES, PAGE_SAMPLES + 100])(
+  test.each([FIRST_PAGE_SAMPLES, 3 * FIRST_PAGE_SAMPLES + 100])(
     "lose nothing where %i samples are read in pages",
     async (count) => {
       const samples = drive({ metres: 10 * (count - 1) }).map(

@@ -1,12 +1,16 @@
 import type { TrackPoint } from "@fencerow/core/coverage/swaths";
-import type { Activity, RateUnit } from "@fencerow/core/records/sample";
+import {
+  rateUnitSchema,
+  sampleInputSchema,
+} from "@fencerow/core/records/sample";
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
 import { type Period, timestampOf } from "../telemetry/samples";
 import { meanwhile } from "./meanwhile";
 
-/** They take a few milliseconds to lay. */
-export const PAGE_SAMPLES = 2500;
+/** Pages double in size. The first is small, so that work on it starts soon, and the largest takes a few milliseconds to lay. */
+export const FIRST_PAGE_SAMPLES = 1000;
+const MAX_PAGE_SAMPLES = 4000;
 const POINTS_AT_ONCE = 360;
 
 /** Where PostgreSQL's binary timestamps count from. */
@@ -17,7 +21,7 @@ const NO_WIDTH = 0xff;
 
 /**
  * Samples by column, which is several times faster to read than by row. With no samples, the columns are null.
- * Numbers come as hex text, so that the next page is asked for before they are decoded.
+ * Numbers come in base64, which is a third shorter than the hex that bytes are sent as.
  */
 interface Page {
   samples: number;
@@ -34,25 +38,26 @@ const readPage = async (
   db: Db,
   machineId: string,
   { fromMs, toMs }: Period,
+  limit: number,
 ): Promise<Page> => {
   const { rows } = await sql<Page>`
     select
       count(*) as samples,
-      encode(string_agg(timestamptz_send(ts), null), 'hex') as times,
-      encode(string_agg(lseg_send(lseg(point(lon, lat), point(speed_kph, coalesce(applied_rate, 'NaN')))), null), 'hex') as readings,
-      encode(string_agg(coalesce(float8send(width_m), '\\xff'), null), 'hex') as widths,
+      encode(string_agg(timestamptz_send(ts), null), 'base64') as times,
+      encode(string_agg(lseg_send(lseg(point(lon, lat), point(speed_kph, coalesce(applied_rate, 'NaN')))), null), 'base64') as readings,
+      encode(string_agg(coalesce(float8send(width_m), '\\xff'), null), 'base64') as widths,
       string_agg(activity, ',') || ',' as activities,
       string_agg(coalesce(rate_unit, ''), ',') || ',' as rate_units
     from (
       select ts, lon, lat, speed_kph, applied_rate, width_m, activity, rate_unit from samples
       where machine_id = ${machineId} and ts between ${timestampOf(fromMs)} and ${timestampOf(toMs)}
-      order by ts limit (select ${sql.lit(PAGE_SAMPLES)})
+      order by ts limit (select ${sql.lit(limit)})
     ) as page`.execute(db);
   return rows[0]!;
 };
 
-const viewOf = (hex: string): DataView => {
-  const { buffer, byteOffset, length } = Buffer.from(hex, "hex");
+const viewOf = (base64: string): DataView => {
+  const { buffer, byteOffset, length } = Buffer.from(base64, "base64");
   return new DataView(buffer, byteOffset, length);
 };
 
@@ -65,14 +70,21 @@ const msAt = (times: DataView, index: number): number => {
 const orNull = (value: number): number | null =>
   Number.isNaN(value) ? null : value;
 
-/** Gives a list's words in turn, each of which ends in a comma. Most repeat the one before, and share its string. */
-const wordsIn = (list: string): (() => string) => {
-  let at = 0;
-  let word = "";
+/** Gives a list's words in turn, each of which ends in a comma. Most repeat the one before, so they are read a run at a time. */
+const wordsIn = <Word extends string>(
+  list: string,
+  known: readonly Word[],
+): (() => Word | null) => {
+  const runs = /([^,]*),(?:\1,)*/y;
+  let word: Word | null = null;
+  let repeats = 0;
   return () => {
-    if (list[at + word.length] !== "," || !list.startsWith(word, at))
-      word = list.slice(at, list.indexOf(",", at));
-    at += word.length + 1;
+    if (repeats === 0) {
+      const [run, text = ""] = runs.exec(list)!;
+      word = known.find((candidate) => candidate === text) ?? null;
+      repeats = run.length / (text.length + 1);
+    }
+    repeats--;
     return word;
   };
 };
@@ -96,8 +108,11 @@ const batchesOf = (page: Page, stock: TrackPoint[]): (() => TrackPoint[]) => {
   const times = viewOf(page.times);
   const readings = viewOf(page.readings);
   const widths = viewOf(page.widths);
-  const nextActivity = wordsIn(page.activities);
-  const nextRateUnit = wordsIn(page.rateUnits);
+  const nextActivity = wordsIn(
+    page.activities,
+    sampleInputSchema.shape.activity.options,
+  );
+  const nextRateUnit = wordsIn(page.rateUnits, rateUnitSchema.options);
   let given = 0;
   let widthAt = 0;
   return () => {
@@ -111,8 +126,8 @@ const batchesOf = (page: Page, stock: TrackPoint[]): (() => TrackPoint[]) => {
       point.speedKph = readings.getFloat64(32 * given + 16);
       point.appliedRate = orNull(readings.getFloat64(32 * given + 24));
       point.widthM = hasWidth ? widths.getFloat64(widthAt) : null;
-      point.activity = nextActivity() as Activity;
-      point.rateUnit = (nextRateUnit() as RateUnit | "") || null;
+      point.activity = nextActivity()!;
+      point.rateUnit = nextRateUnit();
       widthAt += hasWidth ? 8 : 1;
     }
     return stock.slice(0, count);
@@ -139,17 +154,22 @@ export const followTrack = async (
   };
 
   let nextMs = -Infinity;
+  let limit = FIRST_PAGE_SAMPLES;
   for (const { fromMs, toMs } of periods) {
     const readOn = () =>
-      readPage(db, machineId, { fromMs: Math.max(fromMs, nextMs), toMs });
+      readPage(
+        db,
+        machineId,
+        { fromMs: Math.max(fromMs, nextMs), toMs },
+        limit,
+      );
     let page: Page | null = await readOn();
     while (page?.samples) {
       const read: Page = page;
-      nextMs = msAt(viewOf(read.times.slice(-16)), 0) + 1;
-      [page] = await meanwhile(
-        read.samples === PAGE_SAMPLES ? readOn() : null,
-        () => takePage(read),
-      );
+      nextMs = msAt(viewOf(read.times), read.samples - 1) + 1;
+      const isFull = read.samples === limit;
+      limit = Math.min(2 * limit, MAX_PAGE_SAMPLES);
+      [page] = await meanwhile(isFull ? readOn() : null, () => takePage(read));
     }
   }
 };

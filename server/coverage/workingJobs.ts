@@ -8,6 +8,7 @@ import type { Polygon } from "@fencerow/core/geometry/shapes";
 import { ACTIVITY_OF_JOB } from "@fencerow/core/jobs/jobTypes";
 import { runningTimes } from "@fencerow/core/jobs/runningTimes";
 import type { Job } from "@fencerow/core/records/job";
+import { sql } from "kysely";
 import type { Db } from "../database/tables";
 import { type Period, timestampOf } from "../telemetry/samples";
 
@@ -25,43 +26,30 @@ export type JobFilter = Partial<
   Pick<Job, "id" | "type" | "machineId" | "seasonId" | "widthM" | "keptWidthM">
 >;
 
-/** With a period, only the jobs that samples in it could bear on. */
+type JobRow = Omit<WorkingJob, "ground" | "activity" | "times" | "widthM"> &
+  Pick<Job, "statusChanges" | "widthM">;
+
+/**
+ * With a period, only the jobs that samples in it could bear on.
+ * It runs for every working machine in every round, where building the query would take as long as answering it.
+ */
 export const workingJobs = async (
   db: Db,
   filter: JobFilter,
   { fromMs, toMs }: Period = { fromMs: -Infinity, toMs: Infinity },
 ): Promise<WorkingJob[]> => {
-  const started = db
-    .selectFrom("jobs")
-    .selectAll()
-    .where(({ and }) => and(filter))
-    .where("startedAt", "<=", timestampOf(toMs + MAX_GAP_MS))
-    .where((job) =>
-      job("completedAt", "is", null).or(
-        "completedAt",
-        ">=",
-        timestampOf(fromMs),
-      ),
-    );
-  const rows = await db
-    .selectFrom(started.as("jobs"))
-    .innerJoin("seasons", "seasons.id", "jobs.seasonId")
-    .leftJoin("machines", "machines.id", "jobs.machineId")
-    .select([
-      "jobs.id",
-      "type",
-      "machineId",
-      "rateUnit",
-      "status",
-      "statusChanges",
-      "layersVersion",
-    ])
-    .select(["seasons.id as seasonId", "boundary", "crop"])
-    .select(({ fn }) =>
-      fn.coalesce("jobs.widthM", "keptWidthM", "machines.widthM").as("widthM"),
-    )
-    .orderBy("jobs.id")
-    .execute();
+  const matches = Object.entries(filter).map(([column, value]) =>
+    value === null
+      ? sql`${sql.ref(column)} is null`
+      : sql`${sql.ref(column)} = ${value}`,
+  );
+  const { rows } = await sql<JobRow>`
+    select id, type, machine_id, rate_unit, status, status_changes, layers_version, season_id, boundary, crop,
+      coalesce(width_m, kept_width_m, (select width_m from machines where id = machine_id)) as width_m
+    from jobs, lateral (select boundary, crop from seasons where id = season_id) as season
+    where ${sql.join(matches, sql` and `)} and started_at <= ${timestampOf(toMs + MAX_GAP_MS)}
+      and coalesce(completed_at, 'infinity') >= ${timestampOf(fromMs)}
+    order by id`.execute(db);
   // A spread would give each job a hidden class of its own, and V8 would compile the loops over samples again for each.
   return rows.map((row) =>
     Object.assign(row, {
