@@ -1,9 +1,10 @@
 import type { RecordKind } from "@fencerow/core/records/kinds";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { shared } from "../constants/sharedStyles";
 import { space } from "../constants/theme";
+import { useFirstDrawing } from "../hooks/useFirstDrawing";
 import { useListsReady } from "../hooks/useRecords";
 import { useRefresh } from "../hooks/useSyncState";
 import { AwaitingSync } from "./AwaitingSync";
@@ -24,8 +25,10 @@ interface Props<Item> {
   empty: EmptyStateProps;
 }
 
+/** More than fit on a screen. */
+const FIRST_ROWS = 30;
 // By default the first screenful is drawn and measured two rows at a time.
-const FIRST_DRAWING = { initialDrawBatchSize: 12 };
+const IN_ONE_BATCH = { initialDrawBatchSize: FIRST_ROWS };
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
@@ -40,18 +43,24 @@ export const RecordList = <Item extends { id: string }>({
   empty,
 }: Props<Item>): ReactElement => {
   const ready = useListsReady(...kinds);
+  // The list places every row before it shows any, and there may be 20,000.
+  const rows = useFirstDrawing() ? data.slice(0, FIRST_ROWS) : data;
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => renderItem(item, index),
+    [renderItem],
+  );
   return (
     <FlashList
       refreshControl={<PullToRefresh {...useRefresh()} />}
-      data={ready ? data : []}
+      data={ready ? rows : []}
       keyExtractor={(item) => item.id}
       getItemType={typeOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderRow}
       // Holding the old first row in place would hide a record just added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       // The default on a phone. In a browser it is twice this.
       drawDistance={250}
-      overrideProps={FIRST_DRAWING}
+      overrideProps={IN_ONE_BATCH}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.margins}
       ItemSeparatorComponent={joined ? undefined : Gap}

@@ -4,7 +4,7 @@ import type { Files } from "../device/files";
 import { newId } from "../services/ids";
 import { CACHE_FOLDER } from "../services/storage/keys";
 import type { Report } from "./page";
-import { numberPages } from "./pageNumbers";
+import { loadPdfLibrary, numberPages } from "./pageNumbers";
 
 const MEDIA_TYPES = {
   pdf: "application/pdf",
@@ -61,7 +61,11 @@ export const writeExport = async (
   const path = `${EXPORTS_FOLDER}/${newId()}/${made.stem}.${made.type}`;
   if (made.type === "pdf") {
     await step("Laying out the pages", 0.9);
-    const printed = await printer.toPdf(made.content.html, made.content.paper);
+    // The phone prints on another thread, so the library loads meanwhile.
+    const [printed] = await Promise.all([
+      printer.toPdf(made.content.html, made.content.paper),
+      loadPdfLibrary(),
+    ]);
     await step("Numbering the pages", 0.97);
     await files.write(path, await numberPages(printed, made.content));
   } else {

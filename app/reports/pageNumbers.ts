@@ -3,6 +3,10 @@ import type { Report } from "./page";
 const FOOTER_SIZE = 8;
 const FOOTER_BASELINE = 24;
 
+/** Its hundreds of modules would slow every launch. */
+export const loadPdfLibrary = (): Promise<typeof import("@cantoo/pdf-lib")> =>
+  import("@cantoo/pdf-lib");
+
 /**
  * Writes the footer and "Page 2 of 5" into the bottom margin of a printed report.
  * The HTML can't do it: iOS has no page margin boxes, and Android prints with scripts off.
@@ -11,9 +15,8 @@ export const numberPages = async (
   printed: Uint8Array,
   { title, footer, paper }: Report,
 ): Promise<Uint8Array> => {
-  // Its hundreds of modules would slow every launch.
   const { grayscale, ParseSpeeds, PDFDocument, StandardFonts } =
-    await import("@cantoo/pdf-lib");
+    await loadPdfLibrary();
   const pdf = await PDFDocument.load(printed, {
     // Saving then adds to the end of the file, where a rewrite would copy every photo byte by byte.
     forIncrementalUpdate: true,

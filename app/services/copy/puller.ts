@@ -65,8 +65,9 @@ export const createPuller = (
     const changed = new Set<RecordKind>();
     const failures = new Map<RecordKind, unknown>();
     let unfinished = listed(kinds);
+    let saving = Promise.resolve();
     while (unfinished.length > 0) {
-      const answers = await Promise.all(
+      const asking = Promise.all(
         unfinished.map((kind) =>
           nextPage(kind).catch((error: unknown) => {
             failures.set(kind, error);
@@ -77,6 +78,8 @@ export const createPuller = (
           }),
         ),
       );
+      // The last pages are stored while the next are on their way.
+      const [answers] = await Promise.all([asking, saving]);
       const pages = answers
         .filter((answer) => answer !== null)
         .filter(([kind]) => !failures.has(kind));
@@ -86,9 +89,10 @@ export const createPuller = (
         cursors.set(kind, cursor);
         if (items.length + removed.length > 0) changed.add(kind);
       }
-      await storedCopy.save(pages);
+      saving = storedCopy.save(pages);
       unfinished = pages.filter(([, { more }]) => more).map(([kind]) => kind);
     }
+    await saving;
     return { changed, failures };
   };
 

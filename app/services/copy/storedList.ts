@@ -48,6 +48,7 @@ export class StoredList<Item extends { id: string }> {
   bookmark: Bookmark | null = null;
   private storedBookmark: string | null = null;
   private sheets: Sheet<Item>[] = [];
+  private peeked: Sheet<Item>[] | null = null;
   private readonly unwritten = new Set<Sheet<Item>>();
 
   constructor(
@@ -75,17 +76,19 @@ export class StoredList<Item extends { id: string }> {
   async read(allKeys: readonly string[]): Promise<void> {
     const [bookmark, front, rest] = await Promise.all([
       this.storage.get(this.bookmarkKey),
-      this.readSection("front", allKeys),
+      this.peeked ?? this.readSection("front", allKeys),
       this.readSection("sheet", allKeys),
     ]);
+    this.peeked = null;
     this.sheets = [...front, ...rest];
     this.bookmark = JSON.parse(bookmark ?? "null") as Bookmark | null;
     this.storedBookmark = bookmark;
   }
 
-  /** A look ahead, which leaves the list still to be read. */
+  /** `read` must come next. It gives these same objects, so the rows that show them stay as they are. */
   async peekAtFront(allKeys: readonly string[]): Promise<Item[]> {
-    return recordsOn(await this.readSection("front", allKeys));
+    this.peeked = await this.readSection("front", allKeys);
+    return recordsOn(this.peeked);
   }
 
   apply({ items, removed, cursor, more }: ListPage<Item>): void {
