@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { Portal } from "react-native-paper";
+import { Deferred } from "./components/Deferred";
 import { useSplash } from "./device/useSplash";
 import { usePhoneState } from "./hooks/usePhoneState";
 import { OpenFarmContext, useClient } from "./hooks/useServices";
@@ -13,17 +14,22 @@ import {
 import { SignInScreen } from "./screens/entrance/SignInScreen";
 import type { OpenFarm } from "./services/openFarm";
 
-const InFarm = ({ farm }: { farm: OpenFarm }): ReactElement => {
+const StayCurrent = ({ farm }: { farm: OpenFarm }): null => {
   useEffect(() => farm.stayCurrent(), [farm]);
-  return (
-    <OpenFarmContext value={farm}>
-      {/* Dialogs are drawn by the nearest host, and need the farm too. */}
-      <Portal.Host>
-        <FarmNavigator />
-      </Portal.Host>
-    </OpenFarmContext>
-  );
+  return null;
 };
+
+const InFarm = ({ farm }: { farm: OpenFarm }): ReactElement => (
+  <OpenFarmContext value={farm}>
+    {/* Dialogs are drawn by the nearest host, and need the farm too. */}
+    <Portal.Host>
+      <FarmNavigator />
+    </Portal.Host>
+    <Deferred>
+      <StayCurrent farm={farm} />
+    </Deferred>
+  </OpenFarmContext>
+);
 
 export const SignInGate = (): ReactElement | null => {
   const client = useClient();

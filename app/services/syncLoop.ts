@@ -57,6 +57,7 @@ export const createSyncLoop = (
   const wanted = new Set<Topic>();
   const toFollow = new Set<RecordKind>();
   let following = Promise.resolve();
+  let sending: Promise<unknown> = Promise.resolve();
   let retrying = false;
 
   const withBackOff = (work: () => Promise<void>): (() => Promise<void>) => {
@@ -114,7 +115,9 @@ export const createSyncLoop = (
     }
     // The server is back, so waiting work needn't sit out its own back-off.
     if (retrying && errors.has(pullWanted)) void push();
-    const latest = runFollowers(new Set(toFollow));
+    // Their downloads would take the link from work that is still going out.
+    const changed = new Set(toFollow);
+    const latest = sending.then(() => runFollowers(changed));
     following = following.then(() => latest);
     toFollow.clear();
   };
@@ -123,7 +126,9 @@ export const createSyncLoop = (
   const photoLane = withBackOff(sender.sendPhotos);
   const push = withBackOff(async () => {
     try {
-      await sender.sendRecords();
+      const sent = sender.sendRecords();
+      sending = Promise.allSettled([sent]);
+      await sent;
     } finally {
       if (queue.changes().some((change) => change.sent)) void pullLane();
       void photoLane();

@@ -61,22 +61,29 @@ const NEARBY_ALERT_MS = 30 * DAY_MS;
 
 type Places = Pick<SummarySource, "fields" | "seasons">;
 
+interface SeenInSeason {
+  field: Field;
+  season: Omit<Ground, "fieldId" | "name">;
+  observations: Observation[];
+}
+
 /** Fields by name, and in each the worst first. This order numbers the pins, on screen and on paper. */
 export const inReportOrder = (
   observations: readonly Observation[],
   { fields, seasons }: Places,
-): { ground: Ground; observations: Observation[] }[] =>
+): SeenInSeason[] =>
   groups(observations, (observation) => observation.seasonId)
     .flatMap(([seasonId, seen]) => {
       const field = fields[seen[0]!.fieldId];
       if (!field) return [];
-      const { year, cropNumber, crop, boundary, areaHa } = seasons[
-        seasonId
-      ] ?? { ...field, year: field.seasonYear, cropNumber: 1 };
-      const { id: fieldId, name } = field;
       return {
-        order: nameOrder(name),
-        ground: { fieldId, name, year, cropNumber, crop, boundary, areaHa },
+        order: nameOrder(field.name),
+        field,
+        season: seasons[seasonId] ?? {
+          ...field,
+          year: field.seasonYear,
+          cropNumber: 1,
+        },
         observations: seen.sort(
           (a, b) => b.severity - a.severity || newestFirst(a, b),
         ),
@@ -85,8 +92,8 @@ export const inReportOrder = (
     .sort(
       (a, b) =>
         ascending(a.order, b.order) ||
-        latestSeasonFirst(a.ground, b.ground) ||
-        ascending(a.ground.fieldId, b.ground.fieldId),
+        latestSeasonFirst(a.season, b.season) ||
+        ascending(a.field.id, b.field.id),
     );
 
 export const countPhotos = (observations: readonly Observation[]): number =>
@@ -108,7 +115,17 @@ export const summarise = (
   let number = 0;
 
   const sections = inReportOrder(chosen, source).map(
-    ({ ground, observations }): Section => {
+    ({ field: { id: fieldId, name }, season, observations }): Section => {
+      const { year, cropNumber, crop, boundary, areaHa } = season;
+      const ground = {
+        fieldId,
+        name,
+        year,
+        cropNumber,
+        crop,
+        boundary,
+        areaHa,
+      };
       const entries = observations.map((seen): Entry => ({
         ...seen,
         ...cropHistory(jobsBySeason.get(seen.seasonId) ?? [], seen.createdAt),

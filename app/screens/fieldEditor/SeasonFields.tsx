@@ -1,17 +1,25 @@
 import { cropKey, CROPS } from "@fencerow/core/units/crops";
+import { createSelector } from "@reduxjs/toolkit";
 import { range, rollup } from "d3-array";
 import { type ReactElement, useState } from "react";
 import { type Control, type Path, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { PickerField } from "../../components/form/PickerField";
 import { TextField } from "../../components/form/TextField";
 import { shared } from "../../constants/sharedStyles";
-import { useRecords } from "../../hooks/useRecords";
+import { usePhoneState } from "../../hooks/usePhoneState";
 import { useThisYear } from "../../hooks/useToday";
+import { selectList } from "../../store/records";
 
 const YEARS_AHEAD = 2;
 const YEARS_BACK = 30;
 const OTHER_CROP = { value: "", label: "Other crop…" };
+
+const selectCropsGrown = createSelector(
+  [selectList.seasons.present],
+  (seasons) => [...new Set(seasons.map(({ crop }) => crop))],
+);
 
 export const SeasonFields = <
   Values extends { crop: string; seasonYear: number },
@@ -24,16 +32,13 @@ export const SeasonFields = <
   const crop = { control, name: "crop" as Path<Values>, label: "Crop" };
   const year = { control, name: "seasonYear" as Path<Values>, label: "Season" };
   const thisYear = useThisYear();
-  const seasons = useRecords("seasons");
+  const grown = usePhoneState(selectCropsGrown, shallowEqual);
   const chosenCrop = useWatch(crop) as string | undefined;
   const chosenYear = useWatch(year) as number;
   const [typing, setTyping] = useState(chosenCrop === OTHER_CROP.value);
 
   const crops = rollup(
-    new Set([
-      ...CROPS.map(({ name }) => name),
-      ...seasons.map((season) => season.crop),
-    ]),
+    [...CROPS.map(({ name }) => name), ...grown],
     ([first]) => first!,
     cropKey,
   );
