@@ -12,6 +12,7 @@ import {
   StoreFaultScreen,
 } from "./screens/entrance/OpeningScreen";
 import { SignInScreen } from "./screens/entrance/SignInScreen";
+import { YieldsAhead } from "./screens/yield/YieldsAhead";
 import type { OpenFarm } from "./services/openFarm";
 
 const StayCurrent = ({ farm }: { farm: OpenFarm }): null => {
@@ -27,6 +28,7 @@ const InFarm = ({ farm }: { farm: OpenFarm }): ReactElement => (
     </Portal.Host>
     <Deferred>
       <StayCurrent farm={farm} />
+      <YieldsAhead />
     </Deferred>
   </OpenFarmContext>
 );
@@ -36,6 +38,8 @@ export const SignInGate = (): ReactElement | null => {
   const stage = usePhoneState((state) => state.account.stage);
   const farm = usePhoneState(client.farm);
   const role = usePhoneState((state) => state.account.profile?.member?.role);
+  // An opening that failed in the background is tried again.
+  useEffect(() => void client.open(), [client]);
   const underSplash = useSplash(stage === "opening");
 
   if (underSplash) return null;

@@ -10,7 +10,6 @@ import { JobListScreen } from "../screens/jobs/JobListScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
 import { ScoutingScreen } from "../screens/scouting/ScoutingScreen";
 import { useScoutingLinks } from "../screens/scouting/useScoutingLinks";
-import { useYieldsAhead } from "../screens/yield/useLedger";
 import type { TabRoutes } from "../types/navigation";
 import { guardScreen } from "./guardScreen";
 import { TabBar } from "./TabBar";
@@ -44,7 +43,6 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export const HomeTabs = (): ReactElement => {
   useScoutingLinks();
-  useYieldsAhead();
   return (
     <Tabs.Navigator
       screenLayout={guardScreen}

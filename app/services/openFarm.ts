@@ -77,19 +77,21 @@ export const openFarm = async (
     photos,
   };
 
+  const keys = await scope.device.storage.keys();
   const restoreWork = async (): Promise<void> => {
-    await Promise.all([restoreKept(scope), queue.restore()]);
+    await Promise.all([restoreKept(scope, keys), queue.restore(keys)]);
     const drafts = JSON.stringify(getState().kept);
     await photos.sweep((key) => drafts.includes(key));
   };
   await Promise.all([
     restoreWork(),
-    puller.restoreOpenAlerts(),
+    puller.restoreOpenAlerts(keys),
     puller.restore(
       RECORD_KINDS.filter((kind) => !READ_AFTER_OPENING.includes(kind)),
+      keys,
     ),
   ]);
-  const restored = puller.restore(READ_AFTER_OPENING);
+  const restored = puller.restore(READ_AFTER_OPENING, keys);
 
   const sync = createSyncLoop(scope, {
     queue,

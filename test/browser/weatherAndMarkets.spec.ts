@@ -64,12 +64,22 @@ test("an operator sees 48 hours, 7 days, the spray strip and the radar in the fa
   await expect(
     page.getByRole("img", { name: /don't spray, (calm|windy|rain|cold|hot)/ }),
   ).toHaveCount(48 - greenHours);
+  const radar = page.frameLocator('iframe[title="Rain radar"]');
   await expect(
-    page
-      .frameLocator('iframe[title="Rain radar"]')
-      .locator('img[src^="data:image/png"]')
-      .first(),
+    radar.locator('img[src^="data:image/png"]').first(),
   ).toBeAttached();
+  const LAND = "223,227,214,255";
+  await expect
+    .poll(() =>
+      radar
+        .locator(".base canvas")
+        .evaluateAll((tiles: HTMLCanvasElement[]) =>
+          tiles.map((tile) =>
+            tile.getContext("2d")!.getImageData(99, 99, 1, 1).data.join(),
+          ),
+        ),
+    )
+    .toContain(LAND);
   await expect(page.getByText(/Stale/)).toHaveCount(0);
 });
 

@@ -2,9 +2,11 @@ import { choicesOf } from "@fencerow/core/labels/labels";
 import { nameOrder } from "@fencerow/core/labels/nameOrder";
 import { worstAlertFirst } from "@fencerow/core/scouting/alerts";
 import { HOUR_MS } from "@fencerow/core/units/dates";
+import { createSelector } from "@reduxjs/toolkit";
 import { least, rollup, sort, sum } from "d3-array";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { ActionButton } from "../../components/ActionButton";
 import { Card } from "../../components/Card";
 import { PageHeading } from "../../components/PageHeading";
@@ -16,13 +18,25 @@ import { space } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useCan } from "../../hooks/useMembership";
 import { useNow } from "../../hooks/useNow";
+import { usePhoneState } from "../../hooks/usePhoneState";
 import { useRecords } from "../../hooks/useRecords";
 import { useStack } from "../../navigation/useStack";
+import { selectList } from "../../store/records";
 import { FarmMap } from "./FarmMap";
 import { FieldRow } from "./FieldRow";
 import { HEALTH_ORDER } from "./health";
 
 const VIEWS = choicesOf({ list: "List", map: "Map" });
+
+const selectOpenAlerts = createSelector(
+  [selectList.alerts.all, selectList.fields.present],
+  (alerts, fields) => {
+    const fieldIds = new Set(fields.map(({ id }) => id));
+    return alerts.filter(
+      ({ status, fieldId }) => status === "open" && fieldIds.has(fieldId),
+    );
+  },
+);
 
 export const FieldsScreen = (): ReactElement => {
   const stack = useStack();
@@ -41,13 +55,7 @@ export const FieldsScreen = (): ReactElement => {
       ),
     [unsorted],
   );
-  const alerts = useRecords("alerts");
-  const open = useMemo(() => {
-    const fieldIds = new Set(unsorted.map(({ id }) => id));
-    return alerts.filter(
-      ({ status, fieldId }) => status === "open" && fieldIds.has(fieldId),
-    );
-  }, [alerts, unsorted]);
+  const open = usePhoneState(selectOpenAlerts, shallowEqual);
   const worstOf = useMemo(
     () =>
       rollup(

@@ -13,9 +13,12 @@ type AnyRecord = RecordOf[RecordKind];
 
 /** The only way that records enter the copy. */
 export interface Puller {
-  restore(kinds: readonly RecordKind[]): Promise<void>;
+  restore(
+    kinds: readonly RecordKind[],
+    allKeys: readonly string[],
+  ): Promise<void>;
   /** The list of alerts is still to be restored after this. */
-  restoreOpenAlerts(): Promise<void>;
+  restoreOpenAlerts(allKeys: readonly string[]): Promise<void>;
   /** Pulls each list to its end. One that fails doesn't stop the others. */
   pull(
     kinds: readonly RecordKind[],
@@ -110,9 +113,9 @@ export const createPuller = (
   };
 
   return {
-    restore: (kinds) =>
+    restore: (kinds, allKeys) =>
       inTurn(async () => {
-        const found = await storedCopy.read(listed(kinds));
+        const found = await storedCopy.read(listed(kinds), allKeys);
         for (const [kind, cursor] of found.cursors) cursors.set(kind, cursor);
         scope.dispatch(syncMoved({ partialSeasonIds: found.partialSeasonIds }));
         scope.dispatch(listsArrived(found.lists));
@@ -120,8 +123,8 @@ export const createPuller = (
         if (kinds.includes("alerts") && !found.lists.alerts) forget("alerts");
       }),
 
-    restoreOpenAlerts: async () => {
-      const items = await storedCopy.peekAtOpenAlerts();
+    restoreOpenAlerts: async (allKeys) => {
+      const items = await storedCopy.peekAtOpenAlerts(allKeys);
       scope.dispatch(
         listsArrived({ alerts: { items, removed: [], more: true } }),
       );

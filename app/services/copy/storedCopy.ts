@@ -17,13 +17,16 @@ export type KindPage = [RecordKind, ListPage<AnyRecord>];
 
 /** The server's lists in the phone's storage, which gives way whenever storage is full. */
 export interface StoredCopy {
-  read(kinds: readonly RecordKind[]): Promise<{
+  read(
+    kinds: readonly RecordKind[],
+    allKeys: readonly string[],
+  ): Promise<{
     lists: ListUpdates;
     cursors: [RecordKind, string][];
     partialSeasonIds: string[];
   }>;
   /** Ahead of the whole list, whose years of closed alerts hold megabytes of zones. */
-  peekAtOpenAlerts(): Promise<HealthAlert[]>;
+  peekAtOpenAlerts(allKeys: readonly string[]): Promise<HealthAlert[]>;
   save(pages: readonly KindPage[]): Promise<void>;
   erase(kind: RecordKind): Promise<void>;
   /** Takes whole lists, to fill the gaps left by dropped seasons as far as there is room. */
@@ -100,13 +103,12 @@ export const createStoredCopy = ({
     });
 
   return {
-    read: (kinds) =>
+    read: (kinds, allKeys) =>
       inTurn(async () => {
-        const keys = await storage.keys();
         await Promise.all(
           kinds
             .map(listOf)
-            .map((list) => list.read(keys).catch(() => list.erase())),
+            .map((list) => list.read(allKeys).catch(() => list.erase())),
         );
         const found: Record<string, ListUpdates[RecordKind]> = {};
         const cursors: [RecordKind, string][] = [];
@@ -127,9 +129,9 @@ export const createStoredCopy = ({
       }),
 
     // A damaged sheet is dealt with when the list is read.
-    peekAtOpenAlerts: async () =>
+    peekAtOpenAlerts: (allKeys) =>
       listOf("alerts")
-        .peekAtFront(await storage.keys())
+        .peekAtFront(allKeys)
         .catch(() => []),
 
     save: (pages) =>

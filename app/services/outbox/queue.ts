@@ -10,7 +10,7 @@ import type { Change } from "./change";
 
 /** The outbox's items, one storage key each. Screens see a change only once it is stored. */
 export interface Queue {
-  restore(): Promise<void>;
+  restore(allKeys: readonly string[]): Promise<void>;
   /** In the order in which they go out. */
   changes(): readonly Change[];
   nextOrder(): number;
@@ -30,8 +30,12 @@ export const createQueue = (scope: FarmScope, storage: WorkStorage): Queue => {
   };
 
   return {
-    restore: async () => {
-      const found = await readUnder<Change>(scope.device.storage, prefix);
+    restore: async (allKeys) => {
+      const found = await readUnder<Change>(
+        scope.device.storage,
+        allKeys,
+        prefix,
+      );
       const changes = found.map(([, change]) => change);
       for (const { order, refusedAtOrder = 0, resavedAtOrder = 0 } of changes) {
         lastOrder = Math.max(lastOrder, order, refusedAtOrder, resavedAtOrder);

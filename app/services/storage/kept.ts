@@ -10,8 +10,15 @@ export interface Kept {
   set(name: string, value: unknown): Promise<void>;
 }
 
-export const restoreKept = async (scope: FarmScope): Promise<void> => {
-  const found = await readUnder(scope.device.storage, scope.places.keptPrefix);
+export const restoreKept = async (
+  scope: FarmScope,
+  allKeys: readonly string[],
+): Promise<void> => {
+  const found = await readUnder(
+    scope.device.storage,
+    allKeys,
+    scope.places.keptPrefix,
+  );
   scope.dispatch(valuesKept(Object.fromEntries(found)));
 };
 

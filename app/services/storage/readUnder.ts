@@ -3,9 +3,10 @@ import type { KeyValueStorage } from "../../device/storage";
 /** Every JSON value under the prefix, each with the rest of its key. */
 export const readUnder = async <Value>(
   storage: KeyValueStorage,
+  allKeys: readonly string[],
   prefix: string,
 ): Promise<[name: string, value: Value][]> => {
-  const keys = (await storage.keys()).filter((key) => key.startsWith(prefix));
+  const keys = allKeys.filter((key) => key.startsWith(prefix));
   const texts = await storage.getMany(keys);
   return keys.flatMap((key, index) => {
     const text = texts[index];
