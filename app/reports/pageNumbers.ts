@@ -1,10 +1,11 @@
+import type * as PdfLibrary from "@cantoo/pdf-lib";
 import type { Report } from "./page";
 
 const FOOTER_SIZE = 8;
 const FOOTER_BASELINE = 24;
 
 /** Its hundreds of modules would slow every launch. */
-export const loadPdfLibrary = (): Promise<typeof import("@cantoo/pdf-lib")> =>
+export const loadPdfLibrary = (): Promise<typeof PdfLibrary> =>
   import("@cantoo/pdf-lib");
 
 /**
