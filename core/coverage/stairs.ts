@@ -59,8 +59,15 @@ const addSlope = (stairs: Stairs, slope: number, end: number): void => {
   let { reached, size } = stairs;
   const firstCell = way > 0 ? reached : -reached - 1;
   let across = stairs.across + (firstCell + CENTRE - stairs.along) * slope;
-  for (; reached < end; across += way * slope)
-    size = addStep(steps, size, cellFrom(across), ++reached);
+  const drift = way * slope;
+  while (reached < end) {
+    const cell = cellFrom(across);
+    const high = cell + CENTRE;
+    const low = high - 1;
+    do across += drift;
+    while (++reached < end && low < across && across <= high);
+    size = addStep(steps, size, cell, reached);
+  }
   stairs.size = size;
 };
 
