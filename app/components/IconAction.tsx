@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, Text } from "react-native";
 import { shared } from "../constants/sharedStyles";
 import {
@@ -22,46 +22,48 @@ interface Props {
   badge?: { count: number; tone: Tone };
 }
 
-export const IconAction = ({
-  icon,
-  label,
-  onPress,
-  floating,
-  active,
-  disabled,
-  badge,
-}: Props): ReactElement => (
-  <Pressable
-    role="button"
-    aria-label={label}
-    disabled={disabled}
-    onPress={() => onPress()}
-    style={({ pressed }) => [
-      styles.target,
-      floating && styles.plate,
-      active && styles.on,
-      pressed && shared.pressed,
-    ]}
-  >
-    <Icon
-      name={icon}
-      color={
-        active
-          ? palette.onSolid
-          : disabled
-            ? palette.controlBorder
-            : palette.text
-      }
-    />
-    {badge && badge.count > 0 && (
-      <Text
-        allowFontScaling={false}
-        style={[styles.count, { backgroundColor: tones[badge.tone].solid }]}
-      >
-        {badge.count > 99 ? "99+" : badge.count}
-      </Text>
-    )}
-  </Pressable>
+export const IconAction = memo(
+  ({
+    icon,
+    label,
+    onPress,
+    floating,
+    active,
+    disabled,
+    badge,
+  }: Props): ReactElement => (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        floating && styles.plate,
+        active && styles.on,
+        pressed && shared.pressed,
+      ]}
+    >
+      <Icon
+        name={icon}
+        color={
+          active
+            ? palette.onSolid
+            : disabled
+              ? palette.controlBorder
+              : palette.text
+        }
+      />
+      {badge && badge.count > 0 && (
+        <Text
+          allowFontScaling={false}
+          style={[styles.count, { backgroundColor: tones[badge.tone].solid }]}
+        >
+          {badge.count > 99 ? "99+" : badge.count}
+        </Text>
+      )}
+    </Pressable>
+  ),
 );
 
 const styles = StyleSheet.create({

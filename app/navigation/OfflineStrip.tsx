@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 import { palette, typeScale } from "../constants/theme";
 import { useOffline, useUnsentCounts } from "../hooks/useSyncState";
 
-export const OfflineStrip = (): ReactElement | null => {
+export const OfflineStrip = memo((): ReactElement | null => {
   const offline = useOffline();
   const { waitingCount } = useUnsentCounts();
   if (!offline) return null;
@@ -14,7 +14,7 @@ export const OfflineStrip = (): ReactElement | null => {
         : "Offline"}
     </Text>
   );
-};
+});
 
 const styles = StyleSheet.create({
   strip: {

@@ -1,4 +1,11 @@
-import { memo, type ReactElement, useEffect, useRef, useState } from "react";
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import {
   FlatList,
   Pressable,
@@ -41,12 +48,18 @@ export const Strip = memo(
     );
     const place = stops.findIndex(({ id }) => id === chosenId);
 
+    const offset = Math.max(0, (place + 0.5) * width - room / 2);
+    const centreChosen = useCallback(() => {
+      if (room > 0) list.current?.scrollToOffset({ offset });
+    }, [offset, room]);
+
+    // Dates, jobs and seasons take turns in one list, which is slow to mount.
+    const awaitsLayout = useRef(false);
     useEffect(() => {
-      if (room > 0)
-        list.current?.scrollToOffset({
-          offset: Math.max(0, (place + 0.5) * width - room / 2),
-        });
-    }, [place, width, room]);
+      awaitsLayout.current = true;
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [label]);
+    useEffect(centreChosen, [centreChosen, label, place]);
 
     return (
       <FlatList
@@ -61,6 +74,10 @@ export const Strip = memo(
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onContentSizeChange={() => {
+          if (awaitsLayout.current) centreChosen();
+          awaitsLayout.current = false;
+        }}
         getItemLayout={(_, index) => ({
           index,
           length: width,

@@ -79,7 +79,6 @@ export const SubjectStrip = ({
   if (image) {
     return (
       <Strip
-        key="dates"
         label="Image date"
         stops={dateStops(sources.images, missing, format)}
         stopWidth={68}
@@ -92,7 +91,6 @@ export const SubjectStrip = ({
     const jobs = kind === "rate" ? sources.rateJobs : sources.coverageJobs;
     return (
       <Strip
-        key="jobs"
         label="Job"
         stops={jobStops(jobs, format)}
         stopWidth={100}
@@ -103,7 +101,6 @@ export const SubjectStrip = ({
   }
   return season ? (
     <Strip
-      key="seasons"
       label="Season"
       stops={seasonStops(sources.yieldSeasons)}
       stopWidth={100}

@@ -1,7 +1,7 @@
 import { polygonOf } from "@fencerow/core/geometry/rings";
 import type { LonLat, Polygon } from "@fencerow/core/geometry/shapes";
 import type { DraftRing, RingEdit } from "@fencerow/map/protocol";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { editRing } from "../../components/map/editRing";
 
 export interface RegionDrawing {
@@ -28,7 +28,10 @@ export const useRegion = (): RegionDrawing => {
       () => (corners && corners.length >= 3 ? polygonOf([corners]) : null),
       [corners],
     ),
-    toggle: () => setRing(ring ? null : { points: [] }),
+    toggle: useCallback(
+      () => setRing((last) => (last ? null : { points: [] })),
+      [],
+    ),
     addPoint: (point) =>
       change(({ points }) => ({ points: [...points, point] })),
     edit: (edit) => change((last) => editRing(last, edit)),
