@@ -28,6 +28,23 @@ test("scenes with different offsets join into one colour", () => {
   expect(trueColour(image)).toEqual(trueColour(crop(1000)));
 });
 
+test.each([1, 4, 5])(
+  "each of %i cells gets the colour that it has alone",
+  (length) => {
+    const band = (step) =>
+      Uint16Array.from({ length }, (_, cell) => cell * step);
+    const [red, green, blue] = [band(300), band(500), band(700)];
+    const alone = [...red.keys()].map((cell) => {
+      const [r, g, b] = [red, green, blue].map((values) =>
+        values.subarray(cell, cell + 1),
+      );
+      return trueColour({ red: r, green: g, blue: b, black: 0 })[0];
+    });
+    expect([...trueColour({ red, green, blue, black: 0 })]).toEqual(alone);
+    expect(new Set(alone).size).toBe(length);
+  },
+);
+
 test("thin cloud is found against an image with another offset", () => {
   const bands = crop(1000);
   const { index, meanIndex } = judgeImage(frame, "2024-07-01", bands, null);

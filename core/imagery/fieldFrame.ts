@@ -1,6 +1,7 @@
 import { innerPoint } from "../geometry/innerPoint";
-import type { Polygon } from "../geometry/shapes";
-import { type Lattice, lonLatToCell, polygonMask } from "../grid/grid";
+import { forEachSpan } from "../geometry/scanline";
+import type { LonLat, Polygon } from "../geometry/shapes";
+import { type Lattice, lonLatToCell } from "../grid/grid";
 import {
   type PixelLattice,
   placeWindow,
@@ -23,8 +24,9 @@ const SMALLEST_VIEW_M = 900;
 export interface FieldFrame {
   window: SceneWindow;
   lattice: Lattice;
-  /** The cells whose centres lie in the field. */
-  cells: Uint32Array;
+  /** The runs of cells whose centres lie in the field, in pairs: the first cell, and the one after the last. */
+  spans: Int32Array;
+  cellCount: number;
   colourWindow: SceneWindow;
   colourLattice: Lattice;
 }
@@ -50,15 +52,26 @@ const viewAround = (pixels: PixelLattice, field: SceneWindow): SceneWindow => {
   return windowOver(pixels, corners);
 };
 
-const cellsInside = (lattice: Lattice, boundary: Polygon): Uint32Array => {
-  const mask = polygonMask(lattice, boundary);
-  const cells: number[] = [];
-  for (let cell = 0; cell < mask.length; cell++)
-    if (mask[cell]) cells.push(cell);
-  if (cells.length > 0) return new Uint32Array(cells);
-  // A strip narrower than a pixel takes the pixel that it lies on.
-  const [column, row] = lonLatToCell(lattice.placing, innerPoint(boundary));
-  return Uint32Array.of(Math.floor(row) * lattice.width + Math.floor(column));
+const cellsInside = (
+  lattice: Lattice,
+  boundary: Polygon,
+): Pick<FieldFrame, "spans" | "cellCount"> => {
+  const { placing, width } = lattice;
+  const toCell = (point: LonLat) => lonLatToCell(placing, point);
+  const spans: number[] = [];
+  let cellCount = 0;
+  const add = (row: number, from: number, to: number) => {
+    spans.push(row * width + from, row * width + to);
+    cellCount += to - from;
+  };
+  const rings = boundary.coordinates.map((ring) => ring.map(toCell));
+  forEachSpan(rings, lattice, add);
+  if (cellCount === 0) {
+    // A strip narrower than a pixel takes the pixel that it lies on.
+    const [column, row] = toCell(innerPoint(boundary));
+    add(Math.floor(row), Math.floor(column), Math.floor(column) + 1);
+  }
+  return { spans: new Int32Array(spans), cellCount };
 };
 
 export const fieldFrame = (
@@ -73,7 +86,7 @@ export const fieldFrame = (
   return {
     window,
     lattice,
-    cells: cellsInside(lattice, boundary),
+    ...cellsInside(lattice, boundary),
     colourWindow,
     colourLattice: placeWindow(colourWindow),
   };

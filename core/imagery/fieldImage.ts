@@ -34,44 +34,48 @@ export interface JudgedImage {
   meanIndex: number | null;
 }
 
-/** NDVI. Reflectance a little under zero is noise, and would push it past 1. */
+/** NDVI, or NaN with no data. Reflectance a little under zero is noise, and would push it past 1. */
 const vegetationIndex = (red: number, nir: number, black: number): number => {
-  if (red === UNSEEN || nir === UNSEEN) return NaN;
-  const absorbed = Math.max(red - black, 0);
-  const reflected = Math.max(nir - black, 0);
+  // By 0 ÷ 0, since returning NaN by name makes V8 box every result.
+  const isSeen = red !== UNSEEN && nir !== UNSEEN;
+  const absorbed = isSeen ? Math.max(red - black, 0) : 0;
+  const reflected = isSeen ? Math.max(nir - black, 0) : 0;
   return (reflected - absorbed) / (reflected + absorbed);
 };
 
+const { cloudShadow, vegetation, water, probableCloud, cirrus } = SCENE_CLASS;
+
 const isClearClass = (sceneClass: number): boolean =>
-  sceneClass >= SCENE_CLASS.vegetation && sceneClass <= SCENE_CLASS.water;
+  sceneClass >= vegetation && sceneClass <= water;
 
 const isCloudClass = (sceneClass: number): boolean =>
-  sceneClass === SCENE_CLASS.cloudShadow ||
-  (sceneClass >= SCENE_CLASS.probableCloud && sceneClass <= SCENE_CLASS.cirrus);
+  sceneClass === cloudShadow ||
+  (sceneClass >= probableCloud && sceneClass <= cirrus);
 
 /** Thin cloud brightens every band, blue most. A sick crop's near-infrared falls. */
 const markHaze = (
   cloud: Uint8Array,
-  cells: Uint32Array,
+  spans: Int32Array,
   { blue, red, nir, black }: IndexBands,
   { index, bands: before }: Baseline,
 ): void => {
   if (!before) return;
   const lift = black - before.black;
-  for (let at = 0; at < cells.length; at++) {
-    const cell = cells[at]!;
-    const blueRise = blue[cell]! - before.blue[cell]! - lift;
-    if (
-      blueRise >= HAZE.blueRise &&
-      blue[cell] !== UNSEEN &&
-      before.blue[cell] !== UNSEEN &&
-      index[cell]! >= HAZE.fromIndex &&
-      index[cell]! - vegetationIndex(red[cell]!, nir[cell]!, black) >=
-        ALERT_DROP &&
-      nir[cell]! - lift > before.nir[cell]! &&
-      red[cell]! - before.red[cell]! - lift < HAZE.redPerBlueRise * blueRise
-    ) {
-      cloud[cell] = 1;
+  for (let at = 0; at < spans.length; at += 2) {
+    for (let cell = spans[at]!, end = spans[at + 1]!; cell < end; cell++) {
+      const blueRise = blue[cell]! - before.blue[cell]! - lift;
+      if (
+        blueRise >= HAZE.blueRise &&
+        blue[cell] !== UNSEEN &&
+        before.blue[cell] !== UNSEEN &&
+        index[cell]! >= HAZE.fromIndex &&
+        index[cell]! - vegetationIndex(red[cell]!, nir[cell]!, black) >=
+          ALERT_DROP &&
+        nir[cell]! - lift > before.nir[cell]! &&
+        red[cell]! - before.red[cell]! - lift < HAZE.redPerBlueRise * blueRise
+      ) {
+        cloud[cell] = 1;
+      }
     }
   }
 };
@@ -90,7 +94,7 @@ const findCloud = (
     baseline &&
     calendarDaysBetween(baseline.date, date) <= HAZE.maxBaselineDays
   ) {
-    markHaze(cloud, frame.cells, bands, baseline);
+    markHaze(cloud, frame.spans, bands, baseline);
   }
   return widen(
     cloud,
@@ -105,32 +109,33 @@ export const judgeImage = (
   bands: IndexBands,
   baseline: Baseline | null,
 ): JudgedImage => {
-  const { cells } = frame;
+  const { spans, cellCount } = frame;
   const { red, nir, sceneClass, black } = bands;
   const cloud = findCloud(frame, date, bands, baseline);
   const index = new Float32Array(red.length).fill(NO_DATA);
   let seen = false;
   let clear = 0;
   let total = 0;
-  for (let at = 0; at < cells.length; at++) {
-    const cell = cells[at]!;
-    const value = vegetationIndex(red[cell]!, nir[cell]!, black);
-    if (Number.isNaN(value)) continue;
-    seen = true;
-    if (cloud[cell]) {
-      index[cell] = CLOUD;
-    } else if (!sceneClass || isClearClass(sceneClass[cell]!)) {
-      index[cell] = value;
-      total += value;
-      clear++;
+  for (let at = 0; at < spans.length; at += 2) {
+    for (let cell = spans[at]!, end = spans[at + 1]!; cell < end; cell++) {
+      const value = vegetationIndex(red[cell]!, nir[cell]!, black);
+      if (Number.isNaN(value)) continue;
+      seen = true;
+      if (cloud[cell]) {
+        index[cell] = CLOUD;
+      } else if (!sceneClass || isClearClass(sceneClass[cell]!)) {
+        index[cell] = value;
+        total += value;
+        clear++;
+      }
     }
   }
-  const cloudy = clear * 100 < cells.length * MIN_CLEAR_PCT;
+  const cloudy = clear * 100 < cellCount * MIN_CLEAR_PCT;
   return {
     index,
     seen,
     cloudy,
-    clearPct: (clear * 100) / cells.length,
+    clearPct: (clear * 100) / cellCount,
     meanIndex: cloudy ? null : total / clear,
   };
 };

@@ -30,8 +30,8 @@ export const calibrationOf = ({
 };
 
 // Water and deep shadow come out a little under zero even when the offset is right.
-const IMPOSSIBLY_DARK = -0.02;
-const CLOUD_BRIGHT = 0.2;
+const IMPOSSIBLY_DARK = -0.02 * FULL_LIGHT;
+const CLOUD_BRIGHT = 0.2 * FULL_LIGHT;
 const SAMPLE_EVERY = 7;
 
 /** One pond can fill more of a window than of a whole scene. */
@@ -45,10 +45,10 @@ export const offsetAlreadyRemoved = (
   let ground = 0;
   let negative = 0;
   for (let cell = 0; cell < red.length; cell += SAMPLE_EVERY) {
-    if (red[cell] === UNSEEN) continue;
-    const reflectance = (red[cell]! - black) / FULL_LIGHT;
-    if (reflectance < CLOUD_BRIGHT) ground++;
-    if (reflectance < IMPOSSIBLY_DARK) negative++;
+    const stored = red[cell]!;
+    if (stored === UNSEEN) continue;
+    if (stored - black < CLOUD_BRIGHT) ground++;
+    if (stored - black < IMPOSSIBLY_DARK) negative++;
   }
   return negative > ground * TELLING_SHARE[extent];
 };

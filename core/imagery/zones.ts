@@ -40,19 +40,28 @@ const takePatch = (
   return patch;
 };
 
+const cellsThatFell = (
+  spans: Int32Array,
+  before: Float32Array,
+  after: Float32Array,
+): Uint8Array => {
+  const fell = new Uint8Array(after.length);
+  for (let at = 0; at < spans.length; at += 2) {
+    for (let cell = spans[at]!, end = spans[at + 1]!; cell < end; cell++) {
+      const drop = before[cell]! - after[cell]!;
+      if (drop >= ALERT_DROP && Number.isFinite(drop)) fell[cell] = 1;
+    }
+  }
+  return fell;
+};
+
 /** The zones, clear on both dates, where the index fell enough over enough ground to raise an alert. */
 export const findDrops = (
-  { cells, lattice, window }: FieldFrame,
+  { spans, cellCount, lattice, window }: FieldFrame,
   before: Float32Array,
   after: Float32Array,
 ): Drop[] => {
-  const fell = new Uint8Array(after.length);
-  for (let at = 0; at < cells.length; at++) {
-    const cell = cells[at]!;
-    const drop = before[cell]! - after[cell]!;
-    if (drop >= ALERT_DROP && Number.isFinite(drop)) fell[cell] = 1;
-  }
-
+  const fell = cellsThatFell(spans, before, after);
   const drops: Drop[] = [];
   for (let at = fell.indexOf(1); at >= 0; at = fell.indexOf(1, at)) {
     const patch = takePatch(fell, lattice.width, at);
@@ -64,7 +73,7 @@ export const findDrops = (
     drops.push({
       zone: zoneOutline(lattice, patch),
       areaHa: areaM2 / M2_PER_HA,
-      wholeField: patch.length * 100 >= cells.length * WHOLE_FIELD_PCT,
+      wholeField: patch.length * 100 >= cellCount * WHOLE_FIELD_PCT,
       indexDrop,
       severity: severityOf(indexDrop),
     });

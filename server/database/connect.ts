@@ -1,5 +1,10 @@
 import { userInfo } from "node:os";
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from "kysely";
 import pg from "pg";
 import type { Db, Tables } from "./tables";
 
@@ -29,6 +34,17 @@ const connectionTo = (url: string): pg.ClientConfig => ({
 export const newClient = (url: string): pg.Client =>
   new pg.Client(connectionTo(url));
 
+const queriesOn = (pool: PostgresPool): Db =>
+  new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [
+      new CamelCasePlugin({
+        maintainNestedObjectKeys: true,
+        underscoreBetweenUppercaseLetters: true,
+      }),
+    ],
+  });
+
 export const connect = (
   url: string,
   log: { warn(message: string): void },
@@ -40,14 +56,17 @@ export const connect = (
   pool.on("error", onLost);
   pool.on("connect", (client) => client.on("error", onLost));
 
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [
-      new CamelCasePlugin({
-        maintainNestedObjectKeys: true,
-        underscoreBetweenUppercaseLetters: true,
-      }),
-    ],
-  });
-  return { db, pool };
+  return { db: queriesOn(pool), pool };
+};
+
+/** A transaction that also hands over its connection, for libraries that speak to pg. */
+export const transactionOn = async <Result>(
+  pool: pg.Pool,
+  work: (transaction: Db, client: pg.ClientBase) => Promise<Result>,
+): Promise<Result> => {
+  const client = await pool.connect();
+  // Kysely gives the connection back when the transaction ends.
+  return queriesOn({ connect: async () => client, end: async () => {} })
+    .transaction()
+    .execute((transaction) => work(transaction, client));
 };

@@ -1,5 +1,8 @@
+import { pipeline } from "node:stream";
+import { createGunzip } from "node:zlib";
 import { MB } from "@fencerow/core/api/limits";
 import pLimit from "p-limit";
+import { type Dispatcher, request as httpRequest } from "undici";
 import { release } from "../threads/release";
 import { FeedUnreachable } from "./feedFaults";
 
@@ -13,18 +16,30 @@ interface Reply {
   bytes: Buffer;
 }
 
-export type Download = (url: URL, request?: RequestInit) => Promise<Reply>;
+interface FeedRequest {
+  method?: "POST";
+  headers?: Record<string, string>;
+  body?: string;
+}
 
-const readBody = async ({ body }: Response): Promise<Buffer | null> => {
-  const chunks: Uint8Array[] = [];
+export type Download = (url: URL, request?: FeedRequest) => Promise<Reply>;
+
+const readBody = async ({
+  body,
+  headers,
+}: Dispatcher.ResponseData): Promise<Buffer | null> => {
+  const isPacked = headers["content-encoding"] === "gzip";
+  const chunks: Buffer[] = [];
   let size = 0;
-  for await (const chunk of body ?? []) {
+  for await (const chunk of isPacked
+    ? pipeline(body, createGunzip(), () => {})
+    : body) {
     size += chunk.length;
     if (size > MAX_REPLY_BYTES) return null;
     chunks.push(chunk);
   }
   const bytes = Buffer.concat(chunks, size);
-  release(...chunks);
+  release(chunks);
   return bytes;
 };
 
@@ -35,11 +50,16 @@ export const createDownload = (
 ): Download => {
   const limit = pLimit(MAX_IN_FLIGHT);
 
-  const send = async (url: URL, request?: RequestInit) => {
+  const send = async (url: URL, request?: FeedRequest) => {
     try {
-      const response = await fetch(url, {
+      // Not `fetch`, which takes over twice the work for each tile of imagery.
+      const response = await httpRequest(url, {
         ...request,
-        redirect: "manual",
+        headers: {
+          "user-agent": "Fencerow",
+          "accept-encoding": request?.headers?.range ? "identity" : "gzip",
+          ...request?.headers,
+        },
         signal: AbortSignal.timeout(timeoutMs),
       });
       return { response, bytes: await readBody(response) };
@@ -57,14 +77,14 @@ export const createDownload = (
         );
       }
       const { response, bytes } = await limit(send, url, request);
-      const { ok, status, headers } = response;
+      const { statusCode: status, headers } = response;
       // The query is left out of messages, since it may hold a signature.
       const name = url.origin + url.pathname;
       if (!bytes) throw new Error(`${name} sent over 64 MB in one reply.`);
-      if (ok) return { url, status, bytes };
-      const location = status < 400 && headers.get("location");
+      if (status < 300) return { url, status, bytes };
+      const location = status < 400 && headers.location;
       if (!location) throw new Error(`${name} answered ${status}.`);
-      url = new URL(location, url);
+      url = new URL(String(location), url);
     }
     throw new Error(`${first.origin} redirects too many times.`);
   };

@@ -16,7 +16,7 @@ export interface Scene {
   /**
    * The value at the centre of each cell. The window is in the scene's own system,
    * but may reach past the scene, and a wide view has cells larger than the scene's.
-   * The arrays become the caller's, to change and to free.
+   * The arrays become the caller's, to change and to free. They may share one buffer.
    */
   read: <Wanted extends Band>(
     window: SceneWindow,

@@ -31,4 +31,29 @@ create table field_images (
 alter table field_images
   alter index_grid set storage external,
   alter colour_grid set storage external;
+
+-- COPY can't say what to do on a conflict, so images are copied into this view.
+-- An image never replaces one of a later boundary, nor a provisional image a judged one.
+create view new_field_images as
+  select null::json as summary, null::bytea as index_grid, null::bytea as colour_grid where false;
+
+create function store_field_image() returns trigger language plpgsql as $$
+begin
+  insert into field_images
+  select image.*, new.index_grid, new.colour_grid
+  from json_to_record(new.summary) as image (
+    "fieldId" uuid, date date, "boundaryNumber" integer, "sceneIds" text, provisional boolean,
+    version text, credit text, "clearPct" double precision, cloudy boolean, "meanIndex" double precision
+  )
+  on conflict (field_id, date) do update set (
+    field_id, date, boundary_number, scene_ids, provisional,
+    version, credit, clear_pct, cloudy, mean_index, index_grid, colour_grid
+  ) = row(excluded.*)
+  where (excluded.boundary_number, not excluded.provisional)
+    >= (field_images.boundary_number, not field_images.provisional);
+  return new;
+end $$;
+
+create trigger store instead of insert on new_field_images
+  for each row execute function store_field_image();
 `;

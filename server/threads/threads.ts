@@ -1,4 +1,5 @@
-import { Piscina } from "piscina";
+import { move, Piscina, transferableSymbol, valueSymbol } from "piscina";
+import { buffersIn } from "./release";
 
 /**
  * Runs a module's `handle` away from the event loop, so that pixel work holds up no request or live sample.
@@ -21,3 +22,7 @@ export const threadsFor = <Task, Result>(
     // Otherwise an idle thread is blocked, and its timers and connections with it.
     atomics: "disabled",
   });
+
+/** For a `handle` to return. The typed arrays in `moved` leave the thread without being copied. */
+export const handBack = (result: object, moved: unknown[]): unknown =>
+  move({ [valueSymbol]: result, [transferableSymbol]: buffersIn(moved) });

@@ -1,23 +1,20 @@
 import { encodeGrid } from "@fencerow/core/grid/gridFile";
-import { COLOUR_BANDS, trueColour } from "@fencerow/core/imagery/trueColour";
-import { release } from "../../threads/release";
+import {
+  COLOUR_BANDS,
+  type ColourBands,
+  trueColour,
+} from "@fencerow/core/imagery/trueColour";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import type { Run } from "./run";
 import { type Site, survey } from "./survey";
 import { watchOf } from "./watches";
 
-export const readColour = async (
+export const readColour = (
   { frame, scenes }: Site,
   date: string,
-): Promise<Uint8Array> => {
-  const { colourWindow, colourLattice } = frame;
-  const bands = await readScenes(scenes.get(date)!, colourWindow, COLOUR_BANDS);
-  const values = trueColour(bands);
-  const file = encodeGrid({ ...colourLattice, values });
-  release(values, ...Object.values(bands));
-  return file;
-};
+): Promise<ColourBands> =>
+  readScenes(scenes.get(date)!, frame.colourWindow, COLOUR_BANDS);
 
 /** Makes and stores the picture of an image that detection left without one. Null if its scenes are gone. */
 export const addColour = async (
@@ -27,7 +24,8 @@ export const addColour = async (
   const watch = await watchOf(run.db, fieldId);
   const [site] = watch ? await survey(run, [watch], date, date) : [];
   if (!site?.scenes.has(date)) return null;
-  const colourGrid = await readColour(site, date);
+  const values = trueColour(await readColour(site, date));
+  const colourGrid = encodeGrid({ ...site.frame.colourLattice, values });
   await run.db
     .updateTable("fieldImages")
     .set({ colourGrid })

@@ -1,15 +1,12 @@
-import { setImmediate } from "node:timers/promises";
 import { firstDayToRead } from "@fencerow/core/imagery/alertRules";
-import { group, min, sort, union } from "d3-array";
-import pLimit from "p-limit";
+import { group, min } from "d3-array";
 import { FeedFault, FeedUnreachable } from "../../feeds/feedFaults";
 import { type History, historyOf, pastImages } from "./history";
 import { createImageWriter } from "./imageWriter";
 import type { Run } from "./run";
+import { planSteps, takeSteps } from "./steps";
 import { byDistrict, survey } from "./survey";
-import { answerWatches, dueWatches, type Watch } from "./watches";
-
-const FIELDS_AT_ONCE = 32;
+import { answerWatches, dueWatches, paceNews, type Watch } from "./watches";
 
 const readHistories = async (run: Run, watches: Watch[]) => {
   const fieldIds = watches.map(({ fieldId }) => fieldId);
@@ -55,33 +52,26 @@ const detectDistrict = async (
     (await readHistories(run, watches).catch((error) =>
       noteFault(error, watches),
     )) ?? [];
-  const writer = createImageWriter(run);
-  const limit = pLimit(FIELDS_AT_ONCE);
+  const writer = createImageWriter(run, paceNews(watches));
   let judged = 0;
   const judge = async (history: History, date: string) => {
-    // Cached tiles need no waiting, and requests must still get their turn.
-    await setImmediate();
-    if (feedDown) return;
     const day = await history
       .judge(date)
-      .catch((error) => noteFault(error, [history]));
+      .catch((error) => noteFault(error, [history.site]));
     if (!day) return;
     judged++;
     await writer.add(day);
   };
 
-  // Day by day and not field by field, so that each tile is fetched and decoded once.
-  const dates = sort(union(...histories.map(({ pending }) => pending)));
-  while (dates.length > 0 && !(judged > 0 && isTimeUp())) {
-    const date = dates.shift()!;
-    await Promise.all(
-      histories
-        .filter(({ pending }) => pending.has(date))
-        .map((history) => limit(judge, history, date)),
-    );
-  }
+  const tookAll = await takeSteps(planSteps(histories, run.today), {
+    take: ({ date, fields }) =>
+      Promise.all(fields.map((history) => judge(history, date))),
+    // Out of time, it goes on only until something is judged.
+    mayOverlap: () => !isTimeUp(),
+    shouldStop: () => feedDown || (judged > 0 && isTimeUp()),
+  });
   await writer.finish();
-  return dates.length === 0 ? failedIds : null;
+  return tookAll || feedDown ? failedIds : null;
 };
 
 /** Judges every new date of a farm's due fields. Returns false if it stopped for time, with its progress stored. */

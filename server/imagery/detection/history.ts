@@ -1,16 +1,13 @@
 import { decodeGrid } from "@fencerow/core/grid/gridFile";
-import {
-  type Baseline,
-  INDEX_BANDS,
-  type IndexBands,
-} from "@fencerow/core/imagery/fieldImage";
+import { type Baseline, INDEX_BANDS } from "@fencerow/core/imagery/fieldImage";
 import { max } from "d3-array";
+import pLimit from "p-limit";
 import type { Db } from "../../database/tables";
 import { FeedUnreachable } from "../../feeds/feedFaults";
-import { release } from "../../threads/release";
 import { readScenes } from "../readScenes";
 import type { ImageRow } from "../tables";
 import { type JudgedDay, judgeDay, readDay, sceneIdsOf } from "./judgeDay";
+import type { Reading } from "./judgeThread";
 import type { Run } from "./run";
 import type { Site } from "./survey";
 
@@ -27,34 +24,39 @@ export const pastImages = (db: Db, fieldIds: string[]): Promise<PastImage[]> =>
     .where("provisional", "=", false)
     .execute();
 
+/** Hundreds of fields ask at once, and must leave connections for requests. */
+const fewAtOnce = pLimit(3);
+
 const loadBaseline = async (
   db: Db,
   { fieldId, boundaryNumber, frame, scenes }: Site,
   date: string,
 ): Promise<Baseline> => {
-  const { indexGrid } = await db
+  const stored = db
     .selectFrom("fieldImages")
     .select("indexGrid")
     .where("fieldId", "=", fieldId)
     .where("date", "=", date)
-    .where("boundaryNumber", "=", boundaryNumber)
-    .executeTakeFirstOrThrow();
+    .where("boundaryNumber", "=", boundaryNumber);
   const ofDay = scenes.get(date);
-  // Files that have since been removed must not hold up every later date.
-  const bands = ofDay
-    ? await readScenes(ofDay, frame.window, INDEX_BANDS).catch((error) => {
-        if (error instanceof FeedUnreachable) throw error;
-        return null;
-      })
-    : null;
+  const [{ indexGrid }, bands] = await Promise.all([
+    fewAtOnce(() => stored.executeTakeFirstOrThrow()),
+    // Files that have since been removed must not hold up every later date.
+    ofDay
+      ? readScenes(ofDay, frame.window, INDEX_BANDS).catch((error) => {
+          if (error instanceof FeedUnreachable) throw error;
+          return null;
+        })
+      : null,
+  ]);
   return { date, index: decodeGrid(indexGrid!).values, bands };
 };
 
 export interface History {
-  fieldId: string;
+  site: Site;
   /** The dates that are new, or whose scenes have changed. */
   pending: Set<string>;
-  /** Call it oldest date first. */
+  /** Call it oldest date first. It reads at once, and compares when the dates before it are done. */
   judge: (date: string) => Promise<JudgedDay>;
 }
 
@@ -87,32 +89,25 @@ export const historyOf = (
     return held?.date === lastClear ? held : loadBaseline(db, site, lastClear);
   };
 
-  // The next date's tiles are fetched and inflated while this date is being judged.
-  let ahead: { date: string; bands: Promise<IndexBands> } | null = null;
-  const read = async (date: string) => {
-    const bands = await (ahead?.date === date
-      ? ahead.bands
-      : readDay(site, date));
-    const next = pending[pending.indexOf(date) + 1];
-    ahead = next ? { date: next, bands: readDay(site, next) } : null;
-    // A failure is thrown when its date's turn comes.
-    ahead?.bands.catch(() => {});
-    return bands;
+  const compare = async (reading: Reading) => {
+    const baseline = await baselineFor(reading.date);
+    held = null;
+    const { day, lastClear } = await judgeDay(site, reading, baseline);
+    const { indexGrid, colourGrid, ...summary } = day.image;
+    known.set(reading.date, summary);
+    held = lastClear;
+    return day;
   };
 
+  let earlier = Promise.resolve();
   return {
-    fieldId: site.fieldId,
+    site,
     pending: new Set(pending),
-    judge: async (date) => {
-      const bands = await read(date);
-      const baseline = await baselineFor(date);
-      const { day, index } = await judgeDay(site, date, bands, baseline, today);
-      const { indexGrid, colourGrid, ...summary } = day.image;
-      known.set(date, summary);
-      const judged = { date, index, bands };
-      const spent = summary.cloudy ? judged : baseline;
-      held = summary.cloudy ? baseline : judged;
-      if (spent) release(spent.index, ...Object.values(spent.bands ?? {}));
+    judge: (date) => {
+      const day = Promise.all([readDay(site, date, today), earlier]).then(
+        ([reading]) => compare(reading),
+      );
+      earlier = Promise.allSettled([earlier, day]).then(() => {});
       return day;
     },
   };

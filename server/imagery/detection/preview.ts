@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { addCalendarDays } from "@fencerow/core/units/dates";
 import { createImageWriter } from "./imageWriter";
 import { judgeDay, readDay } from "./judgeDay";
@@ -21,9 +20,8 @@ export const preview = async (run: Run): Promise<void> => {
     );
     for (const site of sites) {
       for (const date of [...site.scenes.keys()].sort().reverse()) {
-        await setImmediate();
-        const bands = await readDay(site, date);
-        const { image } = (await judgeDay(site, date, bands, null, today)).day;
+        const reading = await readDay(site, date, today);
+        const { image } = (await judgeDay(site, reading, null)).day;
         await writer.add({
           image: { ...image, provisional: true },
           findings: [],

@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import type { ImageryFeed } from "../feed";
 
 /** What one farm's detection works with. */
-export interface Run extends Pick<Context, "db" | "clock" | "log"> {
+export interface Run extends Pick<Context, "db" | "pool" | "clock" | "log"> {
   feed: ImageryFeed;
   farm: Pick<Farm, "id" | "timeZone">;
   today: string;
@@ -12,7 +12,7 @@ export interface Run extends Pick<Context, "db" | "clock" | "log"> {
 
 /** Null on a server with no imagery feed. */
 export const startRun = async (
-  { db, clock, log, imagery: feed }: Context,
+  { db, pool, clock, log, imagery: feed }: Context,
   farmId: string,
 ): Promise<Run | null> => {
   if (!feed) return null;
@@ -22,5 +22,5 @@ export const startRun = async (
     .where("id", "=", farmId)
     .executeTakeFirstOrThrow();
   const today = calendarDateIn(clock.now(), farm.timeZone);
-  return { db, clock, log, feed, farm, today };
+  return { db, pool, clock, log, feed, farm, today };
 };

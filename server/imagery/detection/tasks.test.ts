@@ -2,7 +2,14 @@ import { polygon, ring } from "@fencerow/core/test/shapes";
 import { DAY_MS } from "@fencerow/core/units/dates";
 import { expect, onTestFinished, test } from "vitest";
 import { startImageryServer } from "../../test/imageryServer";
-import { evenScene, patchScene, pixelBlock } from "../../test/scenes";
+import {
+  crop,
+  evenScene,
+  paintScene,
+  patchScene,
+  pixelBlock,
+  TILE,
+} from "../../test/scenes";
 import { fieldValues } from "../../test/values";
 import { detect } from "./detect";
 import { startRun } from "./run";
@@ -115,6 +122,45 @@ test("a run that is cut short is carried on by the next", async () => {
   expect(await field.images()).toHaveLength(1);
   expect(await detect(run, 0)).toBe(true);
   expect(await field.alerts()).toMatchObject([{ indexDrop: 0.18 }]);
+});
+
+test("a date that is read before the one ahead of it is still compared with that one", async () => {
+  const { search } = feed;
+  feed.search = async (query) => {
+    const [first, second] = await search(query);
+    let secondIsRead;
+    const held = new Promise((resolve) => (secondIsRead = resolve));
+    return [
+      { ...first, read: (...asked) => held.then(() => first.read(...asked)) },
+      {
+        ...second,
+        read: (...asked) => second.read(...asked).finally(secondIsRead),
+      },
+    ];
+  };
+  const field = await watch([healthy, sick]);
+  expect(await field.alerts()).toMatchObject([
+    { baselineDate: "2024-07-01", imageDate: "2024-07-11" },
+  ]);
+});
+
+test("a new field that is stored in several batches ends with its last clear date", async () => {
+  const tile = { ...TILE, width: 400, height: 400 };
+  const large = paintScene("2024-07-01", () => crop(0.8), { tile });
+  const field = await watch([]);
+  catalogue.scenes = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
+    ...large,
+    item: {
+      ...large.item,
+      id: `day-${day}`,
+      properties: { datetime: `2024-07-0${day}T17:30:00Z` },
+    },
+  }));
+  const { boundary } = pixelBlock(10, 10, 380, 380);
+  await field.manager.ok("PATCH", `/fields/${field.id}`, { boundary });
+  await detect(await startRun(server.context, field.manager.farm.id), Infinity);
+  expect(await field.images()).toHaveLength(7);
+  expect((await field.record()).lastClearDate).toBe("2024-07-07");
 });
 
 test("a broken file fails its date alone, and the schedule tries it again", async () => {

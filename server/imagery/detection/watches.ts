@@ -5,6 +5,8 @@ import type { Db } from "../../database/tables";
 import { lockFarm } from "../../records/write";
 import { noteNewImagery } from "../listedImages";
 
+const NEWS_EVERY_MS = 1000;
+
 /** A field as it stood when the run began. */
 export interface Watch {
   fieldId: string;
@@ -59,6 +61,24 @@ export const settlePixels = async (
       returning watch.field_id, watch.pixels`.execute(transaction);
   });
   return new Map(rows.map(({ fieldId, pixels }) => [fieldId, pixels]));
+};
+
+/**
+ * Whether to tell phones of a field's new images now. Each time, they fetch the field and its list again.
+ * So a newly drawn field, with a year of dates to come, is told once a second, and last by `answerWatches`.
+ */
+export const paceNews = (watches: Watch[]): ((fieldId: string) => boolean) => {
+  const dueAt = new Map(
+    watches
+      .filter(({ checkedAt }) => !checkedAt)
+      .map(({ fieldId }) => [fieldId, 0]),
+  );
+  return (fieldId) => {
+    const now = performance.now();
+    if (now < (dueAt.get(fieldId) ?? 0)) return false;
+    if (dueAt.has(fieldId)) dueAt.set(fieldId, now + NEWS_EVERY_MS);
+    return true;
+  };
 };
 
 export const answerWatches = (

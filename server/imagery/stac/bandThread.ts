@@ -2,9 +2,9 @@ import type {
   PixelLattice,
   SceneWindow,
 } from "@fencerow/core/imagery/sceneWindow";
-import { move, transferableSymbol, valueSymbol } from "piscina";
 import { createDownload } from "../../feeds/download";
 import { FeedUnreachable } from "../../feeds/feedFaults";
+import { handBack } from "../../threads/threads";
 import { type BandReader, createBandReader } from "./bandReader";
 import type { BandFile } from "./items";
 
@@ -21,7 +21,19 @@ export interface Layout {
 }
 
 export type Question =
-  { layoutOf: BandFile } | { files: BandFile[]; window: SceneWindow };
+  | { layoutOf: BandFile }
+  | { files: BandFile[]; windows: readonly SceneWindow[] };
+
+/** An error loses its class between threads, so the one that callers tell apart is marked. */
+export interface Failure {
+  fault: Error;
+  isUnreachable: boolean;
+}
+
+const failureOf = (fault: unknown): Failure => ({
+  fault: fault instanceof Error ? fault : new Error(String(fault)),
+  isUnreachable: fault instanceof FeedUnreachable,
+});
 
 // A server has one feed, so only the latest keeps its tiles.
 let current: { id: string; reader: BandReader } | undefined;
@@ -44,24 +56,20 @@ const answer = async (reader: BandReader, question: Question) => {
       levels: levels.map(({ width, height }) => ({ width, height })),
     };
   }
-  const bands = await Promise.all(
-    question.files.map((file) => reader.read(file, question.window)),
+  const cuts = await reader.read(question.files, question.windows);
+  const answers = cuts.map((cut) =>
+    "fault" in cut ? failureOf(cut.fault) : cut.values,
   );
-  return move({
-    [valueSymbol]: bands,
-    [transferableSymbol]: bands.map(({ buffer }) => buffer),
-  });
+  return handBack(
+    answers,
+    cuts.map(({ values }) => values),
+  );
 };
 
-/** An error loses its class between threads, so the one that callers tell apart is returned. */
 export const handle = ({
   source,
   question,
 }: {
   source: Source;
   question: Question;
-}): Promise<unknown> =>
-  answer(readerFor(source), question).catch((error) => {
-    if (error instanceof FeedUnreachable) return error;
-    throw error;
-  });
+}): Promise<unknown> => answer(readerFor(source), question).catch(failureOf);

@@ -1,6 +1,7 @@
 import { toBandValue, UNSEEN } from "@fencerow/core/imagery/bands";
 import type { Calibration } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
+import { cross } from "d3-array";
 import type { TypedArray } from "geotiff";
 import type { Level, RasterFile } from "./rasterFile";
 
@@ -8,9 +9,18 @@ import type { Level, RasterFile } from "./rasterFile";
 interface Run {
   tile: number;
   start: number;
-  /** For each cell of the run, the pixel of the tile under its centre. */
-  pixels: number[];
+  end: number;
+  /** Where the window and the tile begin, in the level's pixels. */
+  firstEdge: number;
+  tileEdge: number;
+  pixelsPerCell: number;
 }
+
+/** The pixel of the tile under a cell's centre. */
+const pixelOf = (run: Run, cell: number): number =>
+  (Math.floor(run.firstEdge + (cell + 0.5) * run.pixelsPerCell) -
+    run.tileEdge) |
+  0;
 
 const runsAlong = (
   cells: number,
@@ -25,18 +35,35 @@ const runsAlong = (
     const pixel = Math.floor(firstEdge + (cell + 0.5) * pixelsPerCell);
     if (!(pixel >= 0 && pixel < pixels)) continue;
     const tile = Math.floor(pixel / tileSize);
-    if (run?.tile !== tile)
-      runs.push((run = { tile, start: cell, pixels: [] }));
-    run.pixels.push((pixel - tile * tileSize) | 0);
+    if (run?.tile !== tile) {
+      const tileEdge = tile * tileSize;
+      run = {
+        tile,
+        start: cell,
+        end: cell,
+        firstEdge,
+        tileEdge,
+        pixelsPerCell,
+      };
+      runs.push(run);
+    }
+    run.end++;
   }
   return runs;
 };
 
-/** The level to read a window from, and the tiles that it crosses. */
-export const locate = (
+/** The part of a window that lies in one tile. */
+export interface Block {
+  level: Level;
+  across: Run;
+  down: Run;
+}
+
+/** From the coarsest level that is fine enough for the window. */
+export const blocksOf = (
   { lattice, levels }: RasterFile,
   window: SceneWindow,
-): { level: Level; across: Run[]; down: Run[] } => {
+): Block[] => {
   const widthM = levels[0].width * lattice.cellM;
   const heightM = levels[0].height * lattice.cellM;
   const level =
@@ -44,63 +71,87 @@ export const locate = (
     levels[0];
   const perEastM = level.width / widthM;
   const perSouthM = level.height / heightM;
-  return {
-    level,
-    across: runsAlong(
-      window.width,
-      (window.west - lattice.west) * perEastM,
-      window.cellM * perEastM,
-      level.width,
-      level.tileWidth,
-    ),
-    down: runsAlong(
-      window.height,
-      (lattice.north - window.north) * perSouthM,
-      window.cellM * perSouthM,
-      level.height,
-      level.tileHeight,
-    ),
-  };
+  const columns = runsAlong(
+    window.width,
+    (window.west - lattice.west) * perEastM,
+    window.cellM * perEastM,
+    level.width,
+    level.tileWidth,
+  );
+  const rows = runsAlong(
+    window.height,
+    (lattice.north - window.north) * perSouthM,
+    window.cellM * perSouthM,
+    level.height,
+    level.tileHeight,
+  );
+  return cross(rows, columns, (down, across) => ({ level, across, down }));
 };
 
-/** The part of a window that lies in one tile. */
-interface Block {
-  tile: TypedArray;
-  tileWidth: number;
-  across: Run;
-  down: Run;
+/** One band of a window, row by row. */
+interface Target {
+  values: Uint16Array;
+  width: number;
 }
 
-export const copyBlock = (
-  { tile, tileWidth, across, down }: Block,
-  { scale, offset }: Calibration,
-  noData: number,
-  values: Uint16Array,
-  width: number,
+const copyRows = (
+  { buffer, byteOffset }: Uint16Array,
+  { level, across, down }: Block,
+  { values, width }: Target,
 ): void => {
-  const { pixels: columns } = across;
-  const { pixels: rows } = down;
-  const left = columns[0]!;
-  const isPlainCopy =
-    tile instanceof Uint16Array &&
-    scale === 1 &&
-    offset === 0 &&
-    noData === UNSEEN &&
-    columns.every((pixel, at) => pixel === left + at);
-  for (let row = 0; row < rows.length; row++) {
-    const from = (rows[row]! * tileWidth) | 0;
-    const to = ((down.start + row) * width + across.start) | 0;
-    if (isPlainCopy) {
-      values.set(tile.subarray(from + left, from + left + columns.length), to);
-    } else if (row > 0 && rows[row] === rows[row - 1]) {
-      // A coarser band, as the scene classes are, repeats its rows.
-      values.copyWithin(to, to - width, to - width + columns.length);
-    } else {
-      for (let column = 0; column < columns.length; column++) {
-        const stored = tile[from + columns[column]!]!;
-        if (stored !== noData)
-          values[to + column] = toBandValue(stored * scale + offset);
-      }
+  const left = pixelOf(across, across.start);
+  const length = across.end - across.start;
+  for (let row = down.start; row < down.end; row++) {
+    const from = (pixelOf(down, row) * level.tileWidth + left) | 0;
+    values.set(
+      new Uint16Array(buffer, byteOffset + 2 * from, length),
+      (row * width + across.start) | 0,
+    );
+  }
+};
+
+const convertCells = (
+  tile: TypedArray,
+  { level, across, down }: Block,
+  { values, width }: Target,
+  toValue: (stored: number) => number,
+): void => {
+  const columns: number[] = [];
+  for (let cell = across.start; cell < across.end; cell++)
+    columns.push(pixelOf(across, cell));
+  const { length } = columns;
+  // A coarser band, as the scene classes are, repeats its rows and its values.
+  for (let row = down.start; row < down.end; row++) {
+    const to = (row * width + across.start) | 0;
+    if (row > down.start && pixelOf(down, row) === pixelOf(down, row - 1)) {
+      values.copyWithin(to, to - width, to - width + length);
+      continue;
+    }
+    const from = (pixelOf(down, row) * level.tileWidth) | 0;
+    const first = tile[from + columns[0]!]!;
+    values.fill(toValue(first), to, to + length);
+    for (let column = 1; column < length; column++) {
+      const stored = tile[from + columns[column]!]!;
+      if (stored !== first) values[to + column] = toValue(stored);
     }
   }
+};
+
+export const copyBlock = (
+  tile: TypedArray,
+  block: Block,
+  target: Target,
+  { scale, offset }: Calibration,
+  noData: number,
+): void => {
+  const isAsStored = scale === 1 && offset === 0 && noData === UNSEEN;
+  if (
+    isAsStored &&
+    tile instanceof Uint16Array &&
+    block.across.pixelsPerCell === 1
+  )
+    return copyRows(tile, block, target);
+  convertCells(tile, block, target, (stored) =>
+    stored === noData ? UNSEEN : toBandValue(stored * scale + offset),
+  );
 };

@@ -8,6 +8,7 @@ import {
 } from "geotiff";
 import { DeflateDecoder } from "./deflate";
 import type { Download } from "../../feeds/download";
+import { type ByteRange, joinRanges } from "./ranges";
 
 /** Holds every header of a cloud-optimised file. */
 const HEAD_BYTES = 2 ** 16;
@@ -38,21 +39,20 @@ export interface RasterFile {
 }
 
 const openSource = async (download: Download, url: URL) => {
-  const range = (offset: number, length: number) =>
+  const request = ({ offset, length }: ByteRange) =>
     download(url, {
       headers: { range: `bytes=${offset}-${offset + length - 1}` },
     });
-  const head = await range(0, HEAD_BYTES);
+  const head = await request({ offset: 0, length: HEAD_BYTES });
   const whole = head.status === 200 || head.bytes.length < HEAD_BYTES;
-  const fetchSlice = async (slice: { offset: number; length: number }) => {
+  const readRange = joinRanges(async (range) => (await request(range)).bytes);
+  const fetchSlice = async (slice: ByteRange) => {
     const end = slice.offset + slice.length;
-    const bytes =
+    const data =
       whole || end <= head.bytes.length
-        ? head.bytes.subarray(slice.offset, end)
-        : (await range(slice.offset, slice.length)).bytes;
-    const isAlone = bytes.length === bytes.buffer.byteLength;
-    const { buffer } = isAlone ? bytes : new Uint8Array(bytes);
-    return { ...slice, data: buffer };
+        ? new Uint8Array(head.bytes.subarray(slice.offset, end)).buffer
+        : await readRange(slice);
+    return { ...slice, data };
   };
   const tiff = await GeoTIFF.fromSource({
     fetchSlice,

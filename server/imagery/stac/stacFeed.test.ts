@@ -98,6 +98,74 @@ test("a window is joined across tiles, lines up with a 20 m class band, and has 
   ]);
 });
 
+const WIDE = { ...TILE, width: 320, height: 320 };
+const noise = (column, row) =>
+  1 + (Math.imul(column ** 3 + 1, row ** 3 + 0x9e3779b1) >>> 17);
+const noisy = paintScene(
+  "2024-07-01",
+  (...pixel) => ({
+    ...crop(0.8),
+    red: noise(...pixel) * 2 - 1,
+    scl: noise(...pixel) & 255,
+  }),
+  { tile: WIDE },
+);
+const windowAt = ([column, row]) => ({
+  ...WIDE,
+  west: WIDE.west + 10 * column,
+  north: WIDE.north - 10 * row,
+  width: 75,
+  height: 31,
+});
+
+test("windows that are read together each get their own pixels, and a row of tiles is one request", async () => {
+  catalogue.scenes = [noisy];
+  const [scene] = await search();
+  const corners = [
+    [201, 260],
+    [3, 270],
+    [70, 281],
+    [130, 265],
+  ];
+  const windows = await Promise.all(
+    corners.map((corner) =>
+      scene.read(windowAt(corner), ["red", "sceneClass"]),
+    ),
+  );
+  for (const [at, [left, top]] of corners.entries()) {
+    const values = Array.from({ length: 75 * 31 }, (_, cell) =>
+      noise(left + (cell % 75), top + Math.floor(cell / 75)),
+    );
+    expect([...windows[at].red]).toEqual(values.map((value) => value * 2 - 1));
+    expect([...windows[at].sceneClass]).toEqual(
+      values.map((value) => value & 255),
+    );
+  }
+  // The other is for the file's header.
+  expect(
+    catalogue.requests.filter((path) => path.endsWith("red.tif")),
+  ).toHaveLength(2);
+});
+
+test("a damaged tile fails only the windows that cross it", async () => {
+  const { href } = noisy.item.assets.red;
+  const cutShort = noisy.files[href].subarray(0, -100);
+  catalogue.scenes = [
+    { ...noisy, files: { ...noisy.files, [href]: cutShort } },
+  ];
+  const [scene] = await search();
+  const outcomes = await Promise.allSettled(
+    [
+      [170, 260],
+      [200, 260],
+    ].map((corner) => scene.read(windowAt(corner), ["red"])),
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    "fulfilled",
+    "rejected",
+  ]);
+});
+
 test("a big-endian file in strips is read from a server that ignores ranges", async () => {
   const file = writeArrayBuffer(new Uint16Array(14_400).fill(1234), {
     width: 120,

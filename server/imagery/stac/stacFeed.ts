@@ -3,7 +3,7 @@ import { offsetAlreadyRemoved } from "@fencerow/core/imagery/reflectance";
 import type { SceneWindow } from "@fencerow/core/imagery/sceneWindow";
 import type { ImageryFeed, Scene } from "../feed";
 import { createDownload } from "../../feeds/download";
-import { type BandFiles, bandFilesAt } from "./bandFiles";
+import { type BandFiles, bandFilesAt, type WindowReader } from "./bandFiles";
 import type { Layout } from "./bandThread";
 import type { Item } from "./items";
 import { searchItems } from "./search";
@@ -44,11 +44,12 @@ const sceneOf = (item: Item, reader: BandFiles): Scene => {
 
   const black = Math.round(-files.red.offset * FULL_LIGHT) | 0;
 
+  const readers: Record<string, WindowReader> = {};
+  const readBands = (bands: Band[], window: SceneWindow) =>
+    (readers[bands.join()] ??= reader.readerOf(bands.map(fileOf)))(window);
+
   const sampleScene = async () => {
-    const [red] = await reader.read(
-      [fileOf("red")],
-      sampleWindow(await layout()),
-    );
+    const [red] = await readBands(["red"], sampleWindow(await layout()));
     return offsetAlreadyRemoved({ red: red!, black }, "scene");
   };
   let sceneLacksOffset: Promise<boolean> | undefined;
@@ -56,7 +57,7 @@ const sceneOf = (item: Item, reader: BandFiles): Scene => {
   const read = async (window: SceneWindow, wanted: readonly Band[]) => {
     const held = wanted.filter((band) => band !== "sceneClass" || classFile);
     const [values, lacksOffset] = await Promise.all([
-      reader.read(held.map(fileOf), window),
+      readBands(held, window),
       black > 0 && (sceneLacksOffset ??= sampleScene()),
     ]);
     const bands = Object.fromEntries(
