@@ -107,6 +107,46 @@ describe("covered area", () => {
     expect(swaths).toHaveLength(19);
   });
 
+  test.each([30, 60, 135])(
+    "a field that lies at %i° has its grid, and its layers, turned with it",
+    (headingDeg) => {
+      const angle = (headingDeg * Math.PI) / 180;
+      const at = (along, across) =>
+        place(
+          along * Math.sin(angle) + across * Math.cos(angle),
+          along * Math.cos(angle) - across * Math.sin(angle),
+        );
+      const strip = groundOf(
+        polygon([
+          at(-50, -20),
+          at(350, -20),
+          at(350, 60),
+          at(-50, 60),
+          at(-50, -20),
+        ]),
+      );
+      expect(strip.width * strip.height * CELL_HA).toBeCloseTo(3.2, 1);
+
+      const { ha, chunks, swaths } = cover(
+        drive({ headingDeg, appliedRate: 8, rateUnit: "t/ha" }),
+        { ground: strip },
+      );
+      expect(Math.abs(ha - 0.1)).toBeLessThan(0.003);
+      const { grid } = coverageLayer(strip, chunks, 10, false);
+      const rates = rateLayer(strip, readingsIn(swaths, "t/ha", "Corn"));
+      expect(
+        [at(90, 0), at(90, 40), at(90, -30)].map((point) => [
+          valueAt(grid, point),
+          valueAt(rates, point),
+        ]),
+      ).toEqual([
+        [COVERAGE_CLASS.covered, 8],
+        [COVERAGE_CLASS.untouched, NaN],
+        [NaN, NaN],
+      ]);
+    },
+  );
+
   test("two jobs' shared ground counts once", () => {
     const jobs = [cover(drive()).chunks, cover(drive({ from: [5, 0] })).chunks];
     expect(countUnion(jobs) * CELL_HA).toBeCloseTo(0.15, 3);

@@ -3,17 +3,21 @@ import { M2_PER_HA } from "../geometry/measure";
 import { forEachSpan } from "../geometry/scanline";
 import { distanceToSegment } from "../geometry/segment";
 import {
+  boundsOf,
   centreOf,
+  type LonLat,
   type Point,
   type Polygon,
   polygonBounds,
 } from "../geometry/shapes";
 import {
+  cellToLonLat,
   type Lattice,
   lonLatToCell,
   MAX_GRID_CELLS,
   type Placing,
 } from "../grid/grid";
+import { slantOf } from "./slant";
 
 export const CELL_M = 0.5;
 export const CELL_HA = (CELL_M * CELL_M) / M2_PER_HA;
@@ -30,21 +34,34 @@ export interface Ground extends Lattice {
   isWithin: (point: Point, metres: number) => boolean;
 }
 
-export const groundOf = (boundary: Polygon): Ground => {
-  const bounds = polygonBounds(boundary);
-  const [west, south, east, north] = bounds;
-  const { metresPerLon, metresPerLat } = localPlane(centreOf(bounds));
-  const placing: Placing = [
-    west,
-    CELL_M / metresPerLon,
-    0,
-    north,
-    0,
-    -CELL_M / metresPerLat,
+/** Turned to follow the field's sides. Passes along rows or columns are the quickest to lay, and draw with no steps. */
+const latticeOver = (boundary: Polygon): Lattice => {
+  const centre = centreOf(polygonBounds(boundary));
+  const { metresPerLon, metresPerLat, toMetres } = localPlane(centre);
+  const outline = boundary.coordinates[0]!;
+  const slant = (slantOf(outline.map(toMetres)) * Math.PI) / 180;
+  const [cos, sin] = [CELL_M * Math.cos(slant), CELL_M * Math.sin(slant)];
+  const placedAt = ([lon, lat]: LonLat): Placing => [
+    lon,
+    cos / metresPerLon,
+    sin / metresPerLon,
+    lat,
+    sin / metresPerLat,
+    -cos / metresPerLat,
   ];
-  const [width, height] = lonLatToCell(placing, [east, south]).map(
-    Math.ceil,
-  ) as Point;
+  const centred = placedAt(centre);
+  const [left, top, right, bottom] = boundsOf(
+    outline.map((point) => lonLatToCell(centred, point)),
+  );
+  return {
+    width: Math.ceil(right - left),
+    height: Math.ceil(bottom - top),
+    placing: placedAt(cellToLonLat(centred, [left, top])),
+  };
+};
+
+export const groundOf = (boundary: Polygon): Ground => {
+  const { width, height, placing } = latticeOver(boundary);
   const rings = boundary.coordinates.map((ring) =>
     ring.map((point) => lonLatToCell(placing, point)),
   );
@@ -106,13 +123,14 @@ export const coarseLattice = (
     MAX_GRID_CELLS
   )
     step++;
-  const [west, lonPerColumn, , north, , latPerRow] = ground.placing;
   return {
     step,
     lattice: {
       width: Math.ceil(ground.width / step),
       height: Math.ceil(ground.height / step),
-      placing: [west, lonPerColumn * step, 0, north, 0, latPerRow * step],
+      placing: ground.placing.map((term, index) =>
+        index % 3 === 0 ? term : term * step,
+      ) as Placing,
     },
   };
 };

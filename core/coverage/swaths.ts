@@ -1,5 +1,6 @@
 import { M2_PER_HA } from "../geometry/measure";
 import type { Point } from "../geometry/shapes";
+import { lonLatToCell } from "../grid/grid";
 import type { RunningTime } from "../jobs/runningTimes";
 import type { Activity, RateUnit, SampleInput } from "../records/sample";
 import { KPH_PER_MPS } from "../units/conversions";
@@ -47,15 +48,14 @@ export const follows = (swath: Swath, previous: Swath | undefined): boolean =>
 export const meteredHa = ({ speedKph, fromMs, toMs, widthM }: Swath): number =>
   ((speedKph / KPH_PER_MPS) * ((toMs - fromMs) / 1000) * widthM) / M2_PER_HA;
 
-/** A ground is never rotated, so each axis is placed alone. */
 const cellOf = (
   { placing }: Ground,
   { lon, lat }: TrackPoint,
   cell: Point = [NaN, NaN],
 ): Point => {
-  cell[0] = (lon - placing[0]) / placing[1];
-  cell[1] = (lat - placing[3]) / placing[5];
-  return cell;
+  cell[0] = lon;
+  cell[1] = lat;
+  return lonLatToCell(placing, cell, cell);
 };
 
 const isRunning = ({ times }: Work, { ms }: TrackPoint): boolean => {

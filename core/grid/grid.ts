@@ -51,14 +51,18 @@ export const cellCentre = ({ width, placing }: Lattice, cell: number): LonLat =>
 const determinant = (placing: Placing): number =>
   placing[1] * placing[5] - placing[2] * placing[4];
 
-export const lonLatToCell = (placing: Placing, point: LonLat): Point => {
+/** A long loop hands in `cell` to be written over. */
+export const lonLatToCell = (
+  placing: Placing,
+  point: LonLat,
+  cell: Point = [NaN, NaN],
+): Point => {
   const east = point[0] - placing[0];
   const north = point[1] - placing[3];
   const scale = determinant(placing);
-  return [
-    (east * placing[5] - north * placing[2]) / scale,
-    (north * placing[1] - east * placing[4]) / scale,
-  ];
+  cell[0] = (east * placing[5] - north * placing[2]) / scale;
+  cell[1] = (north * placing[1] - east * placing[4]) / scale;
+  return cell;
 };
 
 export const valueAt = (grid: Grid, point: LonLat): number => {
