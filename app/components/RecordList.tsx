@@ -27,8 +27,6 @@ interface Props<Item> {
 
 /** More than fit on a screen. */
 const FIRST_ROWS = 30;
-// By default the first screenful is drawn and measured two rows at a time.
-const IN_ONE_BATCH = { initialDrawBatchSize: FIRST_ROWS };
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
@@ -60,7 +58,6 @@ export const RecordList = <Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       // The default on a phone. In a browser it is twice this.
       drawDistance={250}
-      overrideProps={IN_ONE_BATCH}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.margins}
       ItemSeparatorComponent={joined ? undefined : Gap}
