@@ -1,6 +1,9 @@
-import { MINUTE_MS } from "@fencerow/core/units/dates";
+import { DAY_MS, MINUTE_MS } from "@fencerow/core/units/dates";
 import type { KeyValueStorage } from "../device/storage";
 import { CLOCK_KEY, CONTACT_KEY } from "./storage/keys";
+
+/** A longer step forward is the clock being set, and not time passing. */
+const LONGEST_SLEEP_MS = 7 * DAY_MS;
 
 export interface ServerClock {
   /** The server's time as well as the phone can tell, in milliseconds since 1970. */
@@ -43,6 +46,7 @@ export const createServerClock = (
   return {
     now: () => {
       const ms = phoneTime() + offsetMs;
+      if (ms + setBackMs - latestMs > LONGEST_SLEEP_MS) setBackMs = 0;
       // Before the last contact means that the clock was set back, as by a flat battery. Time runs on from where it was.
       setBackMs = ms < contactMs ? Math.max(setBackMs, latestMs - ms) : 0;
       return (latestMs = ms + setBackMs);

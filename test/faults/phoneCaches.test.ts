@@ -105,3 +105,18 @@ test("a clock that is set back with no signal runs on from where it was, or afte
     0, 1, 120,
   ]);
 });
+
+test("a reset clock that is given only its date again doesn't throw the time decades ahead", () => {
+  const contactMs = Date.parse("2026-10-03T15:00:00Z");
+  let phoneMs = contactMs;
+  const clock = createServerClock(createPhoneDisk().storage, () => phoneMs);
+  clock.startReading()(new Date(contactMs).toISOString());
+  const midnightMs = Date.parse("2026-10-03T00:00:00Z");
+  const minutesOn = [0, MINUTE_MS, midnightMs, midnightMs + HOUR_MS].map(
+    (ms) => {
+      phoneMs = ms;
+      return (clock.now() - contactMs) / MINUTE_MS;
+    },
+  );
+  expect(minutesOn).toEqual([0, 1, 1, 61]);
+});
