@@ -25,3 +25,14 @@ test("a compressed reply is refused if it is cut short or unpacks past the limit
   );
   await expect(downloadPacked(packed)).rejects.toThrow("over 64 MB");
 });
+
+test("a redirect is followed when its empty body is marked as compressed", async () => {
+  feed.answer = (response) =>
+    response.req.url === "/moved"
+      ? response.end("Clear skies")
+      : response
+          .writeHead(302, { location: "/moved", "content-encoding": "gzip" })
+          .end();
+  const { bytes } = await createDownload([feed.url], 30_000)(new URL(feed.url));
+  expect(bytes.toString()).toBe("Clear skies");
+});

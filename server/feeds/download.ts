@@ -27,8 +27,10 @@ export type Download = (url: URL, request?: FeedRequest) => Promise<Reply>;
 const readBody = async ({
   body,
   headers,
+  statusCode,
 }: Dispatcher.ResponseData): Promise<Buffer | null> => {
-  const isPacked = headers["content-encoding"] === "gzip";
+  // A redirect's body may be empty, which doesn't unpack.
+  const isPacked = statusCode < 300 && headers["content-encoding"] === "gzip";
   const chunks: Buffer[] = [];
   let size = 0;
   for await (const chunk of isPacked
