@@ -45,11 +45,12 @@ export const catchUpFarm = (
           fromMs: Date.parse(firstTs),
           toMs: Date.parse(lastTs),
         };
-        for (const job of await workingJobs(db, { machineId }, arrived)) {
+        const jobs = await workingJobs(db, { machineId }, arrived);
+        for (const job of jobs) {
           if (periodsOf(job, arrived.fromMs, arrived.toMs).length > 0)
             await updateCoverage(db, job, arrived);
         }
-        if (harvesting) await noteStrays(db, machineId, arrived);
+        if (harvesting) await noteStrays(db, machineId, arrived, jobs);
       }
     })
     .catch((error) => log.error({ err: error }, "Coverage was not updated"));

@@ -15,7 +15,7 @@ import type { RecordSource } from "../records/source";
 import { type Period, timestampOf } from "../telemetry/samples";
 import { readTrack } from "./track";
 import { saveUnclaimedDays } from "./unclaimedDays";
-import { workingJobs } from "./workingJobs";
+import { type WorkingJob, workingJobs } from "./workingJobs";
 
 /** Less than this is a header lowered just before Start was tapped. */
 const MIN_STRAY_HA = 0.05;
@@ -31,12 +31,6 @@ export const strays: RecordSource<"strays"> = {
 
 const isCutting = ({ activity }: TrackPoint): boolean =>
   activity === "harvesting";
-
-const unclaimedTrack = async (db: Db, machineId: string, period: Period) =>
-  unclaimed(
-    await readTrack(db, machineId, [period]),
-    await workingJobs(db, { machineId, type: "harvest" }, period),
-  );
 
 const fieldsAround = (db: Db, machineId: string, points: TrackPoint[]) => {
   const [west, south, east, north] = boundsOf(points.map(pointOf));
@@ -103,10 +97,11 @@ export const updateStrays = async (
 ): Promise<void> => {
   const fromMs = Math.floor(period.fromMs / DAY_MS) * DAY_MS;
   const toMs = (Math.floor(period.toMs / DAY_MS) + 1) * DAY_MS - 1;
-  const track = await unclaimedTrack(db, machineId, {
-    fromMs: fromMs - MAX_GAP_MS,
-    toMs,
-  });
+  const days = { fromMs: fromMs - MAX_GAP_MS, toMs };
+  const track = unclaimed(
+    await readTrack(db, machineId, [days]),
+    await workingJobs(db, { machineId, type: "harvest" }, days),
+  );
   const cutting = track.filter(isCutting);
   await saveUnclaimedDays(db, machineId, { fromMs, toMs }, cutting);
   const fields =
@@ -147,7 +142,11 @@ export const noteStrays = async (
   db: Db,
   machineId: string,
   arrived: Period,
+  jobs: WorkingJob[],
 ): Promise<void> => {
-  const track = await unclaimedTrack(db, machineId, arrived);
+  const track = unclaimed(
+    await readTrack(db, machineId, [arrived]),
+    jobs.filter(({ type }) => type === "harvest"),
+  );
   if (track.some(isCutting)) await updateStrays(db, machineId, arrived);
 };
