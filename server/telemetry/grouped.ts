@@ -10,7 +10,7 @@ export const FULL_GROUP = 32;
 /** Gives each call of `run` all that arrived during the one before. A full group doesn't wait, while `maxInFlight` allows. */
 export const grouped = <Item, Result>(
   run: (items: Item[]) => Promise<Result>,
-  maxInFlight = 1,
+  maxInFlight: number,
 ): ((item: Item) => Promise<Result>) => {
   const waiting: Waiting<Item, Result>[] = [];
   let inFlight = 0;
